@@ -1,0 +1,33 @@
+import type { CalendarDate, Month } from '../dates/calendar';
+import type { Edit } from '../edits/edit';
+import type { Amount } from '../money/amount';
+import type { StudentRecords } from '../studio/studio';
+import { previewEdits } from '../studio/studioIndex';
+import { getLedger, getLedgerMonth } from './ledger';
+
+export interface MonthEffect {
+  month: Month;
+  totalBefore: Amount;
+  totalAfter: Amount;
+}
+
+/** Lists the months whose total `edits` would change for this student, in ascending order. */
+export function listMonthEffects(
+  records: StudentRecords,
+  edits: readonly Edit[],
+  today: CalendarDate,
+): MonthEffect[] {
+  const editedRecords = previewEdits(records, edits);
+  const months = new Set([
+    ...getLedger(records, today).months.keys(),
+    ...getLedger(editedRecords, today).months.keys(),
+  ]);
+  return [...months]
+    .sort()
+    .map((month) => ({
+      month,
+      totalBefore: getLedgerMonth(records, month, today).totalAmount,
+      totalAfter: getLedgerMonth(editedRecords, month, today).totalAmount,
+    }))
+    .filter(({ totalBefore, totalAfter }) => totalBefore !== totalAfter);
+}

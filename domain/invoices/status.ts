@@ -1,0 +1,64 @@
+import { isRolledOver } from '../billing/charges';
+import type { MonthCharges } from '../billing/charges';
+import type { LedgerMonth } from '../billing/ledger';
+import type { Month } from '../dates/calendar';
+import type { InvoiceCharges, InvoiceLine } from '../records/invoice';
+
+export type InvoiceStatus = 'draft' | 'sent' | 'partial' | 'paid' | 'needsReissue';
+
+export function createInvoiceId(studentId: string, billMonth: Month): string {
+  return `${studentId}_${billMonth}`;
+}
+
+/** Builds the month's current invoice lines. Waived lessons and trials are omitted. */
+export function buildInvoiceCharges(charges: MonthCharges): InvoiceCharges {
+  const lessonLines = charges.occurrences
+    .filter(
+      (occurrence) =>
+        occurrence.trialId === null &&
+        (occurrence.status !== 'cancelled' || isRolledOver(occurrence)),
+    )
+    .map((occurrence): InvoiceLine => ({
+      kind: occurrence.status === 'cancelled' ? 'rollover' : 'lesson',
+      sourceId: occurrence.id,
+      date: occurrence.actualDate,
+      label: null,
+      fee: occurrence.originalFee,
+    }));
+  const adjustmentLines = charges.adjustments.map(({ id, label, amount }): InvoiceLine => ({
+    kind: 'adjustment',
+    sourceId: id,
+    date: null,
+    label,
+    fee: amount,
+  }));
+  return {
+    lines: [...lessonLines, ...adjustmentLines],
+    credits: [...charges.credits],
+    creditsApplied: charges.creditsApplied,
+    total: charges.totalAmount,
+  };
+}
+
+export function getInvoiceStatus(ledgerMonth: LedgerMonth): InvoiceStatus {
+  const { invoice, allocatedAmount, pendingAmount } = ledgerMonth;
+  if (!invoice) return 'draft';
+  if (!areChargesEqual(invoice, buildInvoiceCharges(ledgerMonth))) return 'needsReissue';
+  if (pendingAmount === 0) return 'paid';
+  return allocatedAmount > 0 ? 'partial' : 'sent';
+}
+
+/** Compares what the invoice prints. Line order and source ids are not printed, so they are ignored. */
+export function areChargesEqual(first: InvoiceCharges, second: InvoiceCharges): boolean {
+  return serializeCharges(first) === serializeCharges(second);
+}
+
+function serializeCharges({ lines, credits, total }: InvoiceCharges): string {
+  return JSON.stringify([
+    lines.map(({ kind, date, label, fee }) => [kind, date, fee, label].join()).sort(),
+    credits
+      .map(({ sourceMonth, sourceDate, amount }) => [sourceMonth, sourceDate, amount].join())
+      .sort(),
+    total,
+  ]);
+}

@@ -1,0 +1,150 @@
+import {
+  fromDayNumber,
+  getEarlier,
+  getLater,
+  getMonth,
+  getWeekStart,
+  isCalendarDate,
+  toDayNumber,
+} from '../dates/calendar';
+import type { CalendarDate } from '../dates/calendar';
+import type { OccurrenceRecord } from '../records/occurrence';
+import type { Slot } from '../records/slot';
+import type { Student } from '../records/student';
+import type { StudentRecords } from '../studio/studio';
+import { compareOccurrences, createOccurrenceId, hasAttendance } from './occurrence';
+import type { DateRange, Occurrence } from './occurrence';
+import { getRateOn } from './rates';
+import { getFirstWeek, getPatternDate, getSlotPattern } from './slots';
+
+/** Lists the student's lessons whose `actualDate` is in `range`, in time order. */
+export function expandOccurrences(records: StudentRecords, range: DateRange): Occurrence[] {
+  const { student, slots } = records;
+  const firstWeek = getWeekStart(range.from);
+  const occurrences: Occurrence[] = [];
+  const storedIds = new Set<string>();
+
+  for (const record of records.occurrences) {
+    const isWeekInRange = isBetween(record.weekStart, firstWeek, range.to);
+    if (!isWeekInRange && !isBetween(record.actualDate, range.from, range.to)) continue;
+    storedIds.add(record.id);
+    const occurrence = resolveRecord(records, record);
+    if (occurrence && isBetween(occurrence.actualDate, range.from, range.to)) {
+      occurrences.push(occurrence);
+    }
+  }
+
+  for (const slot of slots) {
+    const lastDate = getEarlier(slot.validTo ?? range.to, range.to);
+    const lastDay = toDayNumber(lastDate);
+    const firstDay = toDayNumber(getLater(getFirstWeek(slot, student.startDate), firstWeek));
+    for (let dayNumber = firstDay; dayNumber <= lastDay; dayNumber += 7) {
+      const weekStart = fromDayNumber(dayNumber);
+      if (storedIds.size > 0 && storedIds.has(createOccurrenceId(slot.id, weekStart))) continue;
+      const occurrence = createSlotOccurrence(student, slot, weekStart, undefined);
+      if (isBetween(occurrence.actualDate, range.from, lastDate)) occurrences.push(occurrence);
+    }
+  }
+
+  return occurrences.sort(compareOccurrences);
+}
+
+/** Returns the student's lesson with `occurrenceId`, or undefined if it is not on the schedule. */
+export function findOccurrence(
+  records: StudentRecords,
+  occurrenceId: string,
+): Occurrence | undefined {
+  const slot = records.slots.find(({ id }) => occurrenceId.startsWith(`${id}_`));
+  const record = records.occurrences.find(({ id }) => id === occurrenceId);
+  if (record) return resolveRecord(records, record);
+  const weekStart = occurrenceId.slice(-10);
+  if (!slot || !isCalendarDate(weekStart)) return undefined;
+  return resolveSlotWeek(records.student, slot, weekStart, undefined);
+}
+
+/** Resolves a trial or extra lesson. Returns undefined if `record` lacks its own schedule fields. */
+export function resolveSlotlessRecord(record: OccurrenceRecord): Occurrence | undefined {
+  const { scheduledDate, actualDate, startTime, lengthMin, fee } = record;
+  if (!scheduledDate || !actualDate || !startTime || !lengthMin || fee === null) return undefined;
+  return {
+    id: record.id,
+    slotId: null,
+    studentId: record.studentId,
+    trialId: record.trialId,
+    weekStart: null,
+    scheduledDate,
+    scheduledTime: startTime,
+    actualDate,
+    startTime,
+    lengthMin,
+    location: null,
+    status: record.status,
+    cancelOutcome: record.cancelOutcome,
+    billMonth: getMonth(actualDate),
+    fee: record.status === 'cancelled' ? 0 : fee,
+    originalFee: fee,
+    covered: record.covered,
+    homework: record.homework,
+  };
+}
+
+/** Resolves a stored lesson. Returns undefined if it has left the schedule. */
+export function resolveRecord(
+  records: StudentRecords,
+  record: OccurrenceRecord,
+): Occurrence | undefined {
+  if (record.weekStart === null) return resolveSlotlessRecord(record);
+  const slot = records.slots.find(({ id }) => id === record.slotId);
+  return slot && resolveSlotWeek(records.student, slot, record.weekStart, record);
+}
+
+/** A lesson outside its slot's validity stays on the schedule only if it has attendance. */
+function resolveSlotWeek(
+  student: Student,
+  slot: Slot,
+  weekStart: CalendarDate,
+  record: OccurrenceRecord | undefined,
+): Occurrence | undefined {
+  const occurrence = createSlotOccurrence(student, slot, weekStart, record);
+  if (hasAttendance(occurrence)) return occurrence;
+  const hasStarted = weekStart >= getFirstWeek(slot, student.startDate);
+  const hasEnded = slot.validTo !== null && occurrence.actualDate > slot.validTo;
+  return hasStarted && !hasEnded ? occurrence : undefined;
+}
+
+function createSlotOccurrence(
+  student: Student,
+  slot: Slot,
+  weekStart: CalendarDate,
+  record: OccurrenceRecord | undefined,
+): Occurrence {
+  const pattern = getSlotPattern(slot, weekStart);
+  const scheduledDate = getPatternDate(pattern, weekStart);
+  const actualDate = record?.actualDate ?? scheduledDate;
+  const status = record?.status ?? 'scheduled';
+  const originalFee = getRateOn(student, scheduledDate);
+  return {
+    id: record?.id ?? createOccurrenceId(slot.id, weekStart),
+    slotId: slot.id,
+    studentId: student.id,
+    trialId: null,
+    weekStart,
+    scheduledDate,
+    scheduledTime: pattern.startTime,
+    actualDate,
+    startTime: record?.startTime ?? pattern.startTime,
+    lengthMin: pattern.lengthMin,
+    location: pattern.location,
+    status,
+    cancelOutcome: record?.cancelOutcome ?? null,
+    billMonth: getMonth(actualDate),
+    fee: status === 'cancelled' ? 0 : originalFee,
+    originalFee,
+    covered: record?.covered ?? '',
+    homework: record?.homework ?? '',
+  };
+}
+
+function isBetween(date: CalendarDate | null, from: CalendarDate, to: CalendarDate): boolean {
+  return date !== null && date >= from && date <= to;
+}

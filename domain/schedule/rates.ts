@@ -1,0 +1,26 @@
+import { addDays } from '../dates/calendar';
+import type { CalendarDate } from '../dates/calendar';
+import type { Amount } from '../money/amount';
+import type { Student } from '../records/student';
+
+type Rates = Pick<Student, 'ratePerLesson' | 'rateHistory'>;
+
+export function getRateOn(rates: Rates, scheduledDate: CalendarDate): Amount {
+  return (rates.rateHistory.find((entry) => scheduledDate < entry.beforeDate) ?? rates)
+    .ratePerLesson;
+}
+
+/** Makes `ratePerLesson` apply from `fromDate`, or to every lesson if `fromDate` is null. */
+export function reviseRate(
+  rates: Rates,
+  ratePerLesson: Amount,
+  fromDate: CalendarDate | null,
+): Rates {
+  if (fromDate === null) return { ratePerLesson, rateHistory: [] };
+  const earlierEntries = rates.rateHistory.filter((entry) => entry.beforeDate < fromDate);
+  const precedingRate = getRateOn(rates, addDays(fromDate, -1));
+  return {
+    ratePerLesson,
+    rateHistory: [...earlierEntries, { beforeDate: fromDate, ratePerLesson: precedingRate }],
+  };
+}
