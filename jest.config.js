@@ -1,0 +1,58 @@
+const path = require('node:path');
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const IGNORED_PATHS = ['/node_modules/', '<rootDir>/(dev/)?functions/lib/', '<rootDir>/dist/'];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: IGNORED_PATHS.slice(1),
+  setupFiles: ['<rootDir>/test/setup/emulatorEnvironment.ts'],
+  // babel-preset-expo rewrites `process.env.EXPO_PUBLIC_*` to an import of `expo/virtual/env`.
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+};
+
+// Firestore's React Native build streams over XMLHttpRequest, which Jest does not provide.
+const FIRESTORE_NODE_BUILD = path.join(
+  path.dirname(require.resolve('@firebase/firestore/package.json')),
+  'dist/index.node.cjs.js',
+);
+
+function createPhoneProject(displayName, { watchPlugins, ...preset }) {
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    displayName,
+    testMatch: ['**/*.test.tsx'],
+    modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', '(?!(firebase|@firebase|'),
+      ...otherPatterns,
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@firebase/firestore$': FIRESTORE_NODE_BUILD },
+    setupFiles: [
+      '<rootDir>/test/setup/saveNodeGlobals.ts',
+      ...preset.setupFiles,
+      '<rootDir>/test/setup/restoreNodeGlobals.ts',
+      'react-native-gesture-handler/jestSetup',
+      ...nodeProject.setupFiles,
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [...IGNORED_PATHS, '<rootDir>/test/browser/'],
+    },
+    createPhoneProject('ios', getIOSPreset()),
+    createPhoneProject('android', getAndroidPreset()),
+    { ...nodeProject, displayName: 'browser', testMatch: ['<rootDir>/test/browser/*.test.ts'] },
+  ],
+};

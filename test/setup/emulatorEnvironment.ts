@@ -1,0 +1,3 @@
+import { getAdminEnvironment } from '../../dev/emulators';
+
+Object.assign(process.env, getAdminEnvironment('test'));
