@@ -1,0 +1,6 @@
+import { initializeApp } from 'firebase-admin/app';
+import { createFunctions } from './createFunctions';
+
+initializeApp();
+
+module.exports = createFunctions();

@@ -1,0 +1,39 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Teacher } from '../../../domain/records/teacher';
+import type { Membership } from '../../../domain/records/user';
+import { isPlanPaid } from '../../../domain/studio/plan';
+import type { Caller } from './createCallable';
+import { createForbiddenError } from './errors';
+import { readRecord, readUserProfile } from './readRecords';
+
+/** Returns the caller's teacher record, or throws if the caller has no studio. */
+export async function requireTeacher(caller: Caller, transaction?: Transaction): Promise<Teacher> {
+  const teacher = await readRecord(caller.uid, 'teachers', caller.uid, transaction);
+  if (!teacher) throw createForbiddenError('Only a teacher can do this.');
+  return teacher;
+}
+
+/** Like `requireTeacher`, and also throws unless the plan is paid. */
+export async function requirePaidTeacher(
+  caller: Caller,
+  transaction?: Transaction,
+): Promise<Teacher> {
+  const teacher = await requireTeacher(caller, transaction);
+  if (!isPlanPaid(teacher, Date.now())) {
+    throw createForbiddenError('This is part of Ledgerline Pro. Upgrade to use it.');
+  }
+  return teacher;
+}
+
+/** Returns the caller's membership in the studio `teacherId`, or throws unless it is approved. */
+export async function requireApprovedFamily(
+  caller: Caller,
+  teacherId: string,
+  transaction?: Transaction,
+): Promise<Membership> {
+  const membership = (await readUserProfile(caller.uid, transaction))?.memberships[teacherId];
+  if (membership?.status !== 'approved') {
+    throw createForbiddenError('You don’t have access to this studio. Ask your teacher.');
+  }
+  return membership;
+}

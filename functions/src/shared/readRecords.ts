@@ -1,0 +1,105 @@
+import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { parseRecord } from '../../../domain/records/collections';
+import type { CollectionName, RecordLists, RecordOf } from '../../../domain/records/collections';
+import type { Teacher } from '../../../domain/records/teacher';
+import { userProfileSchema } from '../../../domain/records/user';
+import type { UserProfile } from '../../../domain/records/user';
+import type { StudentRecords, Studio } from '../../../domain/studio/studio';
+import { buildStudio, StudioIndex } from '../../../domain/studio/studioIndex';
+import { getCollectionRef, getRecordRef, getUserRef } from './references';
+
+type RecordSubcollectionName = Exclude<CollectionName, 'teachers'>;
+
+/** The collections whose records have a `studentId`. */
+const STUDENT_COLLECTIONS = [
+  'slots',
+  'occurrences',
+  'payments',
+  'adjustments',
+  'invoices',
+] as const;
+
+const STUDIO_COLLECTIONS = [
+  'students',
+  ...STUDENT_COLLECTIONS,
+  'trialLessons',
+  'families',
+  'enrollmentRequests',
+] as const;
+
+export async function readUserProfile(
+  uid: string,
+  transaction?: Transaction,
+): Promise<UserProfile | undefined> {
+  const data = await readDocument(getUserRef(uid), transaction);
+  return data && userProfileSchema.parse(data);
+}
+
+/** Reads one record, which may be a tombstone. */
+export async function readRecord<Name extends CollectionName>(
+  teacherId: string,
+  collection: Name,
+  id: string,
+  transaction?: Transaction,
+): Promise<RecordOf<Name> | undefined> {
+  const data = await readDocument(getRecordRef(teacherId, collection, id), transaction);
+  return data && parseRecord(collection, id, data);
+}
+
+/** Reads the records of `collection` whose fields equal those of `filter`, tombstones included. */
+export async function queryRecords<Name extends RecordSubcollectionName>(
+  teacherId: string,
+  collection: Name,
+  filter: Partial<RecordOf<Name>> = {},
+  transaction?: Transaction,
+): Promise<RecordOf<Name>[]> {
+  const query = Object.entries(filter).reduce<Query>(
+    (filteredQuery, [field, value]) => filteredQuery.where(field, '==', value),
+    getCollectionRef(teacherId, collection),
+  );
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => parseRecord(collection, document.id, document.data()));
+}
+
+/** Reads every record of the studio. Prefer `loadStudentRecords` where one student is enough. */
+export async function loadStudio(teacher: Teacher, transaction?: Transaction): Promise<Studio> {
+  const recordLists = await queryRecordLists(teacher.id, STUDIO_COLLECTIONS, {}, transaction);
+  return buildStudio({ ...recordLists, teachers: [teacher] });
+}
+
+/** Returns undefined if the student is absent or deleted. */
+export async function loadStudentRecords(
+  teacherId: string,
+  studentId: string,
+  transaction?: Transaction,
+): Promise<StudentRecords | undefined> {
+  const [student, recordLists] = await Promise.all([
+    readRecord(teacherId, 'students', studentId, transaction),
+    queryRecordLists(teacherId, STUDENT_COLLECTIONS, { studentId }, transaction),
+  ]);
+  if (!student) return undefined;
+  return new StudioIndex({ ...recordLists, students: [student] }).buildStudentRecords(studentId);
+}
+
+async function queryRecordLists(
+  teacherId: string,
+  collections: readonly RecordSubcollectionName[],
+  filter: { studentId?: string },
+  transaction?: Transaction,
+): Promise<RecordLists> {
+  const entries = await Promise.all(
+    collections.map(async (collection) => [
+      collection,
+      await queryRecords(teacherId, collection, filter, transaction),
+    ]),
+  );
+  return Object.fromEntries(entries);
+}
+
+async function readDocument(
+  ref: DocumentReference,
+  transaction?: Transaction,
+): Promise<DocumentData | undefined> {
+  const snapshot = await (transaction ? transaction.get(ref) : ref.get());
+  return snapshot.data();
+}
