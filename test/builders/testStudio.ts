@@ -8,8 +8,6 @@ import { recordPayment } from '../../domain/edits/paymentCommands';
 import { addStudent } from '../../domain/edits/studentCommands';
 import type { NewStudent } from '../../domain/edits/studentCommands';
 import { buildInvoiceCharges, createInvoiceId } from '../../domain/invoices/status';
-import { COLLECTION_NAMES } from '../../domain/records/collections';
-import type { RecordLists } from '../../domain/records/collections';
 import type { SlotPattern } from '../../domain/records/slot';
 import type { StudentProfile } from '../../domain/records/student';
 import { DEFAULT_TEACHER_SETTINGS } from '../../domain/records/teacher';
@@ -97,16 +95,8 @@ export class TestStudio {
     return this.getStudio().students.get(studentId)!;
   }
 
-  /** Lists every record, tombstones included, with `activeStudentIds` as the server would hold it. */
-  listRecords(): Required<RecordLists> {
-    const lists = Object.fromEntries(
-      COLLECTION_NAMES.map((name) => [name, this.index.listRecords(name)]),
-    );
-    const activeStudentIds = this.index
-      .listRecords('students')
-      .filter(({ status }) => status === 'active')
-      .map(({ id }) => id);
-    return { ...lists, teachers: [{ ...this.getStudio().teacher, activeStudentIds }] } as never;
+  listRecords() {
+    return this.index.listAllRecords();
   }
 
   createId() {
