@@ -1,11 +1,17 @@
 import * as z from 'zod/mini';
 import { familyStatusSchema } from './family';
-import { idSchema } from './fields';
+import { defaultToNull, idSchema, timestampSchema } from './fields';
 
 export const membershipSchema = z.object({
   familyId: idSchema,
   studioName: z.string(),
   status: familyStatusSchema,
+  /** The students linked to the family. A change means that the overview is out of date. */
+  studentIds: z._default(z.array(idSchema), []),
+  /** Children who await approval. An approved family has some after a sibling's code. */
+  pendingStudentCount: z._default(z.int(), 0),
+  /** When the teacher last rejected a child. Redeeming another code resets it to null. */
+  lastRejectedAt: defaultToNull(timestampSchema),
 });
 
 /** `users/{uid}`, written only by the server. */
