@@ -40,6 +40,12 @@ export function buildInvoiceCharges(charges: MonthCharges): InvoiceCharges {
   };
 }
 
+/** Returns whether the month has a sent invoice or anything to bill. Free lessons bill nothing. */
+export function hasInvoice(ledgerMonth: LedgerMonth): boolean {
+  const { invoice, tuitionAmount, rolloverAmount, adjustments } = ledgerMonth;
+  return invoice !== null || tuitionAmount > 0 || rolloverAmount > 0 || adjustments.length > 0;
+}
+
 export function getInvoiceStatus(ledgerMonth: LedgerMonth): InvoiceStatus {
   const { invoice, allocatedAmount, pendingAmount } = ledgerMonth;
   if (!invoice) return 'draft';
@@ -53,7 +59,8 @@ export function areChargesEqual(first: InvoiceCharges, second: InvoiceCharges): 
   return serializeCharges(first) === serializeCharges(second);
 }
 
-function serializeCharges({ lines, credits, total }: InvoiceCharges): string {
+/** Returns a string that is equal for equal charges. */
+export function serializeCharges({ lines, credits, total }: InvoiceCharges): string {
   return JSON.stringify([
     lines.map(({ kind, date, label, fee }) => [kind, date, fee, label].join()).sort(),
     credits
