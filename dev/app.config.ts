@@ -1,0 +1,11 @@
+// Expo transpiles only the config file that it loads; tsx loads the TypeScript imported below.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { createAppConfig } from '../app.config';
+
+const config: ExpoConfig = {
+  ...createAppConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+};
+
+export default config;
