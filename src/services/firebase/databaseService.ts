@@ -1,0 +1,55 @@
+import { disableNetwork, doc, enableNetwork } from 'firebase/firestore';
+import { userProfileSchema } from '../../../domain/records/user';
+import type { DatabaseService } from '../backend';
+import { ServiceError } from '../serviceError';
+import type { FirebaseSdk } from './createFirebaseSdk';
+import { mapErrors } from './errors';
+import { pushWrites } from './pushWrites';
+import { ServerSnapshots } from './serverSnapshots';
+import { watchCollection } from './watchCollection';
+import { watchStudentChanges } from './watchStudentChanges';
+
+export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
+  const { firestore } = sdk;
+  const snapshots = new ServerSnapshots();
+  let pendingPushCount = 0;
+
+  return {
+    watchUserProfile(uid, observer) {
+      const unsubscribe = snapshots.watchDocument(doc(firestore, 'users', uid), {
+        onValue(snapshot) {
+          const result = userProfileSchema.safeParse(snapshot.data());
+          if (result.success || !snapshot.exists()) {
+            observer.onValue(result.data ?? null);
+            return;
+          }
+          unsubscribe();
+          observer.onError(new ServiceError('unknown', { cause: result.error }));
+        },
+        onError: (error) => observer.onError(error),
+      });
+      return unsubscribe;
+    },
+
+    watchCollection: (...parameters) => watchCollection(firestore, snapshots, ...parameters),
+
+    watchStudentChanges: (...parameters) =>
+      watchStudentChanges(firestore, snapshots, ...parameters),
+
+    async pushWrites(teacherId, writes) {
+      pendingPushCount += 1;
+      const outcome = await pushWrites(sdk, teacherId, writes);
+      pendingPushCount -= 1;
+      return outcome;
+    },
+
+    // Restarting the streams keeps resume tokens and queued writes. A healthy, idle connection is
+    // left alone, because Firestore may bill a resumed query as a new one.
+    reconnect: () =>
+      mapErrors(async () => {
+        if (!snapshots.isServingCache() && pendingPushCount === 0) return;
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+      }),
+  };
+}

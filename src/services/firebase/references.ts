@@ -1,0 +1,15 @@
+import { collection, doc } from 'firebase/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase/firestore';
+import type { CollectionName } from '../../../domain/records/collections';
+
+export function getTeacherRef(firestore: Firestore, teacherId: string): DocumentReference {
+  return doc(firestore, 'teachers', teacherId);
+}
+
+export function getCollectionRef(
+  firestore: Firestore,
+  teacherId: string,
+  name: Exclude<CollectionName, 'teachers'> | 'messages',
+): CollectionReference {
+  return collection(getTeacherRef(firestore, teacherId), name);
+}
