@@ -1,13 +1,24 @@
 import * as z from 'zod/mini';
 import { joinCodeSchema } from '../families/joinCode';
+import { familyOverviewSchema } from '../families/overview';
 import { idSchema, timestampSchema } from '../records/fields';
 import { defineCallable } from './callable';
 
 export const issuedJoinCodeSchema = z.object({ code: z.string(), expiresAt: timestampSchema });
 
-export type IssuedJoinCode = z.infer<typeof issuedJoinCodeSchema>;
+const redemptionSchema = z.object({
+  teacherId: idSchema,
+  studioName: z.string(),
+  status: z.enum(['pending', 'approved']),
+});
 
 const joinRequestKeySchema = z.object({ familyId: idSchema, studentId: idSchema });
+const approvalSchema = z.extend(joinRequestKeySchema, { replacedFamilyId: z.nullable(idSchema) });
+
+export type IssuedJoinCode = z.infer<typeof issuedJoinCodeSchema>;
+export type JoinCodeRedemption = z.infer<typeof redemptionSchema>;
+export type JoinRequestKey = z.infer<typeof joinRequestKeySchema>;
+export type JoinRequestApproval = z.infer<typeof approvalSchema>;
 
 /** Creates a single-use code for a student that has reached the server. Requires a paid plan. */
 export const createJoinCodeCallable = defineCallable({
@@ -23,11 +34,7 @@ export const createJoinCodeCallable = defineCallable({
 export const redeemJoinCodeCallable = defineCallable({
   name: 'redeemJoinCode',
   requestSchema: z.object({ code: joinCodeSchema }),
-  responseSchema: z.object({
-    teacherId: idSchema,
-    studioName: z.string(),
-    status: z.enum(['pending', 'approved']),
-  }),
+  responseSchema: redemptionSchema,
 });
 
 /**
@@ -36,7 +43,7 @@ export const redeemJoinCodeCallable = defineCallable({
  */
 export const approveJoinRequestCallable = defineCallable({
   name: 'approveJoinRequest',
-  requestSchema: z.extend(joinRequestKeySchema, { replacedFamilyId: z.nullable(idSchema) }),
+  requestSchema: approvalSchema,
   responseSchema: z.null(),
 });
 
@@ -52,4 +59,11 @@ export const removeFamilyAccessCallable = defineCallable({
   name: 'removeFamilyAccess',
   requestSchema: z.object({ familyId: idSchema }),
   responseSchema: z.null(),
+});
+
+/** Returns the caller's approved studios, on any plan. The list is empty for every other caller. */
+export const getFamilyOverviewCallable = defineCallable({
+  name: 'getFamilyOverview',
+  requestSchema: z.null(),
+  responseSchema: familyOverviewSchema,
 });

@@ -7,7 +7,7 @@ export const familySchema = z.object({
   id: idSchema,
   parentUserSubject: z.nullable(idSchema),
   parentEmail: z.nullable(z.string()),
-  /** The parent's email until the first approval, because a pending parent can read this record. */
+  /** The parent's email until the first approval, then a name such as "Chen family". */
   displayName: z.string(),
   status: familyStatusSchema,
   joinedVia: z.enum(['code', 'link']),

@@ -19,6 +19,8 @@ export const userProfileSchema = z.object({
   role: z.enum(['teacher', 'parent']),
   /** A parent's family in each studio, keyed by the teacher's uid. */
   memberships: z.record(idSchema, membershipSchema),
+  /** Present from the start of account deletion. */
+  isDeleting: z.optional(z.literal(true)),
 });
 
 export type Membership = z.infer<typeof membershipSchema>;
