@@ -97,7 +97,11 @@ service cloud.firestore {
         return isSignedInAs(teacherId);
       }
 
-      // An ID token outlives its deleted account by up to an hour, so a write also needs the studio.
+      // An ID token outlives its deleted account by up to an hour, so a write needs a live studio.
+      function isStudioWritable() {
+        return !getAfter(getTeacherPath()).data.get('isDeleting', false);
+      }
+
       function isRecordWrite(id, allowedKeys) {
         let data = request.resource.data;
         return isOwner()
@@ -105,7 +109,7 @@ service cloud.firestore {
           && data.keys().hasOnly(allowedKeys.concat(['isDeleted', 'syncedAt']))
           && data.get('isDeleted', false) is bool
           && data.syncedAt == request.time
-          && existsAfter(getTeacherPath());
+          && isStudioWritable();
       }
 
       function existsAfterWrite(collection, id) {
@@ -171,6 +175,7 @@ service cloud.firestore {
 
       allow get: if isOwner();
       allow update: if isOwner()
+        && !resource.data.get('isDeleting', false)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly([
           'studioName', 'currency', 'timeZone', 'locale', 'isMorningListEnabled', 'morningTime',
           'preAlertMin', 'chimeMin', 'contactEmail', 'contactPhone', 'invoiceDueDays',
@@ -403,6 +408,7 @@ service cloud.firestore {
         allow read: if isOwner() || isParentInFamily(resource.data.familyId);
         allow create: if isValidMessage(request.resource.data)
           && isSentByCaller(request.resource.data)
+          && isStudioWritable()
           && isPlanPaid(get(getTeacherPath()).data);
       }
     }

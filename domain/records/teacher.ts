@@ -37,6 +37,8 @@ export const teacherSchema = z.extend(teacherSettingsSchema, {
   /** Lets the rules count active students. The app counts `Student.status` instead. */
   activeStudentIds: z.array(idSchema),
   enrollmentLink: defaultToNull(z.object({ token: idSchema, enabled: z.boolean() })),
+  /** Present from the start of account deletion. The rules and functions then refuse writes. */
+  isDeleting: z.optional(z.literal(true)),
 });
 
 export type TeacherSettings = z.infer<typeof teacherSettingsSchema>;

@@ -6,6 +6,7 @@ import { emailSchema } from '../../../domain/records/fields';
 import { DEFAULT_TEACHER_SETTINGS } from '../../../domain/records/teacher';
 import type { Teacher } from '../../../domain/records/teacher';
 import type { UserProfile } from '../../../domain/records/user';
+import { requireLiveAccount } from '../shared/callerChecks';
 import type { Caller } from '../shared/createCallable';
 import { createForbiddenError, createRefusedError } from '../shared/errors';
 import { readRecord, readUserProfile } from '../shared/readRecords';
@@ -17,6 +18,7 @@ type StudioSettings = z.infer<typeof createStudioCallable.requestSchema>;
 /** Creates the caller's studio and teacher role in one transaction. An existing studio is left unchanged. */
 export async function createStudio(settings: StudioSettings, caller: Caller): Promise<null> {
   assertSupportedRegion(settings);
+  await requireLiveAccount(caller);
   await getFirestore().runTransaction(async (transaction) => {
     const [profile, teacher] = await Promise.all([
       readUserProfile(caller.uid, transaction),
