@@ -1,0 +1,3 @@
+import type { Clock } from '../device';
+
+export const systemClock: Clock = { getTimestamp: () => Date.now() };

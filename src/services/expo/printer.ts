@@ -1,0 +1,39 @@
+import { printAsync, printToFileAsync } from 'expo-print';
+import type { FilePrintOptions } from 'expo-print';
+import type { HtmlDocument, Printer } from '../device';
+import { consumeTemporaryFile } from './temporaryFile';
+
+/** Page dimensions and the margin are in points (1/72 inch). */
+const PAGE_SIZES: Record<HtmlDocument['paperSize'], { width: number; height: number }> = {
+  A4: { width: 595, height: 842 },
+  Letter: { width: 612, height: 792 },
+};
+const MARGIN = 40;
+
+export const printer: Printer = {
+  async printDocument(document) {
+    try {
+      await printAsync(createPrintOptions(document));
+    } catch (error) {
+      if (!isDismissal(error)) throw error;
+    }
+  },
+  async renderPdf(document) {
+    const { uri } = await printToFileAsync(createPrintOptions(document));
+    return consumeTemporaryFile(uri);
+  },
+};
+
+function createPrintOptions({ html, paperSize }: HtmlDocument): FilePrintOptions {
+  return {
+    ...PAGE_SIZES[paperSize],
+    // Android reads only the `@page` rule and iOS only `margins`.
+    html: `${html}<style>@page { margin: ${MARGIN}pt; }</style>`,
+    margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+  };
+}
+
+/** iOS rejects with this code when the user closes the print dialog. */
+function isDismissal(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
