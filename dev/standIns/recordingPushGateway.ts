@@ -1,0 +1,101 @@
+import type {
+  LocalReminder,
+  NotificationPermission,
+  PushGateway,
+  ReminderTarget,
+} from '../../src/services/device';
+import { createEmitter } from './emitter';
+
+export const IOS_PENDING_NOTIFICATION_LIMIT = 64;
+
+export type PushCall =
+  | { method: 'register' | 'openSystemSettings' | 'openExactAlarmSettings' }
+  | { method: 'schedule'; reminder: LocalReminder }
+  | { method: 'cancel'; id: string };
+
+export interface RecordingPushGateway extends PushGateway {
+  readonly calls: PushCall[];
+  /** Simulates a change in the system settings. */
+  setPermission(permission: NotificationPermission): void;
+  /** Sets the user's response to the permission prompt. The default is `granted`. */
+  setPromptResponse(response: 'granted' | 'denied'): void;
+  /** Lists the reminders that have not fired, earliest first. */
+  listPending(): LocalReminder[];
+  /** Simulates a tap on reminder `id`. A tap before any watcher subscribes launches the app. */
+  tapReminder(id: string): void;
+}
+
+export interface RecordingPushOptions {
+  getTimestamp(): number;
+  permission: NotificationPermission;
+  hasExactAlarmSettings?: boolean;
+}
+
+export function createRecordingPushGateway(options: RecordingPushOptions): RecordingPushGateway {
+  const calls: PushCall[] = [];
+  const remindersById = new Map<string, LocalReminder>();
+  const taps = createEmitter<ReminderTarget>();
+  let permission = options.permission;
+  let promptResponse: NotificationPermission = 'granted';
+  let launchTarget: ReminderTarget | null = null;
+
+  function listPending(): LocalReminder[] {
+    return [...remindersById.values()]
+      .filter((reminder) => reminder.firesAt > options.getTimestamp())
+      .sort((first, second) => first.firesAt - second.firesAt);
+  }
+
+  async function recordCall(call: PushCall): Promise<void> {
+    calls.push(call);
+  }
+
+  return {
+    calls,
+    listPending,
+    setPermission(value) {
+      permission = value;
+    },
+    setPromptResponse(response) {
+      promptResponse = response;
+    },
+    tapReminder(id) {
+      const reminder = remindersById.get(id);
+      if (!reminder) throw new Error(`No reminder was scheduled with id "${id}".`);
+      if (taps.hasListeners()) taps.emit(reminder.target);
+      else launchTarget = reminder.target;
+    },
+
+    async register() {
+      calls.push({ method: 'register' });
+      if (permission === 'undetermined') permission = promptResponse;
+      return permission;
+    },
+    getPermission: async () => permission,
+    async schedule(reminder) {
+      calls.push({ method: 'schedule', reminder });
+      // iOS drops the excess silently. Throwing makes the overflow visible.
+      const otherCount = listPending().filter(({ id }) => id !== reminder.id).length;
+      if (otherCount >= IOS_PENDING_NOTIFICATION_LIMIT) {
+        throw new Error(
+          `Reminder "${reminder.id}" exceeds the limit of ${IOS_PENDING_NOTIFICATION_LIMIT} pending notifications.`,
+        );
+      }
+      remindersById.set(reminder.id, reminder);
+    },
+    async cancel(id) {
+      calls.push({ method: 'cancel', id });
+      remindersById.delete(id);
+    },
+    listScheduled: async () => listPending(),
+    watchOpenedReminders(onOpen) {
+      const target = launchTarget;
+      launchTarget = null;
+      if (target) onOpen(target);
+      return taps.subscribe(onOpen);
+    },
+    openSystemSettings: () => recordCall({ method: 'openSystemSettings' }),
+    openExactAlarmSettings: options.hasExactAlarmSettings
+      ? () => recordCall({ method: 'openExactAlarmSettings' })
+      : null,
+  };
+}
