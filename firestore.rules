@@ -377,7 +377,7 @@ service cloud.firestore {
       }
 
       match /families/{familyId} {
-        allow read: if isOwner() || (isApprovedParent() && resource.data.parentUserSubject == request.auth.uid);
+        allow read: if isOwner() || isSignedInAs(resource.data.parentUserSubject);
       }
 
       match /enrollmentRequests/{requestId} {
