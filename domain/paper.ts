@@ -1,7 +1,7 @@
 export type PaperSize = 'A4' | 'Letter';
 
 /** The page margin in points. */
-export const PAGE_MARGIN = 48;
+export const PAGE_MARGIN = 40;
 
 /** Printed documents and emails keep the light palette in dark mode. */
 export const PAPER_COLORS = {

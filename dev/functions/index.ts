@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { LOCAL_MAIL_CONFIG } from '../mail/localMailSettings';
 
 initializeApp();
 
-module.exports = createFunctions();
+module.exports = createFunctions({ mail: LOCAL_MAIL_CONFIG });

@@ -10,7 +10,7 @@ import { teacherSettingsSchema } from '../records/teacher';
 import type { Teacher } from '../records/teacher';
 import { getFullName } from '../students/names';
 import type { StudentRecords } from '../studio/studio';
-import { buildInvoiceCharges, createInvoiceId, getInvoiceStatus } from './status';
+import { buildInvoiceCharges, createInvoiceId, getInvoiceStatus, isInvoiceCurrent } from './status';
 
 /**
  * Everything that one invoice prints, as plain data.
@@ -89,7 +89,7 @@ export function buildCurrentDocument(
   today: CalendarDate,
 ): InvoiceDocument {
   const ledgerMonth = getLedgerMonth(records, month, today);
-  if (ledgerMonth.invoice && getInvoiceStatus(ledgerMonth) !== 'needsReissue') {
+  if (ledgerMonth.invoice && isInvoiceCurrent(getInvoiceStatus(ledgerMonth))) {
     return buildIssuedDocument(teacher, records, ledgerMonth.invoice, today);
   }
   const unsentFields = { number: 0, sentAt: 0, sentTo: null };

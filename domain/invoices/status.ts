@@ -54,6 +54,11 @@ export function getInvoiceStatus(ledgerMonth: LedgerMonth): InvoiceStatus {
   return allocatedAmount > 0 ? 'partial' : 'sent';
 }
 
+/** Returns whether the invoice is sent and its snapshot still matches the month. */
+export function isInvoiceCurrent(status: InvoiceStatus): boolean {
+  return status !== 'draft' && status !== 'needsReissue';
+}
+
 /** Compares what the invoice prints. Line order and source ids are not printed, so they are ignored. */
 export function areChargesEqual(first: InvoiceCharges, second: InvoiceCharges): boolean {
   return serializeCharges(first) === serializeCharges(second);

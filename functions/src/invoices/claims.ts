@@ -1,0 +1,186 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { SEND_INVOICES_TIMEOUT_SECONDS } from '../../../domain/api/invoices';
+import type { DeliveryOutcome } from '../../../domain/api/invoices';
+import { toLocalDateTime } from '../../../domain/dates/timeZone';
+import { serializeCharges } from '../../../domain/invoices/status';
+import type { Invoice } from '../../../domain/records/invoice';
+import { readRecord } from '../shared/readRecords';
+import { getCollectionRef, getTeacherRef } from '../shared/references';
+import { setRecord } from '../shared/writeRecords';
+
+/** Emails attempted per studio and UTC day. */
+export const DAILY_EMAIL_LIMIT = 500;
+
+/** Longer than the function's timeout, so a lease expires only after its holder has stopped. */
+export const LEASE_DURATION_MS = (SEND_INVOICES_TIMEOUT_SECONDS + 15) * 1000;
+
+export interface ClaimRequest {
+  /** The snapshot to store once it is delivered. */
+  invoice: Omit<Invoice, 'number'>;
+  /** The stored invoice that `invoice` was computed from. */
+  baseInvoice: Invoice | null;
+}
+
+/**
+ * The exclusive right to deliver one invoice, at `teachers/{uid}/invoiceClaims/{invoiceId}`. It is
+ * deleted when the invoice is stored. After a failure it remains, so the retry keeps the number.
+ */
+export interface Claim {
+  invoice: Invoice;
+  messageId: string;
+  leaseId: string;
+  /** Epoch milliseconds. Null after a reported failure; a past value means that the holder crashed. */
+  leaseExpiresAt: number | null;
+}
+
+export type ClaimRefusal = Extract<
+  DeliveryOutcome,
+  'alreadySent' | 'inProgress' | 'dailyLimitReached'
+>;
+
+/** Stored at `teachers/{uid}/counters/invoices`. */
+interface InvoiceCounters {
+  lastNumber: number;
+  /** The UTC date that `emailCount` counts. */
+  emailDate: string;
+  emailCount: number;
+}
+
+/** Claims `requests` in one transaction, numbering new invoices in order. Results are keyed by student id. */
+export function claimInvoices(
+  teacherId: string,
+  requests: readonly ClaimRequest[],
+  timestamp: number,
+): Promise<Map<string, Claim | ClaimRefusal>> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const counters = await readCounters(transaction, teacherId, timestamp);
+    const states = await Promise.all(
+      requests.map(async (request) => ({
+        request,
+        storedInvoice: await readRecord(teacherId, 'invoices', request.invoice.id, transaction),
+        previousClaim: await readClaim(transaction, teacherId, request.invoice.id),
+      })),
+    );
+
+    const results = new Map<string, Claim | ClaimRefusal>();
+    for (const { request, storedInvoice, previousClaim } of states) {
+      const { id, studentId, sentTo } = request.invoice;
+      if (!isSameDelivery(storedInvoice, request.baseInvoice)) {
+        results.set(studentId, 'alreadySent');
+      } else if ((previousClaim?.leaseExpiresAt ?? 0) > timestamp) {
+        results.set(studentId, 'inProgress');
+      } else if (sentTo !== null && counters.emailCount >= DAILY_EMAIL_LIMIT) {
+        results.set(studentId, 'dailyLimitReached');
+      } else {
+        const number = (storedInvoice ?? previousClaim?.invoice)?.number ?? counters.lastNumber + 1;
+        counters.lastNumber = Math.max(counters.lastNumber, number);
+        if (sentTo !== null) counters.emailCount += 1;
+        const claim = createClaim(
+          teacherId,
+          { ...request.invoice, number },
+          previousClaim,
+          timestamp,
+        );
+        transaction.set(getClaimRef(teacherId, id), claim);
+        results.set(studentId, claim);
+      }
+    }
+    transaction.set(getCountersRef(teacherId), counters);
+    return results;
+  });
+}
+
+/** Stores the claimed invoice. Returns false if another call has taken over the claim. */
+export function completeClaim(teacherId: string, claim: Claim): Promise<boolean> {
+  return writeIfLeaseIsHeld(teacherId, claim, (transaction, claimRef) => {
+    setRecord(transaction, teacherId, 'invoices', claim.invoice);
+    transaction.delete(claimRef);
+  });
+}
+
+/** Ends the lease without storing the invoice, so that a retry can start at once. */
+export async function releaseClaim(teacherId: string, claim: Claim): Promise<void> {
+  await writeIfLeaseIsHeld(teacherId, claim, (transaction, claimRef) => {
+    transaction.update(claimRef, { leaseExpiresAt: null });
+  });
+}
+
+function createClaim(
+  teacherId: string,
+  invoice: Invoice,
+  previousClaim: Claim | undefined,
+  timestamp: number,
+): Claim {
+  const messageId = createMessageId(teacherId, invoice);
+  // The parent may hold the crashed attempt's PDF, so its dates must be the stored ones.
+  const isResend = previousClaim?.messageId === messageId && previousClaim.leaseExpiresAt !== null;
+  return {
+    invoice: isResend ? previousClaim.invoice : invoice,
+    messageId,
+    leaseId: randomUUID(),
+    leaseExpiresAt: timestamp + LEASE_DURATION_MS,
+  };
+}
+
+/** Equal for a resend. It covers the charges, so a corrected invoice is never discarded as a duplicate. */
+function createMessageId(teacherId: string, invoice: Invoice): string {
+  const { id, revision, sentTo } = invoice;
+  const identity = JSON.stringify([teacherId, id, revision, sentTo, serializeCharges(invoice)]);
+  return `invoice.${createHash('sha256').update(identity).digest('hex').slice(0, 32)}`;
+}
+
+function isSameDelivery(first: Invoice | undefined, second: Invoice | null): boolean {
+  return first?.revision === second?.revision && first?.sentTo === second?.sentTo;
+}
+
+function writeIfLeaseIsHeld(
+  teacherId: string,
+  { invoice, leaseId }: Claim,
+  write: (transaction: Transaction, claimRef: DocumentReference) => void,
+): Promise<boolean> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const isHeld = (await readClaim(transaction, teacherId, invoice.id))?.leaseId === leaseId;
+    if (isHeld) write(transaction, getClaimRef(teacherId, invoice.id));
+    return isHeld;
+  });
+}
+
+async function readCounters(
+  transaction: Transaction,
+  teacherId: string,
+  timestamp: number,
+): Promise<InvoiceCounters> {
+  const snapshot = await transaction.get(getCountersRef(teacherId));
+  const counters = snapshot.data() as InvoiceCounters | undefined;
+  // The teacher can change the studio's time zone, which must not reset the count.
+  const emailDate = toLocalDateTime(timestamp, 'UTC').date;
+  return {
+    lastNumber: counters?.lastNumber ?? (await readLastNumber(transaction, teacherId)),
+    emailDate,
+    emailCount: counters?.emailDate === emailDate ? counters.emailCount : 0,
+  };
+}
+
+/** Continues the numbering of a studio whose invoices were restored without their counter. */
+async function readLastNumber(transaction: Transaction, teacherId: string): Promise<number> {
+  const query = getCollectionRef(teacherId, 'invoices').orderBy('number', 'desc').limit(1);
+  return (await transaction.get(query)).docs[0]?.get('number') ?? 0;
+}
+
+async function readClaim(
+  transaction: Transaction,
+  teacherId: string,
+  invoiceId: string,
+): Promise<Claim | undefined> {
+  return (await transaction.get(getClaimRef(teacherId, invoiceId))).data() as Claim | undefined;
+}
+
+function getClaimRef(teacherId: string, invoiceId: string): DocumentReference {
+  return getTeacherRef(teacherId).collection('invoiceClaims').doc(invoiceId);
+}
+
+export function getCountersRef(teacherId: string): DocumentReference {
+  return getTeacherRef(teacherId).collection('counters').doc('invoices');
+}
