@@ -3,12 +3,16 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/(dev/)?functions/lib/', '<rootDir>/dist/'];
 
+// pdfkit requires these ES modules, which Node can load with `require` but Jest cannot.
+const PDFKIT_ES_MODULES =
+  'fontkit|linebreak|png-js|dfa|restructure|unicode-properties|unicode-trie|@noble';
+
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: IGNORED_PATHS.slice(1),
   setupFiles: ['<rootDir>/test/setup/emulatorEnvironment.ts'],
   // babel-preset-expo rewrites `process.env.EXPO_PUBLIC_*` to an import of `expo/virtual/env`.
-  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${PDFKIT_ES_MODULES})/)`],
 };
 
 // Firestore's React Native build streams over XMLHttpRequest, which Jest does not provide.

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { context } from 'esbuild';
 import { PROJECT_ID, type EmulatorProfile } from '../../dev/emulators';
+import { MAIL_PORTS } from '../../dev/mail/localMailSettings';
+import { getInboxUrl, startMailServer } from '../../dev/mail/mailServer';
 import { getFunctionsBuildOptions } from './functionsBundle';
 import { ROOT_DIRECTORY } from './paths';
 import { requireFreePorts } from './ports';
@@ -33,14 +35,20 @@ async function watchFunctionsBundle(): Promise<void> {
   await bundler.watch();
 }
 
-/** Starts the Auth, Firestore and Functions emulators and resolves once they accept requests. */
+/** Starts the local mail server and the Firebase emulators, and resolves once they accept requests. */
 export async function startEmulators(
   profile: EmulatorProfile,
   extraArguments: string[] = [],
 ): Promise<ChildProcess> {
   const configFileName = `firebase.${profile}.json`;
   requireEmulatorPrerequisites();
-  await requireFreePorts(readEmulatorPorts(configFileName));
+  await requireFreePorts({
+    ...readEmulatorPorts(configFileName),
+    'SMTP server': MAIL_PORTS[profile].smtp,
+    inbox: MAIL_PORTS[profile].inbox,
+  });
+  await startMailServer(profile);
+  console.log(`Emailed invoices arrive at ${getInboxUrl(profile)}`);
   await watchFunctionsBundle();
 
   // The CLI locates a running suite by project id in TMPDIR, so each profile needs its own.
