@@ -66,8 +66,20 @@ export interface DatabaseService {
     afterSyncedAt: number,
     observer: Observer<PulledRecord[]>,
   ): Unsubscribe;
-  /** Commits `writes` atomically. The promise stays pending while offline and never rejects. */
-  pushWrites(teacherId: string, writes: readonly RecordWrite[]): Promise<PushOutcome>;
+  /**
+   * Commits `writes` atomically with the create-only receipt `teachers/{teacherId}/receipts/{editId}`,
+   * so the rules refuse a replay. The promise stays pending while offline and never rejects.
+   */
+  pushWrites(
+    teacherId: string,
+    writes: readonly RecordWrite[],
+    editId: string,
+  ): Promise<PushOutcome>;
+  /**
+   * Returns the `syncedAt` of the edit's receipt, or null if the edit was never committed. Rejects
+   * with `ServiceError` if the server does not answer.
+   */
+  fetchCommitTime(teacherId: string, editId: string): Promise<number | null>;
   /** Signals a change to the student or its lessons or invoices, for that student's parent. */
   watchStudentChanges(teacherId: string, studentId: string, observer: Observer<void>): Unsubscribe;
   /** Skips the SDK's reconnection backoff. */
