@@ -1,0 +1,118 @@
+import type { DatabaseService } from '../services/backend';
+import type { EditQueue } from './editQueue';
+import { getRecordKey } from './queuedEdit';
+import type { QueuedEdit } from './queuedEdit';
+import { RetryTimer } from './retryTimer';
+
+const MAX_GROUP_SIZE = 100;
+
+/** A number is the commit time, on the scale of `syncedAt`. */
+type PushResult = number | 'refused' | 'deferred';
+
+/**
+ * Pushes the queue in order, one group at a time. The edits of a group are sent without waiting
+ * for each other and write disjoint records, so retrying one can never overwrite a later one.
+ */
+export class EditPusher {
+  private readonly commitTimes = new WeakMap<QueuedEdit, number>();
+  private readonly retryTimer = new RetryTimer(() => this.pushEdits());
+  private isEnabled = false;
+  private isPushing = false;
+  private isClosed = false;
+
+  /** `onPushed` receives the committed edits of each group after its results are recorded. */
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly uid: string,
+    private readonly queue: EditQueue,
+    private readonly onPushed: (committedEdits: readonly QueuedEdit[]) => void,
+  ) {}
+
+  /** Returns undefined until the server has acknowledged `edit`. */
+  getCommitTime(edit: QueuedEdit): number | undefined {
+    return this.commitTimes.get(edit);
+  }
+
+  /** Disabling lets the group in flight finish. Enabling pushes at once. */
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    this.retryTimer.reset();
+    this.pushEdits();
+  }
+
+  /** Starts pushing unless a group is already in flight. */
+  pushEdits(): void {
+    if (this.isPushing) return;
+    this.isPushing = true;
+    void this.pushGroups();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.setEnabled(false);
+  }
+
+  private async pushGroups(): Promise<void> {
+    let isDeferred = false;
+    while (this.isEnabled && !isDeferred) {
+      const group = this.selectGroup();
+      if (group.length === 0) break;
+      isDeferred = !(await this.pushGroup(group));
+    }
+    this.isPushing = false;
+    if (isDeferred && this.isEnabled) this.retryTimer.scheduleRetry();
+    else this.retryTimer.reset();
+  }
+
+  private selectGroup(): QueuedEdit[] {
+    const group: QueuedEdit[] = [];
+    const recordKeys = new Set<string>();
+    for (const edit of this.queue.getPendingEdits()) {
+      if (this.commitTimes.has(edit)) continue;
+      const keys = edit.writes.map(getRecordKey);
+      if (group.length === MAX_GROUP_SIZE || !this.queue.isPersisted(edit)) break;
+      if (keys.some((key) => recordKeys.has(key))) break;
+      for (const key of keys) recordKeys.add(key);
+      group.push(edit);
+    }
+    return group;
+  }
+
+  /** Returns false if part of `group` must be pushed again. */
+  private async pushGroup(group: readonly QueuedEdit[]): Promise<boolean> {
+    try {
+      // An unstored refusal would be pushed again after a restart, behind the edits of this group.
+      await this.queue.persist();
+    } catch {
+      return false;
+    }
+    if (!this.isEnabled) return false;
+    const results = await Promise.all(group.map((edit) => this.pushEdit(edit)));
+    if (this.isClosed) return false;
+
+    const refusedEdits: QueuedEdit[] = [];
+    let isDeferred = false;
+    for (const [index, edit] of group.entries()) {
+      const result = results[index];
+      if (typeof result === 'number') this.commitTimes.set(edit, result);
+      // A refusal behind a deferred edit may only mean that the deferred edit is missing.
+      else if (result === 'refused' && !isDeferred) refusedEdits.push(edit);
+      else isDeferred = true;
+    }
+    this.queue.refuseEdits(refusedEdits);
+    this.onPushed(group.filter((edit) => this.commitTimes.has(edit)));
+    return !isDeferred;
+  }
+
+  /** The server refuses a replay, so only the receipt tells whether the edit was ever committed. */
+  private async pushEdit({ id, writes }: QueuedEdit): Promise<PushResult> {
+    const outcome = await this.database.pushWrites(this.uid, writes, id);
+    if (outcome === 'deferred' || this.isClosed) return 'deferred';
+    try {
+      const commitTime = await this.database.fetchCommitTime(this.uid, id);
+      return commitTime ?? (outcome === 'refused' ? 'refused' : 'deferred');
+    } catch {
+      return 'deferred';
+    }
+  }
+}
