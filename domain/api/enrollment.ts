@@ -35,7 +35,10 @@ export const enrollmentFormSchema = z.object({
   parentEmail: z.pipe(singleLineSchema, emailSchema),
 });
 
+const invitationSchema = z.extend(issuedJoinCodeSchema, { isEmailSent: z.boolean() });
+
 export type EnrollmentForm = z.infer<typeof enrollmentFormSchema>;
+export type EnrollmentInvitation = z.infer<typeof invitationSchema>;
 
 /** Turns the studio's link on (paid plan) or off (any plan). The token never changes. */
 export const setEnrollmentLinkCallable = defineCallable({
@@ -66,7 +69,7 @@ export const submitEnrollmentCallable = defineCallable({
 export const approveEnrollmentCallable = defineCallable({
   name: 'approveEnrollment',
   requestSchema: z.object({ requestId: idSchema, studentId: idSchema }),
-  responseSchema: z.extend(issuedJoinCodeSchema, { isEmailSent: z.boolean() }),
+  responseSchema: invitationSchema,
 });
 
 /** Rejects a pending request and erases its personal data, on any plan. */

@@ -1,0 +1,77 @@
+import { randomInt } from 'node:crypto';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import type { IssuedJoinCode } from '../../../domain/api/families';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../../../domain/dates/time';
+import {
+  JOIN_CODE_ALPHABET,
+  JOIN_CODE_LENGTH,
+  JOIN_CODE_VALID_DAYS,
+} from '../../../domain/families/joinCode';
+import type { Student } from '../../../domain/records/student';
+import { requirePaidTeacher } from '../shared/callerChecks';
+import type { Caller } from '../shared/createCallable';
+import { createRefusedError } from '../shared/errors';
+import { readRecord } from '../shared/readRecords';
+
+const JOIN_CODE_VALID_MS = JOIN_CODE_VALID_DAYS * MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
+
+/** `joinCodes/{code}`. Timestamps are epoch milliseconds. */
+export interface JoinCode {
+  teacherId: string;
+  studentId: string;
+  expiresAt: number;
+  usedAt: number | null;
+  /** Non-null if the code came from an approved enrollment and needs no second approval. */
+  enrollmentRequestId: string | null;
+  isEmailSent: boolean;
+}
+
+export function getJoinCodesRef(): CollectionReference<JoinCode> {
+  return getFirestore().collection('joinCodes') as CollectionReference<JoinCode>;
+}
+
+export function createJoinCode(
+  { studentId }: { studentId: string },
+  caller: Caller,
+): Promise<IssuedJoinCode> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const teacher = await requirePaidTeacher(caller, transaction);
+    await requireStudent(transaction, teacher.id, studentId);
+    return issueJoinCode(transaction, {
+      teacherId: teacher.id,
+      studentId,
+      enrollmentRequestId: null,
+    });
+  });
+}
+
+/** Stores a new random code. The commit fails rather than overwrite an existing code. */
+export function issueJoinCode(
+  transaction: Transaction,
+  target: Pick<JoinCode, 'teacherId' | 'studentId' | 'enrollmentRequestId'>,
+): IssuedJoinCode {
+  const code = Array.from({ length: JOIN_CODE_LENGTH }, () =>
+    JOIN_CODE_ALPHABET.charAt(randomInt(JOIN_CODE_ALPHABET.length)),
+  ).join('');
+  const expiresAt = Date.now() + JOIN_CODE_VALID_MS;
+  transaction.create(getJoinCodesRef().doc(code), {
+    ...target,
+    expiresAt,
+    usedAt: null,
+    isEmailSent: false,
+  });
+  return { code, expiresAt };
+}
+
+/** Returns the student, or throws if it is deleted or has not reached the server. */
+export async function requireStudent(
+  transaction: Transaction,
+  teacherId: string,
+  studentId: string,
+): Promise<Student> {
+  const student = await readRecord(teacherId, 'students', studentId, transaction);
+  if (!student) throw createRefusedError('This student hasn’t synced yet. Try again in a moment.');
+  if (student.isDeleted) throw createRefusedError('This student has been deleted.');
+  return student;
+}
