@@ -1,6 +1,7 @@
-import type { BuildOptions } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import functionsManifest from '../../functions/package.json';
 import { ROOT_DIRECTORY } from './paths';
+import { requireProductionModules } from './productionModules';
 
 const ENTRY_POINTS = {
   production: { entryPoints: ['functions/src/index.ts'], outfile: 'functions/lib/index.js' },
@@ -21,4 +22,10 @@ export function getFunctionsBuildOptions(entry: keyof typeof ENTRY_POINTS): Buil
     external: Object.keys(functionsManifest.dependencies),
     logLevel: 'warning',
   };
+}
+
+export async function buildProductionFunctions(): Promise<void> {
+  const { metafile } = await build({ ...getFunctionsBuildOptions('production'), metafile: true });
+  requireProductionModules('functions', 'functions/src/index.ts', Object.keys(metafile.inputs));
+  console.log(`functions: ${ENTRY_POINTS.production.outfile}`);
 }

@@ -32,3 +32,8 @@ export function runScript(main: () => Promise<void>): void {
     },
   );
 }
+
+/** Never settles: the signal handler of `runScript` ends the process. */
+export function waitForInterrupt(): Promise<never> {
+  return new Promise(() => {});
+}

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../src/App';
+import { createDevServices } from './createDevServices';
+
+const services = createDevServices();
+
+registerRootComponent(() => createElement(App, { services }));

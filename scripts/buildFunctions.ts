@@ -1,0 +1,4 @@
+import { buildProductionFunctions } from './lib/functionsBundle';
+import { runScript } from './lib/script';
+
+runScript(buildProductionFunctions);

@@ -1,0 +1,91 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
+import { getAdminEnvironment } from '../dev/emulators';
+import { launchChromium } from '../test/browser/harness/chromium';
+import { PHONE_SIZES, type PhoneSize } from '../test/browser/harness/phone';
+import { loadScenarios, type FeatureScenario } from '../test/screenshots/loadScenarios';
+import { runScenario } from '../test/screenshots/runScenario';
+import type { CaptureOptions, ScenarioResult } from '../test/screenshots/runScenario';
+import { addCleanup, runScript, ScriptError } from './lib/script';
+import { isTestStackRunning, startTestStack } from './lib/testStack';
+
+const MAX_PROBLEM_LENGTH = 1500;
+
+function isPhoneSize(value: string): value is PhoneSize {
+  return value in PHONE_SIZES;
+}
+
+/** Usage: npm run screenshots -- [feature[/name]...] [--size WxH] [--text-scale N] [--output DIR] */
+function parseArguments(): { filters: string[]; options: CaptureOptions } {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      size: { type: 'string', default: '390x844' },
+      'text-scale': { type: 'string', default: '1' },
+      output: { type: 'string', default: 'screenshots' },
+    },
+  });
+  const { size, output } = values;
+  const textScale = Number(values['text-scale']);
+  if (!isPhoneSize(size)) {
+    throw new ScriptError(`--size must be one of ${Object.keys(PHONE_SIZES).join(', ')}.`);
+  }
+  if (!(textScale > 0)) throw new ScriptError('--text-scale must be a positive number.');
+  return {
+    filters: positionals,
+    options: { size, textScale, outputDirectory: path.resolve(output) },
+  };
+}
+
+async function runAndReportScenario(
+  browser: Browser,
+  { feature, scenario }: FeatureScenario,
+  options: CaptureOptions,
+): Promise<ScenarioResult> {
+  const result = await runScenario(browser, feature, scenario, options).catch(
+    (error: unknown): ScenarioResult => ({
+      fileNames: [],
+      routeNames: [],
+      problems: [String(error)],
+    }),
+  );
+  console.log(`${result.problems.length === 0 ? 'PASS' : 'FAIL'} ${feature}/${scenario.name}`);
+  if (result.fileNames.length > 0) console.log(`  ${result.fileNames.join(' ')}`);
+  for (const problem of result.problems) console.log(`  ${problem.slice(0, MAX_PROBLEM_LENGTH)}`);
+  return result;
+}
+
+async function requireEveryRoute(results: ScenarioResult[]): Promise<void> {
+  // Loading the TypeScript compiler takes a second, which a filtered run does not need.
+  const { listRouteNames } = await import('../test/screenshots/routes');
+  const capturedRoutes = new Set(results.flatMap(({ routeNames }) => routeNames));
+  const missingRoutes = listRouteNames().filter((routeName) => !capturedRoutes.has(routeName));
+  if (missingRoutes.length > 0) {
+    throw new ScriptError(`Routes without a screenshot: ${missingRoutes.join(', ')}`);
+  }
+}
+
+runScript(async () => {
+  const { filters, options } = parseArguments();
+  Object.assign(process.env, getAdminEnvironment('test'));
+  const scenarios = loadScenarios(filters);
+  if (scenarios.length === 0) throw new ScriptError(`No scenario matches ${filters.join(', ')}.`);
+
+  const browser = await launchChromium();
+  if (!(await isTestStackRunning())) await startTestStack();
+  addCleanup(() => browser.close());
+  mkdirSync(options.outputDirectory, { recursive: true });
+
+  const results: ScenarioResult[] = [];
+  for (const scenario of scenarios) {
+    results.push(await runAndReportScenario(browser, scenario, options));
+  }
+  console.log(`Screenshots are in ${options.outputDirectory}`);
+
+  const failureCount = results.filter(({ problems }) => problems.length > 0).length;
+  if (failureCount > 0)
+    throw new ScriptError(`${failureCount} of ${results.length} scenarios failed.`);
+  if (filters.length === 0) await requireEveryRoute(results);
+});

@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+
+let nativeConfig;
+
+beforeAll(() => {
+  const output = execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    { encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  nativeConfig = JSON.parse(output)._internal.modResults;
+});
+
+function listAndroidPermissions({ isBlocked }) {
+  return nativeConfig.android.manifest.manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === isBlocked)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
+test('Android requests only the permissions that the app uses', () => {
+  expect(listAndroidPermissions({ isBlocked: false })).toEqual([
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+  ]);
+});
+
+test('Android blocks the microphone and storage permissions that libraries declare', () => {
+  expect(listAndroidPermissions({ isBlocked: true })).toEqual(
+    expect.arrayContaining(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+  );
+});
+
+test('Android declares no background service', () => {
+  expect(nativeConfig.android.manifest.manifest.application[0].service ?? []).toEqual([]);
+});
+
+test('Android raises the AsyncStorage size limit', () => {
+  expect(nativeConfig.android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
+});
+
+test('iOS requests neither the microphone nor any other protected resource', () => {
+  const keys = Object.keys(nativeConfig.ios.infoPlist);
+  expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+});
+
+test('iOS declares no background mode', () => {
+  expect(nativeConfig.ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+});

@@ -1,0 +1,14 @@
+import type { Phone, PhoneOptions } from '../browser/harness/phone';
+
+export interface ScenarioContext extends Phone {
+  /** Writes `<feature>-<name>-light.png` and `<feature>-<name>-dark.png`. */
+  capture(name: string): Promise<void>;
+}
+
+/** Each file in scenarios/ exports `scenarios: Scenario[]`; the file name is the feature. */
+export interface Scenario extends Omit<PhoneOptions, 'size'> {
+  name: string;
+  /** Console errors or warnings that the scenario provokes on purpose. */
+  expectedMessages?: RegExp[];
+  run(context: ScenarioContext): Promise<void>;
+}
