@@ -5,7 +5,7 @@ import path from 'node:path';
 import { context } from 'esbuild';
 import { PROJECT_ID, type EmulatorProfile } from '../../dev/emulators';
 import { MAIL_PORTS } from '../../dev/mail/localMailSettings';
-import { getInboxUrl, startMailServer } from '../../dev/mail/mailServer';
+import { startMailServer } from '../../dev/mail/mailServer';
 import { getFunctionsBuildOptions } from './functionsBundle';
 import { ROOT_DIRECTORY } from './paths';
 import { requireFreePorts } from './ports';
@@ -48,7 +48,6 @@ export async function startEmulators(
     inbox: MAIL_PORTS[profile].inbox,
   });
   await startMailServer(profile);
-  console.log(`Emailed invoices arrive at ${getInboxUrl(profile)}`);
   await watchFunctionsBundle();
 
   // The CLI locates a running suite by project id in TMPDIR, so each profile needs its own.
