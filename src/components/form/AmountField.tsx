@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useFormatters } from '../../store/environmentHooks';
+import { TextField } from '../ui';
+import type { TextFieldProps } from '../ui';
+
+/** Holds the amount as text; `createAmountInputSchema` parses it. */
+export function AmountField(props: TextFieldProps): ReactElement {
+  const prefix = useFormatters().getCurrencySymbol();
+  return <TextField prefix={prefix} inputMode="decimal" selectTextOnFocus {...props} />;
+}

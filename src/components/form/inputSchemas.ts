@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+import { parseAmount } from '../../../domain/money/amount';
+import type { Amount, AmountSyntax } from '../../../domain/money/amount';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+} from '../../../domain/records/fields';
+
+/** Parses the text of an input into `Output`. */
+export type InputSchema<Output> = z.ZodMiniType<Output, string>;
+
+const trimmedTextSchema = z.string().check(z.trim());
+
+/** Trims the text, then validates it with a record's own `schema`. */
+export function createTrimmedInputSchema(schema: InputSchema<string>): InputSchema<string> {
+  return z.pipe(trimmedTextSchema, schema);
+}
+
+/** Gives null for blank text, and passes any other text to `schema`, trimmed. */
+export function createNullableInputSchema<Output>(
+  schema: InputSchema<Output>,
+): InputSchema<Output | null> {
+  const textOrNullSchema = z.pipe(
+    trimmedTextSchema,
+    z.transform((text) => text || null),
+  );
+  return z.pipe(textOrNullSchema, z.nullable(schema));
+}
+
+export function createRequiredInputSchema(maxLength: number, message: string): InputSchema<string> {
+  return createTrimmedInputSchema(createRequiredTextSchema(maxLength, message));
+}
+
+export function createOptionalInputSchema(maxLength: number): InputSchema<string | null> {
+  return createNullableInputSchema(createTextSchema(maxLength));
+}
+
+export const emailInputSchema: InputSchema<string> = z.pipe(
+  trimmedTextSchema.check(z.minLength(1, 'Type an email address.')),
+  emailSchema,
+);
+
+/** Reads digits only. `schema` validates the number, and words the error for any other text. */
+export function createIntegerInputSchema(
+  schema: z.ZodMiniType<number, number>,
+): InputSchema<number> {
+  const numberSchema = z.pipe(
+    trimmedTextSchema,
+    z.transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN)),
+  );
+  return z.pipe(numberSchema, schema);
+}
+
+interface AmountInputOptions extends AmountSyntax {
+  /** Refuses an amount of 0 with this message. */
+  zeroMessage?: string;
+}
+
+export function createAmountInputSchema({
+  zeroMessage,
+  ...syntax
+}: AmountInputOptions): InputSchema<Amount> {
+  return z.pipe(
+    z.string(),
+    z.transform((text, payload) => {
+      const result = parseAmount(text, syntax);
+      if (result.isValid && (result.value !== 0 || zeroMessage === undefined)) return result.value;
+      const message = result.isValid ? zeroMessage : result.message;
+      payload.issues.push({ code: 'custom', message, input: text });
+      return z.NEVER;
+    }),
+  );
+}

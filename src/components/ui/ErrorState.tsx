@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Action } from './action';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  title?: string;
+  /** Shows the neutral offline look in place of the error look. */
+  isOffline?: boolean;
+  onRetry?(): void;
+  secondaryAction?: Action;
+}
+
+export function ErrorState({
+  message,
+  isOffline = false,
+  title = isOffline ? 'You’re offline' : 'That didn’t load',
+  onRetry,
+  secondaryAction,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-off' : 'error-outline'}
+      tone={isOffline ? 'neutral' : 'red'}
+      title={title}
+      hint={message}
+      action={onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }}
+      secondaryAction={secondaryAction}
+    />
+  );
+}

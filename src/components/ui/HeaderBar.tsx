@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Text } from './Text';
+import { TopInset } from './TopInset';
+
+interface HeaderBarProps {
+  title?: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement {
+  return (
+    <TopInset>
+      <View style={styles.bar}>
+        <View style={styles.side}>{left}</View>
+        {!!title && (
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
+        <View style={[styles.side, styles.right]}>{right}</View>
+      </View>
+    </TopInset>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+  },
+  // Equal bases centre the title; a wider side pushes it over and never overlaps it.
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: 76 },
+  right: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import type { Action } from './action';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface SectionTitleProps {
+  title: string;
+  action?: Action;
+  /** `group` is the quiet label above a card in a list of cards. */
+  variant?: 'heading' | 'group';
+}
+
+export function SectionTitle({
+  title,
+  action,
+  variant = 'heading',
+}: SectionTitleProps): ReactElement {
+  const isGroup = variant === 'group';
+  return (
+    <View style={[styles.row, isGroup && styles.group]}>
+      <Text
+        role="heading"
+        variant={isGroup ? 'smallStrong' : 'subheading'}
+        tone={isGroup ? 'secondary' : 'default'}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  group: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+  // The touch target overhangs the row, so that an action does not change the row's height.
+  action: { marginVertical: -spacing.md },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { typography, useTheme } from '../../theme';
+import type { Colors, TextVariant, Tone } from '../../theme';
+
+export type TextTone = Tone | 'default' | 'secondary' | 'onPrimary';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  /** Gives every digit the same width, for times and amounts. */
+  isTabular?: boolean;
+  align?: 'center' | 'right';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function getTextColor(colors: Colors, tone: TextTone): string {
+  if (tone === 'default') return colors.text;
+  if (tone === 'secondary') return colors.secondaryText;
+  if (tone === 'onPrimary') return colors.onPrimary;
+  return colors.tones[tone].text;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  isTabular = false,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: getTextColor(colors, tone), textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,8 @@
+import type { IconName } from './Icon';
+
+/** Describes a button that a component renders in its own style. */
+export interface Action {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+}
