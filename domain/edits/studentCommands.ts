@@ -52,6 +52,8 @@ export function getDefaultBillFrom(startDate: CalendarDate, today: CalendarDate)
 
 export function addStudent(student: NewStudent): Edit {
   const { id, profile, ratePerLesson, createdAt, status = 'active', importId = null } = student;
+  // An archived student's slots end before they begin: they bill nothing, and unarchiving offers them.
+  const validTo = status === 'archived' ? addDays(student.billFrom, -1) : null;
   return createEdit(`Add ${getFullName(profile)}`, [
     {
       collection: 'students',
@@ -68,7 +70,7 @@ export function addStudent(student: NewStudent): Edit {
     },
     // Slot ids derive from the student id, so repeating this command cannot duplicate a slot.
     ...student.slots.map((pattern, index) =>
-      createSlotWrite(`${id}-${index}`, id, pattern, student.billFrom),
+      createSlotWrite(`${id}-${index}`, id, pattern, student.billFrom, validTo),
     ),
   ]);
 }
@@ -98,6 +100,7 @@ export function createSlotWrite(
   studentId: string,
   pattern: SlotPattern,
   validFrom: CalendarDate,
+  validTo: CalendarDate | null = null,
 ): RecordWrite {
   return {
     collection: 'slots',
@@ -106,7 +109,7 @@ export function createSlotWrite(
       studentId,
       ...pickSlotPattern(pattern),
       validFrom,
-      validTo: null,
+      validTo,
       revisions: [],
       isDeleted: false,
     },

@@ -43,9 +43,12 @@ function stripSignAndCurrency(text: string): { digits: string; isNegative: boole
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/[−–]/g, '-')
-    .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^([^\d(]*)\(([^)]*)\)(\D*)$/, '-$1$2$3')
     .replace(CURRENCY_PATTERN, '$1')
-    .trim();
+    .trim()
+    // "40,-" is a whole amount, and "55-" is how some ledgers write a negative one.
+    .replace(/[.,]-+$/, '')
+    .replace(/^(\d.*?) ?-$/, '-$1');
   return { digits: signedText.replace(/^[-+] ?/, ''), isNegative: signedText.startsWith('-') };
 }
 

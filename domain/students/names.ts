@@ -9,9 +9,14 @@ export function getFullName({
   return `${firstName} ${lastName}`.trim();
 }
 
+const NAME_SUFFIX_PATTERN = /,\s*([JS]r\.?|III?|IV)\s*$/i;
+
 /** Splits "Mia Chen" or "Chen, Mia". Without a comma, the first word is the first name. */
 export function splitFullName(fullName: string): Pick<Student, 'firstName' | 'lastName'> {
-  const [beforeComma = '', ...afterComma] = fullName.split(',').map((part) => part.trim());
+  const [beforeComma = '', ...afterComma] = fullName
+    .replace(NAME_SUFFIX_PATTERN, ' $1')
+    .split(',')
+    .map((part) => part.trim());
   if (afterComma[0]) return { firstName: afterComma.join(' '), lastName: beforeComma };
   const [firstName = '', ...otherNames] = beforeComma.split(/\s+/);
   return { firstName, lastName: otherNames.join(' ') };
