@@ -1,0 +1,99 @@
+import type { CalendarDate } from '../../dates/calendar';
+import { indexColumns } from './columns';
+import type { ColumnMapping, ImportField } from './columns';
+import { findAmbiguousNumber, inferGroupSeparator } from './parsers/amount';
+import type { GroupSeparator } from './parsers/amount';
+import { readDate, splitDateTime } from './parsers/date';
+import type { DateOrder } from './parsers/date';
+import { parseLessonTokens } from './parsers/lessonTokens';
+import { detectClockStyle, isPeriodUncertain } from './parsers/time';
+import type { ClockStyle, ClockTime } from './parsers/time';
+import { toValueText } from './RowReader';
+import { listColumnCells } from './table';
+import type { Table } from './table';
+
+/** How a file writes the values that one cell alone leaves ambiguous. */
+export interface Formats {
+  dateOrder: DateOrder;
+  groupSeparator: GroupSeparator;
+  clockStyle: ClockStyle;
+}
+
+export type FormatAnswers = Partial<Pick<Formats, 'dateOrder' | 'groupSeparator'>>;
+
+/** A date from the file, with what it means under each order. */
+export type AmbiguousDate = { text: string } & Record<DateOrder, CalendarDate>;
+
+export interface FormatDetection {
+  /** Provisional while `ambiguousDate` or `ambiguousNumber` is unanswered. */
+  formats: Formats;
+  /** Non-null if the teacher must choose `dateOrder`. */
+  ambiguousDate: AmbiguousDate | null;
+  /** Non-null if the teacher must choose `groupSeparator`. */
+  ambiguousNumber: string | null;
+  /** Whether some hours from 1 to 7 are taken as the afternoon. */
+  assumesAfternoon: boolean;
+}
+
+/** Decides each format from all the cells that use it. */
+export function detectFormats(table: Table, mapping: ColumnMapping): FormatDetection {
+  const columns = indexColumns(mapping);
+
+  function listCells(...fields: ImportField[]): string[] {
+    return fields.flatMap((field) => listColumnCells(table, columns[field])).map(toValueText);
+  }
+
+  const dates = listCells('startDate', 'nextLesson').map((text) => ({ text, ...readDate(text) }));
+  const dateOrder = findUnanimousValue<DateOrder>(
+    dates.map(({ dayFirst, monthFirst }) => {
+      if (dayFirst && !monthFirst) return 'dayFirst';
+      return monthFirst && !dayFirst ? 'monthFirst' : null;
+    }),
+  );
+  const ambiguousDate = dates.find((date): date is AmbiguousDate =>
+    Boolean(date.dayFirst && date.monthFirst && date.dayFirst !== date.monthFirst),
+  );
+
+  const amountCells = listCells('rate', 'openingBalance');
+  const groupSeparator = findUnanimousValue(amountCells.map(inferGroupSeparator));
+  const ambiguousNumber = amountCells.map(findAmbiguousNumber).find(Boolean);
+
+  const times = [
+    ...listCells('lessonDay', 'lessonTime'),
+    ...listCells('nextLesson').map((text) => splitDateTime(text).timeText),
+  ].flatMap(listClockTimes);
+  const clockStyle = detectClockStyle(times);
+
+  return {
+    formats: {
+      dateOrder: dateOrder ?? 'dayFirst',
+      groupSeparator: groupSeparator ?? ',',
+      clockStyle,
+    },
+    ambiguousDate: dateOrder ? null : (ambiguousDate ?? null),
+    ambiguousNumber: groupSeparator ? null : (ambiguousNumber ?? null),
+    assumesAfternoon: clockStyle === 'unmarked' && times.some(isPeriodUncertain),
+  };
+}
+
+/** Returns the final formats, or null while `detection` has a question that `answers` leaves open. */
+export function resolveFormats(detection: FormatDetection, answers: FormatAnswers): Formats | null {
+  const { formats, ambiguousDate, ambiguousNumber } = detection;
+  const dateOrder = ambiguousDate ? answers.dateOrder : formats.dateOrder;
+  const groupSeparator = ambiguousNumber ? answers.groupSeparator : formats.groupSeparator;
+  return dateOrder && groupSeparator ? { ...formats, dateOrder, groupSeparator } : null;
+}
+
+/** Returns the non-null value that all of `values` agree on, or null if there is none. */
+function findUnanimousValue<Value>(values: readonly (Value | null)[]): Value | null {
+  const [first = null, ...others] = new Set(values.filter((value) => value !== null));
+  return others.length === 0 ? first : null;
+}
+
+function listClockTimes(text: string): ClockTime[] {
+  const tokens = parseLessonTokens(text);
+  if (!tokens.isValid) return [];
+  return tokens.value
+    .filter((token) => token.kind === 'time')
+    .flatMap(({ start, end }) => (end ? [start, end] : [start]));
+}
