@@ -372,6 +372,12 @@ service cloud.firestore {
           && keepsExistingStudent();
       }
 
+      // Each edit creates its receipt in its own batch. A replay would update it, and is denied.
+      match /receipts/{editId} {
+        allow get: if isOwner();
+        allow create: if isRecordWrite(editId, []);
+      }
+
       match /invoices/{invoiceId} {
         allow read: if isOwner() || isParentOfStudent(resource.data.studentId);
       }

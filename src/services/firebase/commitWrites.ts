@@ -1,13 +1,18 @@
 import { arrayRemove, arrayUnion, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 import type { DocumentReference, Firestore } from 'firebase/firestore';
 import type { RecordWrite } from '../../../domain/edits/edit';
+import { addReceipt } from './receipts';
 import { getCollectionRef, getTeacherRef } from './references';
 
-/** Merges `writes` in one batch that also keeps `Teacher.activeStudentIds` in step with them. */
+/**
+ * Merges `writes` in one batch that also creates the edit's receipt and keeps
+ * `Teacher.activeStudentIds` in step with them.
+ */
 export function commitWrites(
   firestore: Firestore,
   teacherId: string,
   writes: readonly RecordWrite[],
+  editId: string,
 ): Promise<void> {
   const batch = writeBatch(firestore);
   const teacherRef = getTeacherRef(firestore, teacherId);
@@ -27,5 +32,6 @@ export function commitWrites(
       mergeFields(teacherRef, { activeStudentIds });
     }
   }
+  addReceipt(batch, firestore, teacherId, editId);
   return batch.commit();
 }

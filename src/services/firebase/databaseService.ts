@@ -5,6 +5,7 @@ import { ServiceError } from '../serviceError';
 import type { FirebaseSdk } from './createFirebaseSdk';
 import { mapErrors } from './errors';
 import { pushWrites } from './pushWrites';
+import { fetchCommitTime } from './receipts';
 import { ServerSnapshots } from './serverSnapshots';
 import { watchCollection } from './watchCollection';
 import { watchStudentChanges } from './watchStudentChanges';
@@ -36,12 +37,14 @@ export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
     watchStudentChanges: (...parameters) =>
       watchStudentChanges(firestore, snapshots, ...parameters),
 
-    async pushWrites(teacherId, writes) {
+    async pushWrites(teacherId, writes, editId) {
       pendingPushCount += 1;
-      const outcome = await pushWrites(sdk, teacherId, writes);
+      const outcome = await pushWrites(sdk, teacherId, writes, editId);
       pendingPushCount -= 1;
       return outcome;
     },
+
+    fetchCommitTime: (teacherId, editId) => fetchCommitTime(firestore, teacherId, editId),
 
     // Restarting the streams keeps resume tokens and queued writes. A healthy, idle connection is
     // left alone, because Firestore may bill a resumed query as a new one.

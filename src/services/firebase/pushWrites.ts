@@ -12,12 +12,13 @@ export async function pushWrites(
   { auth, firestore }: FirebaseSdk,
   teacherId: string,
   writes: readonly RecordWrite[],
+  editId: string,
 ): Promise<PushOutcome> {
   try {
     // The SDK queues a write under the current user and sends it only as that user.
     await auth.authStateReady();
     if (auth.currentUser?.uid !== teacherId) return 'deferred';
-    await commitWrites(firestore, teacherId, writes);
+    await commitWrites(firestore, teacherId, writes, editId);
     return 'committed';
   } catch (error) {
     const code = getFirebaseErrorCode(error);

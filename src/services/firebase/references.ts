@@ -9,7 +9,7 @@ export function getTeacherRef(firestore: Firestore, teacherId: string): Document
 export function getCollectionRef(
   firestore: Firestore,
   teacherId: string,
-  name: Exclude<CollectionName, 'teachers'> | 'messages',
+  name: Exclude<CollectionName, 'teachers'> | 'messages' | 'receipts',
 ): CollectionReference {
   return collection(getTeacherRef(firestore, teacherId), name);
 }

@@ -50,7 +50,7 @@ export function watchCollection(
   );
 }
 
-function toMicroseconds(value: unknown): number {
+export function toMicroseconds(value: unknown): number {
   if (!(value instanceof Timestamp)) throw new Error('syncedAt must be a timestamp.');
   return (
     value.seconds * MICROSECONDS_PER_SECOND +
