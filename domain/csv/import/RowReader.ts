@@ -16,12 +16,14 @@ export type CellParser<Value> = (text: string) => ParseResult<Value>;
 
 /** People write these in place of an absent value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|tb[acd])$/i;
+const EXPONENT_PATTERN = /^-?\d(?:\.\d+)?e[+-]?\d\d?$/i;
 /** No valid value is longer, and the limit bounds the parsers' backtracking. */
 const MAX_VALUE_LENGTH = 300;
 
 /** Prepares a cell for a value parser: plain digits and letters, and '' for a placeholder. */
 export function toValueText(cell: string): string {
   if (PLACEHOLDER_PATTERN.test(cell)) return '';
+  if (EXPONENT_PATTERN.test(cell)) return String(Number(cell));
   return cell.slice(0, MAX_VALUE_LENGTH).normalize('NFKC');
 }
 

@@ -23,7 +23,11 @@ export function readDrafts(table: Table, mapping: ColumnMapping, formats: Format
     email: sortParentFirst(email, table),
     phone: sortParentFirst(phone, table),
   };
-  const rowDrafts = table.rows.map((row) => {
+  // A row with text only in columns that are left out is a remark, not a student.
+  const rows = table.rows.filter(({ cells }) =>
+    mapping.some((field, index) => field && cells[index]),
+  );
+  const rowDrafts = rows.map((row) => {
     const reader = new RowReader(row, mapping);
     if (row.cells.slice(table.titles.length).some(Boolean)) {
       reader.addProblem(
