@@ -11,6 +11,10 @@ const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: IGNORED_PATHS.slice(1),
   setupFiles: ['<rootDir>/test/setup/emulatorEnvironment.ts'],
+  transform: {
+    [`/node_modules/(${PDFKIT_ES_MODULES})/`]: '<rootDir>/test/setup/esModuleTransformer.js',
+    '\\.[jt]sx?$': 'babel-jest',
+  },
   // babel-preset-expo rewrites `process.env.EXPO_PUBLIC_*` to an import of `expo/virtual/env`.
   transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${PDFKIT_ES_MODULES})/)`],
 };
