@@ -33,7 +33,7 @@ function createBrowserRuntime(): Runtime {
   return {
     emulatorHost: window.location.hostname,
     persistence: browserLocalPersistence,
-    device: { ...createBrowserDeviceServices(), clock: createUrlClock() },
+    device: createBrowserDeviceServices(createUrlClock()),
   };
 }
 

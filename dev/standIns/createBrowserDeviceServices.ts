@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import type { NotificationPermission } from '../../src/services/device';
+import type { Clock, NotificationPermission } from '../../src/services/device';
 import { createChimePlayer } from '../../src/services/expo/chimePlayer';
-import { systemClock } from '../../src/services/expo/clock';
 import { haptics } from '../../src/services/expo/haptics';
 import { lifecycle } from '../../src/services/expo/lifecycle';
 import { getRegionSettings } from '../../src/services/expo/region';
@@ -26,17 +25,17 @@ declare global {
 }
 
 /** Combines the production implementations that run in a browser with stand-ins for the rest. */
-export function createBrowserDeviceServices(): DeviceServices {
+export function createBrowserDeviceServices(clock: Clock): DeviceServices {
   const mediaStore = createMemoryMediaStore();
   const push = createRecordingPushGateway({
-    getTimestamp: systemClock.getTimestamp,
+    getTimestamp: clock.getTimestamp,
     permission: getUrlPermission(),
   });
   window.pushGateway = push;
 
   return {
     storage: createIndexedDbStorage(),
-    clock: systemClock,
+    clock,
     connectivity: browserConnectivity,
     lifecycle,
     region: getRegionSettings(),
