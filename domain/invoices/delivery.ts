@@ -1,4 +1,5 @@
-import type { DeliveryMethod, DeliveryOutcome } from '../api/invoices';
+import { INVOICE_BATCH_SIZE } from '../api/invoices';
+import type { DeliveryMethod, DeliveryOutcome, SendInvoicesRequest } from '../api/invoices';
 import type { StudentMonth } from '../billing/monthSummary';
 import { getInvoiceStatus, hasInvoice, isInvoiceCurrent } from './status';
 
@@ -24,4 +25,14 @@ export function findSkipReason(
 export function classifyOutcome(outcome: DeliveryOutcome): 'delivered' | 'skipped' | 'failed' {
   if (outcome === 'emailed' || outcome === 'markedAsSent') return 'delivered';
   return SKIP_REASONS.some((reason) => reason === outcome) ? 'skipped' : 'failed';
+}
+
+/** Splits `request` into calls of at most `INVOICE_BATCH_SIZE` students, in order. */
+export function splitIntoBatches(request: SendInvoicesRequest): SendInvoicesRequest[] {
+  const batches: SendInvoicesRequest[] = [];
+  for (let index = 0; index < request.studentIds.length; index += INVOICE_BATCH_SIZE) {
+    const studentIds = request.studentIds.slice(index, index + INVOICE_BATCH_SIZE);
+    batches.push({ ...request, studentIds });
+  }
+  return batches;
 }

@@ -22,12 +22,12 @@ h1 { font-size: 1.8rem; font-weight: 600; line-height: 1.25; margin-bottom: 0.4r
 .facts .value { font-size: 1.1rem; margin-top: 0.2rem; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
-th, td { padding: 0.6rem 0; text-align: left; vertical-align: top; border-bottom: 1px solid ${COLORS.divider}; }
+th, td { padding: 0.45rem 0; text-align: left; vertical-align: top; border-bottom: 1px solid ${COLORS.divider}; }
 th { white-space: nowrap; }
 .date { width: 18%; padding-right: 1rem; white-space: nowrap; }
 .amount { padding-left: 1rem; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .credit { color: ${COLORS.success}; }
-.summary { width: 25rem; max-width: 100%; margin: 1rem 0 0 auto; break-inside: avoid; }
+.summary { width: 25rem; max-width: 100%; margin: 1rem 0 0 auto; break-inside: avoid; break-before: avoid; }
 .row { display: flex; justify-content: space-between; align-items: baseline; padding: 0.4rem 0; }
 .total { font-size: 1.1rem; font-weight: 600; }
 .due { margin-top: 0.8rem; padding: 1rem 1.4rem 1.2rem; border-radius: 0.8rem; color: ${COLORS.accent}; background: ${COLORS.accentFill}; }
@@ -39,6 +39,7 @@ th { white-space: nowrap; }
 @media screen {
   html { font-size: 14px; background: ${COLORS.backdrop}; }
   body { padding: 12px; }
+  th, td { padding-top: 0.7rem; padding-bottom: 0.7rem; }
   article { max-width: 720px; margin: 0 auto 12px; padding: 24px 20px; border-radius: 12px; background: ${COLORS.paper}; }
 }
 @media screen and (max-width: 520px) {

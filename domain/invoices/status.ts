@@ -67,10 +67,15 @@ export function areChargesEqual(first: InvoiceCharges, second: InvoiceCharges): 
 /** Returns a string that is equal for equal charges. */
 export function serializeCharges({ lines, credits, total }: InvoiceCharges): string {
   return JSON.stringify([
-    lines.map(({ kind, date, label, fee }) => [kind, date, fee, label].join()).sort(),
+    lines.map(serializeLine).sort(),
     credits
       .map(({ sourceMonth, sourceDate, amount }) => [sourceMonth, sourceDate, amount].join())
       .sort(),
     total,
   ]);
+}
+
+/** Returns a string that is equal for lines that print the same. */
+export function serializeLine({ kind, date, label, fee }: InvoiceLine): string {
+  return [kind, date, fee, label].join();
 }

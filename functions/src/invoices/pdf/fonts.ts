@@ -21,6 +21,16 @@ const FONT_FAMILIES = {
 
 type FontFamily = keyof typeof FONT_FAMILIES;
 
+/** The currency signs that no font has. */
+const CURRENCY_SIGN_NAMES = {
+  '৳': 'Tk',
+  '֏': 'AMD',
+  '៛': 'KHR',
+  '؋': 'AFN',
+  '﷼': 'Rial',
+  '⃀': 'KGS',
+};
+
 const KANA_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const HANGUL_PATTERN = /\p{Script=Hangul}/u;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
@@ -41,7 +51,9 @@ export function splitIntoRuns(text: string, weight: FontWeight, locale: string):
   for (const character of visibleText) {
     const family = findFontFamily(character, families, weight);
     const font = getFont(family ?? 'latin', weight);
-    const drawnText = family ? character : transliterate(character, { unknown: '' });
+    const drawnText = family
+      ? character
+      : transliterate(character, { unknown: '', replace: CURRENCY_SIGN_NAMES });
     const lastRun = runs.at(-1);
     if (lastRun?.font === font) lastRun.text += drawnText;
     else runs.push({ text: drawnText, font });

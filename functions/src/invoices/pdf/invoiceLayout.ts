@@ -11,7 +11,7 @@ import type { Column, TextStyle, Typesetter } from './typesetter';
 
 const COLUMN_GAP = 16;
 const SECTION_GAP = 24;
-const CELL_PADDING = 6;
+const CELL_PADDING = 5;
 const TITLE_WIDTH = 140;
 const DATE_WIDTH = 90;
 const AMOUNT_WIDTH = 120;
