@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Figure } from '../../domain/billing/monthSummary';
 import type { CalendarDate, Month } from '../../domain/dates/calendar';
@@ -26,6 +27,8 @@ export type RootStackParams = {
   ResetPassword: { email: string } | undefined;
   // Signed in without a role
   FinishSetup: undefined;
+  // Teacher, until the studio has loaded
+  FirstSync: undefined;
   // Teacher
   TeacherTabs: NavigatorScreenParams<TeacherTabParams> | undefined;
   DayList: { date: CalendarDate };
@@ -78,6 +81,11 @@ export type RootStackParams = {
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,
   Name
+>;
+
+export type TeacherTabProps<Name extends keyof TeacherTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TeacherTabParams, Name>,
+  NativeStackScreenProps<RootStackParams>
 >;
 
 declare global {

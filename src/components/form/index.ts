@@ -1,7 +1,7 @@
 export { AmountField } from './AmountField';
 export * from './controlledFields';
 export { DateField } from './DateField';
-export { INPUT_PROPS } from './inputProps';
+export { createNextKeyProps, INPUT_PROPS } from './inputProps';
 export * from './inputSchemas';
 export { TimeField } from './TimeField';
 export { usePickerState } from './usePickerState';

@@ -7,3 +7,10 @@ export const INPUT_PROPS = {
   phone: { inputMode: 'tel', autoComplete: 'off' },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
 } as const satisfies Record<string, TextInputProps>;
+
+/** Makes the return key call `focusNextField` without closing the keyboard. */
+export function createNextKeyProps(
+  focusNextField: () => void,
+): Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}

@@ -15,12 +15,14 @@ export function PortalProvider({ children }: { children: ReactNode }): ReactElem
   const entries = Object.entries(nodesById);
   return (
     <SetNodesContext value={setNodesById}>
-      <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
-        {children}
+      <View collapsable={false} style={styles.content}>
+        <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        {entries.map(([id, node]) => (
+          <Fragment key={id}>{node}</Fragment>
+        ))}
       </View>
-      {entries.map(([id, node]) => (
-        <Fragment key={id}>{node}</Fragment>
-      ))}
     </SetNodesContext>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import type { Action } from './action';
+import { BackButton } from './BackButton';
 import { Button } from './Button';
 import { HeaderBar } from './HeaderBar';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import type { ScreenProps } from './Screen';
-import { useGoBack } from './useGoBack';
 
 interface StackScreenProps extends ScreenProps {
   title?: string;
@@ -20,18 +20,18 @@ interface StackScreenProps extends ScreenProps {
 export function StackScreen({
   title,
   action,
-  backIcon = 'arrow-back',
+  backIcon,
   ...screenProps
 }: StackScreenProps): ReactElement {
-  const goBack = useGoBack();
-  const backButton = (
-    <IconButton icon={backIcon} accessibilityLabel="Back" onPress={goBack} style={styles.back} />
-  );
   return (
     <Screen
       {...screenProps}
       header={
-        <HeaderBar title={title} left={backButton} right={action && <HeaderAction {...action} />} />
+        <HeaderBar
+          title={title}
+          left={<BackButton icon={backIcon} />}
+          right={action && <HeaderAction {...action} />}
+        />
       }
     />
   );
@@ -45,8 +45,7 @@ function HeaderAction({ label, icon, onPress }: Action): ReactElement {
   );
 }
 
-// The negative margins align the glyphs, not their touch targets, with the content's edges.
 const styles = StyleSheet.create({
-  back: { marginLeft: -spacing.md },
+  // Aligns the glyph, not its touch target, with the content's edge.
   action: { marginRight: -spacing.md },
 });

@@ -1,5 +1,6 @@
 export type { Action } from './action';
 export { Avatar } from './Avatar';
+export { BackButton } from './BackButton';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';

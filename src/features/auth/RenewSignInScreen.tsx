@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { FormTextField } from '../../components/form';
+import { Banner, Button, useGoBack, useToast } from '../../components/ui';
+import { useServerAction } from '../../components/useServerAction';
+import { useSession, useSessionActions } from '../../store/sessionHooks';
+import { AuthScreen } from './AuthScreen';
+import { ACCOUNT_FIELD_PROPS, describePasswordReset, passwordInputSchema } from './credentials';
+import { useSignOut } from './useSignOut';
+
+const renewalSchema = z.object({ password: passwordInputSchema });
+
+/** Renews an expired sign-in while the account's data and unsent edits stay on the device. */
+export function RenewSignInScreen(): ReactElement {
+  const session = useSession();
+  const email = 'user' in session ? session.user.email : '';
+  const goBack = useGoBack();
+  const signOut = useSignOut();
+  const showToast = useToast();
+  const { renewSignIn, sendPasswordReset } = useSessionActions();
+  const renewal = useServerAction();
+  const passwordReset = useServerAction({ showsErrorToast: true });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(renewalSchema),
+    defaultValues: { password: '' },
+  });
+  const submit = handleSubmit(async ({ password }) => {
+    if (await renewal.runAction(() => renewSignIn(password))) goBack();
+  });
+
+  async function requestPasswordReset(): Promise<void> {
+    if (await passwordReset.runAction(() => sendPasswordReset(email))) {
+      showToast({ message: describePasswordReset(email) });
+    }
+  }
+
+  return (
+    <AuthScreen
+      title="Sign in again"
+      subtitle={`Type the password for ${email}. Everything on this phone stays as it is.`}
+      actions={<Button label="Sign out" variant="plain" onPress={signOut} />}
+    >
+      <Banner tone="red" message={renewal.errorMessage} />
+      <FormTextField
+        control={control}
+        name="password"
+        {...ACCOUNT_FIELD_PROPS.password}
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <Button label="Sign in" isLoading={renewal.isPending} onPress={submit} />
+      <Button
+        label="Email me a reset link"
+        variant="tonal"
+        isLoading={passwordReset.isPending}
+        onPress={requestPasswordReset}
+      />
+    </AuthScreen>
+  );
+}

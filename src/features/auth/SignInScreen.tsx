@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod/mini';
+import { createNextKeyProps, emailInputSchema, FormTextField } from '../../components/form';
+import { Banner, Button, Columns } from '../../components/ui';
+import { useServerAction } from '../../components/useServerAction';
+import type { ScreenProps } from '../../navigation/types';
+import { useSessionActions } from '../../store/sessionHooks';
+import { spacing } from '../../theme';
+import { AuthScreen } from './AuthScreen';
+import { ACCOUNT_FIELD_PROPS, passwordInputSchema } from './credentials';
+
+const signInSchema = z.object({ email: emailInputSchema, password: passwordInputSchema });
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { signIn } = useSessionActions();
+  const { runAction, isPending, errorMessage } = useServerAction();
+  const { control, handleSubmit, getValues, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = handleSubmit(({ email, password }) => runAction(() => signIn(email, password)));
+
+  return (
+    <AuthScreen
+      isHome
+      title="Ledgerline"
+      subtitle="Lessons and tuition, in one place"
+      actions={
+        <Columns>
+          <Button
+            label="Start a studio"
+            variant="surface"
+            onPress={() => navigation.navigate('SignUp')}
+            style={styles.alternative}
+          />
+          <Button
+            label="Join with code"
+            variant="surface"
+            onPress={() => navigation.navigate('JoinWithCode')}
+            style={styles.alternative}
+          />
+        </Columns>
+      }
+    >
+      <Banner tone="red" message={errorMessage} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...ACCOUNT_FIELD_PROPS.email}
+        {...createNextKeyProps(() => setFocus('password'))}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        {...ACCOUNT_FIELD_PROPS.password}
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <Button
+        label="Forgot password?"
+        variant="plain"
+        size="small"
+        onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+        style={styles.forgotPassword}
+      />
+      <Button label="Sign in" isLoading={isPending} onPress={submit} />
+    </AuthScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  alternative: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Banner, EmptyState, StackScreen, useGoBack } from '../../components/ui';
+import { useSyncStatus } from '../../store/studioHooks';
+import { ConflictNoticeCard } from './ConflictNoticeCard';
+
+export function ConflictNoticesScreen(): ReactElement {
+  const goBack = useGoBack();
+  const { conflictNotices } = useSyncStatus();
+  return (
+    <StackScreen title="Not synced">
+      {conflictNotices.length === 0 ? (
+        <EmptyState
+          icon="cloud-done"
+          tone="green"
+          title="Nothing to review"
+          hint="If a change can’t be synced, what you entered is kept here."
+          action={{ label: 'Done', onPress: goBack }}
+        />
+      ) : (
+        <Banner
+          tone="amber"
+          message="These changes were refused and undone. That can happen when another phone changed the same thing or the free plan is full. What you entered is kept below."
+        />
+      )}
+      {conflictNotices.map((notice) => (
+        <ConflictNoticeCard key={notice.id} notice={notice} />
+      ))}
+    </StackScreen>
+  );
+}
