@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { InvoiceDocument } from '../../../domain/invoices/document';
+import { renderInvoicesHtml } from '../../../domain/invoices/html';
+import { Button, Columns, StackScreen } from '../../components/ui';
+import { useServices } from '../../store/StoresProvider';
+import { spacing } from '../../theme';
+import { useInvoiceOutput } from './useInvoiceOutput';
+
+interface InvoiceViewerProps {
+  title: string;
+  documents: readonly InvoiceDocument[];
+  /** Stays above the document. */
+  header?: ReactNode;
+  /** Replaces the Print and Share buttons. */
+  footer?: ReactNode;
+}
+
+/** A whole screen that shows the HTML that Print and Share use. It needs no studio, so parents use it too. */
+export function InvoiceViewer({
+  title,
+  documents,
+  header,
+  footer,
+}: InvoiceViewerProps): ReactElement {
+  const { HtmlPreview } = useServices();
+  const { html } = useMemo(() => renderInvoicesHtml(documents), [documents]);
+  return (
+    <StackScreen
+      title={title}
+      isScrollable={false}
+      footer={footer ?? <OutputButtons documents={documents} />}
+    >
+      {!!header && <View style={styles.header}>{header}</View>}
+      <HtmlPreview html={html} accessibilityLabel="Invoice preview" />
+    </StackScreen>
+  );
+}
+
+function OutputButtons({ documents }: Pick<InvoiceViewerProps, 'documents'>): ReactElement {
+  const { printInvoices, shareInvoices, isPending } = useInvoiceOutput(() => documents);
+  return (
+    <Columns>
+      <Button
+        label="Print"
+        icon="print"
+        variant="tonal"
+        isDisabled={isPending}
+        onPress={printInvoices}
+      />
+      <Button label="Share PDF" icon="ios-share" isDisabled={isPending} onPress={shareInvoices} />
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});
