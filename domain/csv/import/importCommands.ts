@@ -22,8 +22,6 @@ export interface ImportContext {
 
 export interface ImportSummary {
   importId: string;
-  /** Epoch milliseconds. */
-  createdAt: number;
   students: StudentRecords[];
   /** A student who has other records by now. The import can be undone only while this is null. */
   blockingStudent: Student | null;
@@ -51,18 +49,23 @@ export function importStudents(
   });
 }
 
-/** Summarizes the most recent import that still has students on the roster. */
-export function findLatestImport(studio: Studio): ImportSummary | null {
-  const allStudents = [...studio.students.values()];
+export function summarizeImport(studio: Studio, importId: string): ImportSummary {
+  const students = [...studio.students.values()].filter(
+    ({ student }) => student.importId === importId,
+  );
+  return { importId, students, blockingStudent: students.find(hasOtherRecords)?.student ?? null };
+}
+
+/** Finds the most recent import that still has students on the roster. */
+export function findLatestImport(
+  studio: Studio,
+): (ImportSummary & Pick<Student, 'createdAt'>) | null {
   let latest: Student | undefined;
-  for (const { student } of allStudents) {
+  for (const { student } of studio.students.values()) {
     if (student.importId && (!latest || student.createdAt > latest.createdAt)) latest = student;
   }
   if (!latest?.importId) return null;
-  const { importId, createdAt } = latest;
-  const students = allStudents.filter(({ student }) => student.importId === importId);
-  const blockingStudent = students.find(hasOtherRecords)?.student ?? null;
-  return { importId, createdAt, students, blockingStudent };
+  return { ...summarizeImport(studio, latest.importId), createdAt: latest.createdAt };
 }
 
 /** Deletes the students of an import together with their slots and opening balances. */

@@ -37,13 +37,15 @@ export type PreviewEntry = { draft: StudentDraft } & (
   | { kind: 'ready'; student: ImportedStudent; isOverLimit: boolean; hasNamesake: boolean }
   | { kind: 'invalid'; problems: Problem[]; missingFields: DefaultableField[] }
   | { kind: 'duplicate'; existingStatus: Student['status'] }
-  | { kind: 'excluded' }
+  | { kind: 'excluded'; problems: Problem[] }
 );
 
 export interface ImportPreview {
   entries: PreviewEntry[];
   /** The students that importing saves. */
   students: ImportedStudent[];
+  /** The number of students that problems or missing values keep out. */
+  invalidCount: number;
   /** The number of active students that the plan's limit turns into archived ones. */
   overLimitCount: number;
   /** The number of new students whose rows lack each value, whether or not it has a default. */
@@ -65,16 +67,18 @@ export function previewImport(
   const entries = drafts.map((draft): PreviewEntry => {
     const existing = roster.findSamePerson({ ...draft, sourceId: null });
     if (existing) return { kind: 'duplicate', draft, existingStatus: existing.status };
-    if (options.excludedRowNumbers.has(draft.rowNumber)) return { kind: 'excluded', draft };
 
-    const absentFields = listAbsentFields(draft);
-    for (const field of absentFields) missingCounts[field] += 1;
-    const missingFields = absentFields.filter((field) => options.defaults[field] === null);
     const { slots, problems: slotProblems } = completeSlots(
       draft.slots,
       options.defaults.lengthMin,
     );
     const problems = [...draft.problems, ...slotProblems];
+    if (options.excludedRowNumbers.has(draft.rowNumber))
+      return { kind: 'excluded', draft, problems };
+
+    const absentFields = listAbsentFields(draft);
+    for (const field of absentFields) missingCounts[field] += 1;
+    const missingFields = absentFields.filter((field) => options.defaults[field] === null);
     const student = createStudent(draft, slots, options);
     if (!student || problems.length > 0 || missingFields.length > 0) {
       return { kind: 'invalid', draft, problems, missingFields };
@@ -91,6 +95,7 @@ export function previewImport(
   return {
     entries,
     students: entries.flatMap((entry) => (entry.kind === 'ready' ? [entry.student] : [])),
+    invalidCount: entries.filter(({ kind }) => kind === 'invalid').length,
     overLimitCount: Math.max(activeCount - options.remainingStudentCount, 0),
     missingCounts,
   };
