@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { getLedger, getLedgerMonth, listUnpaidMonths } from '../billing/ledger';
+import type { StudentMonth } from '../billing/monthSummary';
 import { addDays } from '../dates/calendar';
 import type { CalendarDate, Month } from '../dates/calendar';
 import { sumBy } from '../lists';
@@ -9,7 +10,7 @@ import type { Invoice } from '../records/invoice';
 import { teacherSettingsSchema } from '../records/teacher';
 import type { Teacher } from '../records/teacher';
 import { getFullName } from '../students/names';
-import type { StudentRecords } from '../studio/studio';
+import type { StudentRecords, Studio } from '../studio/studio';
 import { buildInvoiceCharges, createInvoiceId, getInvoiceStatus, isInvoiceCurrent } from './status';
 
 /**
@@ -95,6 +96,17 @@ export function buildCurrentDocument(
   const unsentFields = { number: 0, sentAt: 0, sentTo: null };
   const invoice = { ...buildNextRevision(teacher, records, month, today), ...unsentFields };
   return { ...buildIssuedDocument(teacher, records, invoice, today), issue: null };
+}
+
+export function buildCurrentDocuments(
+  studio: Studio,
+  studentMonths: readonly StudentMonth[],
+  today: CalendarDate,
+): InvoiceDocument[] {
+  return studentMonths.flatMap(({ student, ledgerMonth }) => {
+    const records = studio.students.get(student.id);
+    return records ? [buildCurrentDocument(studio.teacher, records, ledgerMonth.month, today)] : [];
+  });
 }
 
 /** Builds the snapshot that issuing `month` on `today` stores, without its number and delivery. */

@@ -12,6 +12,8 @@ import {
 
 export const MAX_INVOICE_DUE_DAYS = 90;
 
+const DUE_DAYS_MESSAGE = `Type a number of days from 0 to ${MAX_INVOICE_DUE_DAYS}.`;
+
 /** The fields of `teachers/{uid}` that the teacher edits. */
 export const teacherSettingsSchema = z.object({
   studioName: createRequiredTextSchema(MAX_LENGTH.name, 'Give your studio a name.'),
@@ -25,7 +27,9 @@ export const teacherSettingsSchema = z.object({
   chimeMin: z.literal([5, 10]),
   contactEmail: z.nullable(emailSchema),
   contactPhone: z.nullable(createTextSchema(MAX_LENGTH.phone)),
-  invoiceDueDays: z.int().check(z.gte(0), z.lte(MAX_INVOICE_DUE_DAYS)),
+  invoiceDueDays: z
+    .int(DUE_DAYS_MESSAGE)
+    .check(z.gte(0, DUE_DAYS_MESSAGE), z.lte(MAX_INVOICE_DUE_DAYS, DUE_DAYS_MESSAGE)),
   paymentInstructions: createTextSchema(MAX_LENGTH.note),
 });
 
