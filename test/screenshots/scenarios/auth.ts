@@ -1,13 +1,59 @@
+import { getAuth } from 'firebase-admin/auth';
+import { createLogin } from '../../browser/harness/seedAccounts';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'sign in',
     session: 'signedOut',
-    async run({ page, capture, teacher, signIn }) {
-      await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+    expectedMessages: [/status of 400/],
+    async run({ page, capture, teacher }) {
+      const signInButton = page.getByRole('button', { name: 'Sign in', exact: true });
+      await signInButton.waitFor();
       await capture('sign-in');
-      await signIn(teacher);
+      await page.getByLabel('Email').fill(teacher.email);
+      await page.getByLabel('Password', { exact: true }).fill('wrong-password');
+      await signInButton.click();
+      await page.getByText('That email and password don’t match.').waitFor();
+      await capture('sign-in-error');
+    },
+  },
+  {
+    name: 'sign up',
+    session: 'signedOut',
+    async run({ page, capture }) {
+      await page.getByRole('button', { name: 'Start a studio' }).click();
+      await page.getByLabel('Studio name').waitFor();
+      await capture('sign-up');
+      await page.getByRole('button', { name: 'Create studio' }).click();
+      await page.getByText('Give your studio a name.').waitFor();
+      await capture('sign-up-errors');
+    },
+  },
+  {
+    name: 'reset password',
+    session: 'signedOut',
+    async run({ page, capture, teacher }) {
+      await page.getByLabel('Email').fill(teacher.email);
+      await page.getByRole('button', { name: 'Forgot password?' }).click();
+      await page.getByText('Reset your password').waitFor();
+      await capture('reset-password');
+      await page.getByRole('button', { name: 'Send reset link' }).click();
+      await page.getByText('Check your email').waitFor();
+      await capture('reset-password-sent');
+    },
+  },
+  {
+    name: 'finish setup',
+    session: 'signedOut',
+    async run({ page, capture }) {
+      const login = createLogin('unfinished');
+      await getAuth().createUser(login);
+      await page.getByLabel('Email').fill(login.email);
+      await page.getByLabel('Password', { exact: true }).fill(login.password);
+      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+      await page.getByText('One more step').waitFor();
+      await capture('finish-setup');
     },
   },
 ];

@@ -1,0 +1,98 @@
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Children } from 'react';
+import type { ReactElement } from 'react';
+import { ActionSheetIOS, Linking, Platform } from 'react-native';
+import type { RootStackParams } from '../../src/navigation/types';
+
+type Label = string | RegExp;
+
+/** Runs `callback`, then the promise callbacks and renders that follow from it. */
+export async function actAsync(callback: () => unknown) {
+  await act(async () => {
+    await callback();
+  });
+}
+
+/** Waits for the one visible control whose accessibility label matches, and presses it. */
+export async function press(label: Label) {
+  const control = await screen.findByLabelText(label);
+  await actAsync(() => fireEvent.press(control));
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function typeText(label: Label, text: string) {
+  const input = await screen.findByLabelText(label);
+  await actAsync(() => fireEvent.changeText(input, text));
+}
+
+export async function toggleSwitch(label: Label) {
+  const control = await screen.findByRole('switch', { name: label });
+  await actAsync(() => fireEvent(control, 'valueChange', !control.props.value));
+}
+
+export async function openTab(label: string) {
+  const tab = await screen.findByRole('tab', { name: new RegExp(`^${label}(,|$)`) });
+  await actAsync(() => fireEvent.press(tab));
+}
+
+/** Chooses `optionLabel` in the `SelectField` labelled `label`, as each platform presents it. */
+export async function selectOption(label: string, optionLabel: string) {
+  const isWheel = Platform.OS === 'ios';
+  if (isWheel) await press(label);
+  const pickerLabel = isWheel ? `${label} options` : label;
+  await screen.findAllByLabelText(pickerLabel);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .findLast(({ props }) => props.accessibilityLabel === pickerLabel)!;
+  const items = Children.toArray(picker.props.children) as ReactElement<{
+    label: string;
+    value: number;
+  }>[];
+  const item = items.find(({ props }) => props.label === optionLabel);
+  if (!item) throw new Error(`The field "${label}" has no option "${optionLabel}".`);
+  await actAsync(() => picker.props.onValueChange(item.props.value));
+  if (isWheel) await press('Done');
+}
+
+function isActionMenu({ props }: { props: object }) {
+  return 'cancelButtonIndex' in props;
+}
+
+/** Presses the control labelled `label`, then `itemLabel` in the action menu that it opens. */
+export async function chooseMenuItem(label: Label, itemLabel: string) {
+  if (Platform.OS !== 'ios') {
+    await press(label);
+    await press(itemLabel);
+    // The library reports the choice after its closing animation.
+    await waitFor(() => expect(screen.UNSAFE_root.findAll(isActionMenu)).toHaveLength(0));
+    return;
+  }
+  const showMenu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
+  await press(label);
+  const [{ options }, onSelect] = showMenu.mock.lastCall!;
+  showMenu.mockRestore();
+  if (!options.includes(itemLabel)) throw new Error(`The menu has no item "${itemLabel}".`);
+  await actAsync(() => onSelect(options.indexOf(itemLabel)));
+}
+
+/** Opens a route directly, for a test that is not about the way there. */
+export async function openRoute<Name extends keyof RootStackParams>(
+  name: Name,
+  params?: RootStackParams[Name],
+) {
+  const [homeScreen] = screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation);
+  await actAsync(() => homeScreen!.props.navigation.navigate(name, params));
+}
+
+/** Delivers a deep link to the running app. */
+export async function openLink(url: string) {
+  const [, onUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await actAsync(() => onUrl({ url }));
+}
+
+export async function signIn({ email, password }: { email: string; password: string }) {
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await press('Sign in');
+}
