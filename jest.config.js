@@ -35,7 +35,7 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', '(?!(firebase|@firebase|'),
+      packagePattern.replace('(?!(', '(?!(firebase|@firebase|uuid|'),
       ...otherPatterns,
     ],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@firebase/firestore$': FIRESTORE_NODE_BUILD },
