@@ -36,6 +36,7 @@ export class SessionController {
   private isOnline = true;
   private hasProfileError = false;
   private isSetupHidden = false;
+  private isClearingPending = false;
   private isDisposed = false;
   private lastTask: Promise<void> = Promise.resolve();
   private profileSubscription: RetryingSubscription<UserProfile | null> | null = null;
@@ -54,7 +55,7 @@ export class SessionController {
       if (!this.account) {
         const { account, signUp, isSigningOut } = await readSession(this.services.storage);
         this.signUp = signUp;
-        if (isSigningOut) await this.clearDevice();
+        if (isSigningOut) await this.finishSignOut();
         else if (account) await this.openAccount(account);
       }
       this.unsubscribeFromAuth?.();
@@ -144,6 +145,8 @@ export class SessionController {
     const isSameUser = previous?.user.uid === uid;
     // The server removes a profile only when it deletes the account.
     if (isSameUser && previous.profile && !account.profile) return this.endSession();
+    // What a failed sign-out left behind is incomplete, and must not be opened.
+    if (this.isClearingPending) await this.clearDevice();
     if (previous && !isSameUser) {
       await this.closeAccount();
       await clearRemindersAndMedia(this.services);
@@ -175,18 +178,24 @@ export class SessionController {
     this.handleAuthUser(null);
     this.signUp = null;
     await this.closeAccount();
+    await this.finishSignOut();
+  }
+
+  private async finishSignOut(): Promise<void> {
+    this.isClearingPending = true;
+    await this.services.auth.signOut();
     await this.clearDevice();
   }
 
   private async clearDevice(): Promise<void> {
-    await this.services.auth.signOut();
     await clearRemindersAndMedia(this.services);
     await clearStorage(this.services.storage);
+    this.isClearingPending = false;
   }
 
   private storeSession(): Promise<void> {
-    const { account, signUp } = this;
-    return writeSession(this.services.storage, { account, signUp, isSigningOut: false });
+    const { account, signUp, isClearingPending: isSigningOut } = this;
+    return writeSession(this.services.storage, { account, signUp, isSigningOut });
   }
 
   private publishSession(): void {
@@ -195,7 +204,8 @@ export class SessionController {
     const previous = this.state.getState();
     if (JSON.stringify(session) !== JSON.stringify(previous)) this.state.setState(session, true);
     const isAuthenticated = this.account !== null && this.account.user.uid === this.authUser?.uid;
-    this.studioStore.setConnectionState({ isAuthenticated, isOnline: this.isOnline });
+    const isExpired = this.authUser === null;
+    this.studioStore.setConnectionState({ isAuthenticated, isExpired, isOnline: this.isOnline });
   }
 
   private deriveSession(): Session {

@@ -10,12 +10,17 @@ import type { ConnectionState, StudioSync, SyncServices } from '../sync/studioSy
 import { waitForState } from './waitForState';
 
 /** `flushEdits` fails when no edit leaves the queue for this long. */
-export const FLUSH_TIMEOUT_MS = 20_000;
+const FLUSH_TIMEOUT_MS = 20_000;
 
 /** `failed` means that the first sync met an error. It is retried automatically. */
 export type StudioLoadState = 'loading' | 'failed' | 'ready';
 
-export interface StudioState extends ConnectionState {
+interface SessionConnection extends ConnectionState {
+  /** False while Auth is still restoring its user, when `isAuthenticated` is false too. */
+  isExpired: boolean;
+}
+
+export interface StudioState extends SessionConnection {
   studio: Studio | null;
   loadState: StudioLoadState;
   pendingEditCount: number;
@@ -40,7 +45,7 @@ export interface StudioStore {
   open(uid: string): Promise<void>;
   /** Resolves when no storage write is running. */
   close(): Promise<void>;
-  setConnectionState(connectionState: ConnectionState): void;
+  setConnectionState(connectionState: SessionConnection): void;
 }
 
 const CLOSED_STATE = {
@@ -50,6 +55,7 @@ const CLOSED_STATE = {
   conflictNotices: [],
   hasUnreadableQueue: false,
   isAuthenticated: false,
+  isExpired: false,
 } satisfies Partial<StudioState>;
 
 export function createStudioStore(services: SyncServices): StudioStore {
@@ -84,10 +90,11 @@ export function createStudioStore(services: SyncServices): StudioStore {
       const flushedSync = sync;
       for (let current = state.getState(); current.pendingEditCount > 0;) {
         if (!current.isOnline) throw new ServiceError('offline');
+        if (current.isExpired) throw new ServiceError('unauthenticated');
         const { pendingEditCount } = current;
         current = await waitForState(
           state,
-          (next) => next.pendingEditCount < pendingEditCount || !next.isOnline,
+          (next) => next.pendingEditCount < pendingEditCount || !next.isOnline || next.isExpired,
           FLUSH_TIMEOUT_MS,
         );
         if (sync !== flushedSync) throw new ServiceError('unauthenticated');

@@ -83,7 +83,7 @@ export class RecordCache {
     return COLLECTION_NAMES.every((collection) => this.cursors[collection]);
   }
 
-  /** Stores the `entries` that are newer than their cached copies, and returns those. */
+  /** Stores the `entries` that are not older than their cached copies, and returns those. */
   mergeReport(
     collection: CollectionName,
     entries: readonly PulledRecord[],
@@ -94,10 +94,12 @@ export class RecordCache {
     const newSyncedAts: number[] = [];
     const latestSyncedAt = this.cursors[collection]?.latestSyncedAts[0] ?? 0;
     for (const entry of [...entries].sort((first, second) => first.syncedAt - second.syncedAt)) {
-      const isNew = entry.syncedAt > (shards.getEntry(entry.record.id)?.syncedAt ?? -1);
+      const cachedSyncedAt = shards.getEntry(entry.record.id)?.syncedAt ?? 0;
       // After an interrupted write, the shards can be ahead of the cursor.
-      if (isNew || entry.syncedAt > latestSyncedAt) newSyncedAts.push(entry.syncedAt);
-      if (!isNew) continue;
+      if (entry.syncedAt > Math.min(cachedSyncedAt, latestSyncedAt))
+        newSyncedAts.push(entry.syncedAt);
+      // Two writes can share a timestamp, so an equal one replaces the cached copy.
+      if (entry.syncedAt < cachedSyncedAt) continue;
       shards.setEntry(entry);
       newEntries.push(entry);
     }
