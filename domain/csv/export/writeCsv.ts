@@ -8,6 +8,7 @@ export type CsvCell = string | null | { amount: Amount };
 
 /** Excel reads a file as UTF-8 only if it starts with this mark. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const DECIMAL_COMMA_PATTERN = /^-?\d+,\d\d$/;
 
 /** Writes `rows` as spreadsheets expect them in a locale with `decimalSeparator`. */
 export function writeCsv(rows: readonly (readonly CsvCell[])[], decimalSeparator: string): string {
@@ -15,7 +16,7 @@ export function writeCsv(rows: readonly (readonly CsvCell[])[], decimalSeparator
   const csv = Papa.unparse(textRows, {
     delimiter: decimalSeparator === ',' ? ';' : ',',
     // Quotes stop a spreadsheet that splits on another delimiter from starting a cell mid-text.
-    quotes: (text: string) => /[,;\t]/.test(text),
+    quotes: (text: string) => /[,;\t]/.test(text) && !DECIMAL_COMMA_PATTERN.test(text),
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
