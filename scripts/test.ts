@@ -11,6 +11,9 @@ const DOMAIN_TIME_ZONES = ['Pacific/Auckland', 'America/Los_Angeles'];
 /** Half of the cores stay free for the emulators. */
 const WORKER_COUNT = Math.max(2, Math.floor(availableParallelism() / 2));
 
+/** Saturates the Firestore emulator, so it runs alone and last. */
+const LOAD_TEST_PATTERN = '/test/simulation/emulator';
+
 function runJest(args: string[], env: Record<string, string> = {}): Promise<void> {
   return runProcess('jest', [`--maxWorkers=${WORKER_COUNT}`, ...args], { env });
 }
@@ -18,7 +21,13 @@ function runJest(args: string[], env: Record<string, string> = {}): Promise<void
 runScript(async () => {
   const CHROMIUM_PATH = getChromiumPath();
   await startEmulators('test');
-  await runJest(['--selectProjects', 'node', 'ios', 'android']);
+  await runJest([
+    `--testPathPattern=^(?!.*${LOAD_TEST_PATTERN})`,
+    '--selectProjects',
+    'node',
+    'ios',
+    'android',
+  ]);
 
   for (const timeZone of DOMAIN_TIME_ZONES) {
     console.log(`\nDomain tests under TZ=${timeZone}`);
@@ -27,4 +36,5 @@ runScript(async () => {
 
   await startTestMetro();
   await runJest(['--selectProjects', 'browser'], { CHROMIUM_PATH });
+  await runJest([`--testPathPattern=${LOAD_TEST_PATTERN}`]);
 });
