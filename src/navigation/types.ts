@@ -47,8 +47,19 @@ export type RootStackParams = {
   StudentNotes: { studentId: string };
   ImportStudents: undefined;
   PaymentBreakdown: { month: Month; figure: Figure };
+  /**
+   * `paymentId` edits that payment. `month` is the month on the Payments tab, where saving returns.
+   * `amountsByStudentId` prefills a split between the siblings of `studentId`.
+   */
   PaymentForm:
-    { paymentId?: string; studentId?: string; month?: Month; amount?: Amount } | undefined;
+    | {
+        paymentId?: string;
+        studentId?: string;
+        month?: Month;
+        amount?: Amount;
+        amountsByStudentId?: Record<string, Amount>;
+      }
+    | undefined;
   RefundForm: { paymentId: string };
   AdjustmentForm: { adjustmentId?: string; studentId?: string; month?: Month } | undefined;
   WhoOwes: undefined;
