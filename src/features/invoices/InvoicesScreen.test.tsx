@@ -1,0 +1,236 @@
+import { screen } from '@testing-library/react-native';
+import { sendInvoicesCallable } from '../../../domain/api/invoices';
+import type { DeliveryOutcome } from '../../../domain/api/invoices';
+import { moveOccurrence } from '../../../domain/edits/lessonCommands';
+import { actAsync, openRoute, press, selectOption, typeText } from '../../../test/app/drivers';
+import { renderApp } from '../../../test/app/renderApp';
+import { TestStudio } from '../../../test/builders/testStudio';
+import { ServiceError } from '../../services/serviceError';
+
+type GetOutcome = (studentId: string) => DeliveryOutcome | Promise<DeliveryOutcome>;
+
+/** Creates Ben Chen and Mia Chen, who have parent emails. */
+function createStudio() {
+  return new TestStudio()
+    .addStudent({ parentEmail: 'wei@example.com' })
+    .addStudent({ id: 'ben', firstName: 'Ben', parentEmail: 'ann@example.com' });
+}
+
+async function openInvoices(studio = createStudio(), getOutcome: GetOutcome = () => 'emailed') {
+  const app = await renderApp({ studio });
+  app.backend.registerHandler(sendInvoicesCallable, ({ studentIds }) =>
+    Promise.all(
+      studentIds.map(async (studentId) => ({ studentId, outcome: await getOutcome(studentId) })),
+    ),
+  );
+  await openRoute('Invoices');
+  return { ...app, listRequests: () => app.backend.functionCalls.map(({ request }) => request) };
+}
+
+async function sendInvoices(label = /^Send \d+ invoices$/) {
+  await press(label);
+  await press('Send now');
+}
+
+test('shows each status and what changed', async () => {
+  const studio = createStudio();
+  for (const id of ['Ava', 'Kai', 'Zoe']) studio.addStudent({ id, firstName: id });
+  for (const id of ['mia', 'Ava', 'Kai', 'Zoe']) studio.issueInvoice('2027-03', id);
+  studio.recordPayment(20000, '2027-03', 'Ava');
+  studio.recordPayment(4000, '2027-03', 'Kai');
+  studio.applyEdits(
+    moveOccurrence(studio.getStudio(), studio.getLesson('2027-03-30'), '2027-04-01', '16:00'),
+  );
+
+  await openInvoices(studio);
+
+  expect(
+    screen.getAllByLabelText(/ Chen, .*\$/).map(({ props }) => props.accessibilityLabel),
+  ).toEqual([
+    'Ava Chen, 5 lessons · sent Mar 31, $200, Paid',
+    'Ben Chen, 5 lessons, $200, Draft',
+    'Kai Chen, 5 lessons · sent Mar 31, $200, Partly paid',
+    'Mia Chen, Mar 30 moved to April, $160, Needs reissue',
+    'Zoe Chen, 5 lessons · sent Mar 31, $200, Sent',
+  ]);
+});
+
+test('a month before the first lesson has nothing to bill', async () => {
+  await openInvoices();
+
+  await press('Previous month');
+
+  expect(screen.getByText('Nothing to bill in February')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Print')).toBeNull();
+});
+
+test('sends only the chosen student and month', async () => {
+  const app = await openInvoices();
+  await press('Next month');
+  await press('One student');
+  await selectOption('Student', 'Mia Chen');
+
+  await sendInvoices(/^Send invoice$/);
+
+  expect(app.listRequests()).toEqual([{ month: '2027-04', method: 'email', studentIds: ['mia'] }]);
+});
+
+test('sends nothing when the confirmation is cancelled', async () => {
+  const app = await openInvoices();
+  await press('Send 2 invoices');
+  expect(screen.getByText(/Together they total \$400\./)).toBeOnTheScreen();
+
+  await press('Cancel');
+
+  expect(app.listRequests()).toEqual([]);
+});
+
+test('names a student without an email in the results', async () => {
+  const studio = createStudio().addStudent({ id: 'omar', firstName: 'Omar' });
+  await openInvoices(studio, (id) => (id === 'omar' ? 'noEmail' : 'emailed'));
+
+  await sendInvoices();
+
+  expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Omar Chen, No email · share or print')).toBeOnTheScreen();
+});
+
+test('shows progress while a later batch is pending', async () => {
+  const studio = createStudio();
+  for (const id of ['Ava', 'Eli', 'Kai', 'Zoe'])
+    studio.addStudent({ id, firstName: id, parentEmail: 'a@example.com' });
+  let finishLastBatch = (_outcome: DeliveryOutcome) => {};
+  await openInvoices(studio, (id) =>
+    id === 'Zoe' ? new Promise((resolve) => (finishLastBatch = resolve)) : 'emailed',
+  );
+
+  await sendInvoices();
+
+  expect(await screen.findByText('5 of 6 done')).toBeOnTheScreen();
+  await actAsync(() => finishLastBatch('emailed'));
+  expect(await screen.findByText('6 invoices sent')).toBeOnTheScreen();
+});
+
+test('retries only the failures', async () => {
+  const benOutcomes: DeliveryOutcome[] = ['mailUnavailable', 'emailed'];
+  const app = await openInvoices(createStudio(), (id) =>
+    id === 'ben' ? benOutcomes.shift()! : 'emailed',
+  );
+  await sendInvoices();
+  expect(await screen.findByText('1 sent, 1 not sent')).toBeOnTheScreen();
+
+  await press('Retry');
+
+  expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
+  expect(app.listRequests()).toMatchObject([
+    { studentIds: ['ben', 'mia'] },
+    { studentIds: ['ben'] },
+  ]);
+});
+
+test('a failed invoice stays a draft with its reason', async () => {
+  await openInvoices(createStudio(), () => 'recipientRejected');
+  await sendInvoices();
+
+  await press('Done');
+
+  expect(
+    screen.getByLabelText('Ben Chen, Email address was rejected, $200, Draft'),
+  ).toBeOnTheScreen();
+});
+
+test('a failed call shows its reason and offers Retry', async () => {
+  await openInvoices(createStudio(), () => Promise.reject(new ServiceError('unknown')));
+
+  await sendInvoices();
+
+  expect(await screen.findByText('2 invoices not sent')).toBeOnTheScreen();
+  expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Retry')).toBeEnabled();
+});
+
+test('waits for queued edits before it calls the server', async () => {
+  const app = await openInvoices();
+  await actAsync(() => app.client.goOffline());
+  await press('Invoice settings');
+  await typeText('Days to pay', '30');
+  await press('Save');
+
+  await sendInvoices();
+
+  expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  await actAsync(() => app.client.goOnline());
+  expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
+});
+
+test('offers Mark as sent after printing', async () => {
+  const app = await openInvoices(createStudio(), () => 'markedAsSent');
+  expect(screen.queryByLabelText('Mark 2 as sent')).toBeNull();
+
+  await press('Print');
+  await press('Mark 2 as sent');
+  await press('Yes, mark as sent');
+
+  expect(await screen.findByText('2 invoices marked as sent')).toBeOnTheScreen();
+  expect(app.listRequests()).toMatchObject([{ method: 'manual', studentIds: ['ben', 'mia'] }]);
+});
+
+test('offers to email a copy of an invoice that was only marked as sent', async () => {
+  const studio = createStudio();
+  studio.issueInvoice('2027-03');
+  const app = await openInvoices(studio);
+  await press(/^Mia Chen, 5 lessons/);
+
+  await sendInvoices(/^Email a copy$/);
+
+  expect(app.listRequests()).toMatchObject([{ method: 'copy', studentIds: ['mia'] }]);
+});
+
+test('a failed print shows a message', async () => {
+  const app = await openInvoices();
+  jest.spyOn(app.device.printer, 'printDocument').mockRejectedValue(new Error('No print service'));
+
+  await press('Print');
+
+  expect(screen.getByText('That couldn’t be printed. Please try again.')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  async function openInvoicesOffline() {
+    const app = await openInvoices();
+    await app.goOffline();
+    return app;
+  }
+
+  test('Send and Mark as sent are disabled, with the reason', async () => {
+    await openInvoicesOffline();
+
+    await press('Print');
+
+    expect(screen.getByText(/^You’re offline\. You can still print/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send 2 invoices')).toBeDisabled();
+    expect(screen.getByLabelText('Mark 2 as sent')).toBeDisabled();
+  });
+
+  test('prints the previewed document, with a draft for each student', async () => {
+    const app = await openInvoicesOffline();
+    await press('Preview all');
+
+    await press('Print');
+
+    const { html } = screen.getByLabelText('Invoice preview').props;
+    expect(html.match(/<h1>Draft<\/h1>/g)).toHaveLength(2);
+    expect(app.device.printer.printedDocuments).toEqual([{ html, paperSize: 'Letter' }]);
+  });
+
+  test('shares one PDF named after the student', async () => {
+    const app = await openInvoicesOffline();
+    await press(/^Mia Chen, 5 lessons/);
+
+    await press('Share');
+
+    expect(app.device.sharing.sharedFiles).toMatchObject([
+      { fileName: 'Invoice Mia Chen 2027-03.pdf', mimeType: 'application/pdf' },
+    ]);
+  });
+});
