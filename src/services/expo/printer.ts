@@ -1,14 +1,14 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 import type { FilePrintOptions } from 'expo-print';
+import { PAGE_MARGIN } from '../../../domain/paper';
 import type { HtmlDocument, Printer } from '../device';
 import { consumeTemporaryFile } from './temporaryFile';
 
-/** Page dimensions and the margin are in points (1/72 inch). */
+/** Page dimensions are in points (1/72 inch). */
 const PAGE_SIZES: Record<HtmlDocument['paperSize'], { width: number; height: number }> = {
   A4: { width: 595, height: 842 },
   Letter: { width: 612, height: 792 },
 };
-const MARGIN = 40;
 
 export const printer: Printer = {
   async printDocument(document) {
@@ -28,8 +28,8 @@ function createPrintOptions({ html, paperSize }: HtmlDocument): FilePrintOptions
   return {
     ...PAGE_SIZES[paperSize],
     // Android reads only the `@page` rule and iOS only `margins`.
-    html: `${html}<style>@page { margin: ${MARGIN}pt; }</style>`,
-    margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+    html: `${html}<style>@page { margin: ${PAGE_MARGIN}pt; }</style>`,
+    margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
   };
 }
 
