@@ -53,7 +53,7 @@ export const LIGHT_COLORS: Colors = {
   },
   toast: { fill: '#303134', text: '#FFFFFF', action: '#8AB4F8' },
   headerGradient: ['#DFE9FF', '#FFFFFF'],
-  signInGradient: ['#F7FBFF', '#D6E6FF'],
+  signInGradient: ['#F7FBFF', '#E2EDFF'],
 };
 
 export const DARK_COLORS: Colors = {
