@@ -1,11 +1,71 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { clampMonth, getMonthLimits } from '../../../domain/billing/ledger';
+import { addMonths, getMonth } from '../../../domain/dates/calendar';
+import { Button, EmptyState, Stepper, TabScreen } from '../../components/ui';
+import type { TeacherTabProps } from '../../navigation/types';
+import { useFormatters, useToday } from '../../store/environmentHooks';
+import { spacing } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
+import { MonthFigures } from './overview/MonthFigures';
+import { OtherActions } from './overview/OtherActions';
+import { useVisibleStudio } from './useVisibleStudio';
 
-export function PaymentsScreen(): ReactElement {
+export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'>): ReactElement {
+  const studio = useVisibleStudio();
+  const today = useToday();
+  const { formatMonth } = useFormatters();
+  const month = clampMonth(route.params?.month ?? getMonth(today), today);
+  const { firstMonth, lastMonth } = getMonthLimits(today);
+
   return (
-    <TabScreen title="Payments">
+    <TabScreen
+      title="Payments"
+      action={{
+        label: 'Income report',
+        icon: 'bar-chart',
+        onPress: () => navigation.navigate('IncomeReport'),
+      }}
+    >
       <SyncBanner />
+      {studio.students.size === 0 ? (
+        <EmptyState
+          icon="payments"
+          title="No tuition yet"
+          hint="Add a student with a weekly time and each month’s bill adds itself up."
+          action={{
+            label: 'Add a student',
+            icon: 'add',
+            onPress: () => navigation.navigate('StudentForm'),
+          }}
+          secondaryAction={{
+            label: 'Import a spreadsheet',
+            onPress: () => navigation.navigate('ImportStudents'),
+          }}
+        />
+      ) : (
+        <>
+          <Stepper
+            title={formatMonth(month)}
+            unit="month"
+            hasPrevious={month > firstMonth}
+            hasNext={month < lastMonth}
+            onStep={(stepCount) => navigation.setParams({ month: addMonths(month, stepCount) })}
+            style={styles.stepper}
+          />
+          <MonthFigures studio={studio} month={month} />
+          <Button
+            label="Record payment"
+            icon="add"
+            onPress={() => navigation.navigate('PaymentForm', { month })}
+          />
+          <OtherActions month={month} />
+        </>
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { marginVertical: -spacing.xs },
+});
