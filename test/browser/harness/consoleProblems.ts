@@ -6,6 +6,7 @@ const IGNORED_MESSAGES = [
   /@firebase\/firestore.*(WebChannelConnection|Could not reach Cloud Firestore)/s,
   // These concern only the browser preview.
   /^props\.pointerEvents is deprecated/,
+  /^Blocked aria-hidden on an element because its descendant retained focus/,
   /^"(textS|s)hadow\*" style props are deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
   /^\[expo-notifications\] Listening to push token changes/,
