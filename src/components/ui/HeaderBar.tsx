@@ -14,7 +14,9 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
   return (
     <TopInset>
       <View style={styles.bar}>
-        <View style={styles.side}>{left}</View>
+        <View style={styles.side}>
+          <View style={styles.slot}>{left}</View>
+        </View>
         {!!title && (
           <Text
             role="heading"
@@ -26,7 +28,9 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.right]}>{right}</View>
+        <View style={[styles.side, styles.right]}>
+          <View style={[styles.slot, styles.right]}>{right}</View>
+        </View>
       </View>
     </TopInset>
   );
@@ -40,8 +44,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: spacing.lg,
   },
-  // Equal bases centre the title; a wider side pushes it over and never overlaps it.
-  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: 76 },
+  // Slots of equal width centre the title; a wider slot pushes it over and never overlaps it.
+  side: { flexGrow: 1, flexDirection: 'row' },
+  slot: { flexDirection: 'row', alignItems: 'center', minWidth: 76 },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ export function ConflictNoticesScreen(): ReactElement {
       ) : (
         <Banner
           tone="amber"
-          message="These changes were refused and undone. That can happen when another phone changed the same thing or the free plan is full. What you entered is kept below."
+          message="These changes were undone, as can happen after an edit on another phone. What you entered is kept here."
         />
       )}
       {conflictNotices.map((notice) => (

@@ -27,6 +27,7 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const { pendingEditCount, isSyncing, conflictNotices, hasUnreadableQueue } = useSyncStatus();
   const isSyncSlow = useDelayedFlag(isSyncing, SYNCING_DELAY_MS);
   const isExpired = 'isExpired' in session && session.isExpired;
+  const hasProblem = conflictNotices.length > 0 || hasUnreadableQueue;
 
   function renderConnectionBanner(): ReactElement | null {
     if (!isOnline) {
@@ -43,19 +44,17 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
       );
     }
     if (!isSyncSlow) return null;
-    return isSyncing ? (
-      <Banner
-        tone="neutral"
-        icon="sync"
-        message={`Syncing ${formatCount(pendingEditCount, 'change')}…`}
-      />
-    ) : (
+    if (isSyncing) {
+      const message = `Syncing ${formatCount(pendingEditCount, 'change')}…`;
+      return <Banner tone="neutral" icon="sync" message={message} />;
+    }
+    return hasProblem ? null : (
       <Banner tone="green" icon="cloud-done" message="Everything is synced." />
     );
   }
 
   const connectionBanner = renderConnectionBanner();
-  if (!connectionBanner && conflictNotices.length === 0 && !hasUnreadableQueue) return null;
+  if (!connectionBanner && !hasProblem) return null;
   return (
     <View style={[styles.banners, style]}>
       {connectionBanner}
