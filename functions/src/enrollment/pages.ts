@@ -44,7 +44,7 @@ const FIELDS: readonly Field[] = [
   {
     name: 'parentEmail',
     label: 'Your email',
-    hint: 'The teacher’s answer comes here.',
+    hint: 'Your code for the app is sent here.',
     maxLength: MAX_LENGTH.email,
     attributes: 'type="email" autocomplete="email" autocapitalize="none" spellcheck="false"',
   },
