@@ -10,9 +10,9 @@ import type { ReceiptVerifier } from './receiptVerifier';
 
 export type Plan = Pick<Teacher, 'plan' | 'planExpiresAt'>;
 
-/** `receipts/{sha256(purchaseId)}` binds a purchase to the first teacher who presents it. */
-export function getReceiptsRef(): CollectionReference {
-  return getFirestore().collection('receipts');
+/** `purchases/{sha256(purchaseId)}` binds a purchase to the first teacher who presents it. */
+export function getPurchasesRef(): CollectionReference {
+  return getFirestore().collection('purchases');
 }
 
 export async function verifyPurchase(
@@ -25,18 +25,18 @@ export async function verifyPurchase(
   if (!purchase) throw createRefusedError('We couldn’t confirm that purchase with the store.');
   if (purchase.expiresAt <= Date.now()) throw createRefusedError('That subscription has ended.');
 
-  const receiptId = createHash('sha256').update(purchase.purchaseId).digest('hex');
-  const receiptRef = getReceiptsRef().doc(receiptId);
+  const documentId = createHash('sha256').update(purchase.purchaseId).digest('hex');
+  const purchaseRef = getPurchasesRef().doc(documentId);
   return getFirestore().runTransaction(async (transaction) => {
     const teacher = await requireTeacher(caller, transaction);
-    const storedReceipt = await transaction.get(receiptRef);
-    if (storedReceipt.exists && storedReceipt.get('teacherId') !== teacher.id) {
+    const storedPurchase = await transaction.get(purchaseRef);
+    if (storedPurchase.exists && storedPurchase.get('teacherId') !== teacher.id) {
       throw createRefusedError('That purchase belongs to another Ledgerline account.');
     }
     // Restoring an older receipt must not shorten the plan.
     const planExpiresAt = Math.max(purchase.expiresAt, teacher.planExpiresAt ?? 0);
     const plan: Plan = { plan: 'pro', planExpiresAt };
-    transaction.set(receiptRef, { teacherId: teacher.id, ...purchase });
+    transaction.set(purchaseRef, { teacherId: teacher.id, ...purchase });
     updateRecord(transaction, teacher.id, 'teachers', teacher.id, plan);
     return plan;
   });
