@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 import type { Tone } from '../../theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -40,6 +40,7 @@ export function StatCard({
         <Text
           variant={value.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
           isTabular
+          style={styles.value}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
@@ -59,5 +60,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
+  value: { lineHeight: typography.title.lineHeight },
   caption: { marginTop: 2 },
 });
