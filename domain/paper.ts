@@ -6,7 +6,9 @@ export const PAGE_MARGIN = 40;
 /** Printed documents and emails keep the light palette in dark mode. */
 export const PAPER_COLORS = {
   paper: '#FFFFFF',
-  backdrop: '#F1F3F4',
+  /** Surrounds the paper on a screen. */
+  backdrop: '#F8F9FA',
+  darkBackdrop: '#202124',
   text: '#202124',
   secondaryText: '#5F6368',
   divider: '#E8EAED',

@@ -8,7 +8,7 @@ import type { InvoiceText, InvoiceTextRow, LabelledText } from './documentText';
 /** Lengths are in rem, so the screen and the page differ only in the root font size. */
 const STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
-html { font-size: 10pt; -webkit-text-size-adjust: 100%; color-scheme: only light; }
+html { font-size: 10pt; -webkit-text-size-adjust: 100%; }
 body { font-family: Inter, -apple-system, Roboto, 'Noto Sans', sans-serif; line-height: 1.4; color: ${COLORS.text};
   overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 article + article { break-before: page; }
@@ -40,12 +40,17 @@ th { white-space: nowrap; }
   html { font-size: 14px; background: ${COLORS.backdrop}; }
   body { padding: 12px; }
   th, td { padding-top: 0.7rem; padding-bottom: 0.7rem; }
-  article { max-width: 720px; margin: 0 auto 12px; padding: 24px 20px; border-radius: 12px; background: ${COLORS.paper}; }
+  article { max-width: 720px; margin: 0 auto 12px; padding: 24px 20px; border-radius: 12px; background: ${COLORS.paper};
+    box-shadow: 0 0 0 1px ${COLORS.divider}; }
+}
+@media screen and (prefers-color-scheme: dark) {
+  html { background: ${COLORS.darkBackdrop}; }
 }
 @media screen and (max-width: 520px) {
   h1 { font-size: 1.4rem; }
   header { gap: 1rem; padding-bottom: 1.2rem; }
-  .facts { grid-template-columns: repeat(2, 1fr); margin: 1.4rem 0; }
+  .facts { gap: 0.8rem; margin: 1.2rem 0; }
+  .facts .value { font-size: 0.95rem; }
   .summary { width: 100%; }
 }`;
 

@@ -37,7 +37,7 @@ export function DeliverySheet({ delivery }: { delivery: InvoiceDelivery }): Reac
   return (
     <Sheet
       title={request.method === 'manual' ? 'Marking as sent…' : 'Sending…'}
-      message={`${results.length} of ${request.studentIds.length} done`}
+      message={`${results.length} of ${formatCount(request.studentIds.length, 'student')} done`}
       onClose={hideReport}
     >
       <ProgressBar

@@ -53,7 +53,7 @@ export function InvoiceList({
           <ListCard>
             <ListRow
               title="Tell families how to pay"
-              subtitle="Add your payment details to every invoice"
+              subtitle="Shown on every invoice"
               leading={<IconBadge icon="account-balance" />}
               onPress={() => navigation.navigate('InvoiceSettings')}
             />

@@ -6,17 +6,8 @@ import { Banner } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
 import { useInvoiceChanges } from './useInvoiceChanges';
 
-interface InvoiceNoticeProps {
-  invoice: StudentInvoice;
-  /** Further changes are counted instead of listed. */
-  maxChangeCount?: number;
-}
-
 /** States what changed since the invoice was sent, how it was sent, or where it will go. */
-export function InvoiceNotice({
-  invoice,
-  maxChangeCount = Infinity,
-}: InvoiceNoticeProps): ReactElement {
+export function InvoiceNotice({ invoice }: { invoice: StudentInvoice }): ReactElement {
   const navigation = useNavigation();
   const { formatAmount, formatShortDate } = useFormatters();
   const changes = useInvoiceChanges(invoice);
@@ -24,11 +15,9 @@ export function InvoiceNotice({
   const snapshot = ledgerMonth.invoice;
 
   if (snapshot && changes.length > 0) {
-    const hiddenCount = changes.length - maxChangeCount;
     const lines = [
       `Changed since you sent it for ${formatAmount(snapshot.total)}:`,
-      ...changes.slice(0, maxChangeCount).map((change) => `• ${change}`),
-      ...(hiddenCount > 0 ? [`• and ${hiddenCount} more`] : []),
+      ...changes.map((change) => `• ${change}`),
     ];
     return <Banner tone="red" icon="history" message={lines.join('\n')} />;
   }

@@ -14,9 +14,6 @@ import { InvoiceNotice } from './InvoiceNotice';
 import { InvoiceViewer } from './InvoiceViewer';
 import { useInvoiceDelivery } from './useInvoiceDelivery';
 
-/** The notice does not scroll, so a long list of changes would hide the document. */
-const MAX_CHANGE_COUNT = 3;
-
 export function InvoicePreviewScreen({ route }: ScreenProps<'InvoicePreview'>): ReactElement {
   const { month, studentIds } = route.params;
   const studio = useStudio();
@@ -43,9 +40,7 @@ export function InvoicePreviewScreen({ route }: ScreenProps<'InvoicePreview'>): 
           onlyInvoice ? getFullName(onlyInvoice.student) : formatCount(invoices.length, 'invoice')
         }
         documents={documents}
-        header={
-          onlyInvoice && <InvoiceNotice invoice={onlyInvoice} maxChangeCount={MAX_CHANGE_COUNT} />
-        }
+        header={onlyInvoice && <InvoiceNotice invoice={onlyInvoice} />}
         footer={<InvoiceActions month={month} invoices={invoices} delivery={delivery} />}
       />
       <DeliverySheet delivery={delivery} />

@@ -47,7 +47,9 @@ function describeInvoice(
   { formatAmount, formatShortDate }: Formatters,
 ): string {
   if (firstChange) {
-    return otherChanges.length > 0 ? `${firstChange} and ${otherChanges.length} more` : firstChange;
+    return otherChanges.length > 0
+      ? `${firstChange} and\u00a0${otherChanges.length}\u00a0more`
+      : firstChange;
   }
   const { invoice, creditsApplied } = ledgerMonth;
   if (!invoice && !student.parentEmail) return OUTCOME_MESSAGES.noEmail;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { InvoiceDocument } from '../../../domain/invoices/document';
 import { renderInvoicesHtml } from '../../../domain/invoices/html';
 import { Button, Columns, StackScreen } from '../../components/ui';
@@ -32,7 +32,11 @@ export function InvoiceViewer({
       isScrollable={false}
       footer={footer ?? <OutputButtons documents={documents} />}
     >
-      {!!header && <View style={styles.header}>{header}</View>}
+      {!!header && (
+        <ScrollView alwaysBounceVertical={false} style={styles.header}>
+          {header}
+        </ScrollView>
+      )}
       <HtmlPreview html={html} accessibilityLabel="Invoice preview" />
     </StackScreen>
   );
@@ -55,5 +59,5 @@ function OutputButtons({ documents }: Pick<InvoiceViewerProps, 'documents'>): Re
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  header: { flexGrow: 0, maxHeight: '35%', paddingHorizontal: spacing.md },
 });

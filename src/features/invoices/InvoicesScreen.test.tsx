@@ -106,7 +106,7 @@ test('shows progress while a later batch is pending', async () => {
 
   await sendInvoices();
 
-  expect(await screen.findByText('5 of 6 done')).toBeOnTheScreen();
+  expect(await screen.findByText('5 of 6 students done')).toBeOnTheScreen();
   await actAsync(() => finishLastBatch('emailed'));
   expect(await screen.findByText('6 invoices sent')).toBeOnTheScreen();
 });
@@ -158,7 +158,7 @@ test('waits for queued edits before it calls the server', async () => {
 
   await sendInvoices();
 
-  expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 2 students done')).toBeOnTheScreen();
   await actAsync(() => app.client.goOnline());
   expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
 });
