@@ -136,7 +136,7 @@ describe('cancelling', () => {
   it('leaves an unchanged form at once', async () => {
     await openForm();
     await press('Cancel');
-    expect(screen.queryByText('Example')).toBeNull();
+    expect(screen.queryByText('Example')).not.toBeOnTheScreen();
   });
 
   it('keeps the input of a changed form on Keep editing', async () => {

@@ -35,7 +35,9 @@ it('launches at a join link, and goes back from it to sign-in', async () => {
 
 it('keeps JoinWithCode mounted when its account is created', async () => {
   const { joinScreen } = await createAccountWhileJoining();
-  expect(screen.queryByLabelText('Start a studio', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByLabelText('Start a studio', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(JoinWithCodeScreen) === joinScreen).toBe(true);
 });
 

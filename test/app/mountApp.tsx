@@ -7,6 +7,9 @@ import type { FakeDeviceServices } from '../fakes/deviceServices';
 import { registerConsoleGuard } from './consoleGuard';
 import { actAsync, press } from './drivers';
 
+/** Covers a first sync from the emulators on a busy machine. */
+const LAUNCH_TIMEOUT_MS = 40_000;
+
 configure({ asyncUtilTimeout: 10_000 });
 registerConsoleGuard();
 
@@ -25,10 +28,13 @@ export async function mountApp<BackendClient extends Client>(
   async function launch() {
     render(<App services={{ ...device, ...client.services, ...overrides }} />);
     await actAsync(() => undefined);
-    await waitFor(() => {
-      expect(screen.UNSAFE_root.findAll(({ props }) => props.route).length).toBeGreaterThan(0);
-      expect(screen.queryByText('Loading your studio…')).toBeNull();
-    });
+    await waitFor(
+      () => {
+        expect(screen.UNSAFE_root.findAll(({ props }) => props.route).length).toBeGreaterThan(0);
+        expect(screen.queryByText('Loading your studio…')).not.toBeOnTheScreen();
+      },
+      { timeout: LAUNCH_TIMEOUT_MS },
+    );
   }
 
   await launch();

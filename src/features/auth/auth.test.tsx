@@ -115,5 +115,5 @@ it('renews an expired sign-in from the banner', async () => {
   await typeText('Password', app.teacher.password);
   await press('Sign in');
   await findTodayTab();
-  expect(screen.queryByText(/sign-in has expired/)).toBeNull();
+  expect(screen.queryByText(/sign-in has expired/)).not.toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ describe('the sync banner', () => {
   it('shows nothing for a quick sync', async () => {
     const app = await renderOfflineWithEdits();
     await app.goOnline();
-    expect(screen.queryByText(/offline|Syncing|synced/)).toBeNull();
+    expect(screen.queryByText(/offline|Syncing|synced/)).not.toBeOnTheScreen();
   });
 
   it('marks a slow sync', async () => {

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { press, signIn, typeText } from '../../../test/app/drivers';
+import { renderClientApp, renderEmulatorApp } from '../../../test/app/renderEmulatorApp';
+import { createClient, createLogin } from '../../../test/emulator/clients';
+
+it('signs a new teacher up and opens Today', async () => {
+  const { email, password } = createLogin();
+  await renderClientApp(await createClient());
+  await press('Start a studio');
+  await typeText('Studio name', 'Oak Strings');
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await press('Create studio');
+  expect(await screen.findByRole('tab', { name: 'Today' }, { timeout: 40_000 })).toBeSelected();
+});
+
+it('words an unknown email like a wrong password', async () => {
+  await renderClientApp(await createClient());
+  await signIn(createLogin());
+  expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen();
+});
+
+it('keeps a teacher signed in across an offline restart', async () => {
+  const app = await renderEmulatorApp();
+  await app.goOffline();
+  await app.restart();
+  expect(screen.getByText('You’re offline.')).toBeOnTheScreen();
+});
