@@ -13,27 +13,54 @@ interface Identity {
   contactKeys: string[];
 }
 
+interface Candidate<Entry> {
+  entry: Entry;
+  identity: Identity;
+}
+
+/** The entries that share a name. Two maps keep a look-up constant however many there are. */
+interface Namesakes<Entry> {
+  /** The latest entry with each id or contact detail. */
+  byDetail: Map<string, Candidate<Entry>>;
+  /** The latest entry with each combination of present and absent details. */
+  byPresence: Map<string, Candidate<Entry>>;
+}
+
 /** Finds a student by name, ignoring case and accents, and tells namesakes apart by their contact. */
 export class NameIndex<Entry extends Person> {
-  private readonly entriesByName = new Map<string, { entry: Entry; identity: Identity }[]>();
+  private readonly namesakesByName = new Map<string, Namesakes<Entry>>();
 
   add(entry: Entry): void {
     const nameKey = getNameKey(entry);
-    const namesakes = this.entriesByName.get(nameKey) ?? [];
-    namesakes.push({ entry, identity: getIdentity(entry) });
-    this.entriesByName.set(nameKey, namesakes);
+    const namesakes: Namesakes<Entry> = this.namesakesByName.get(nameKey) ?? {
+      byDetail: new Map(),
+      byPresence: new Map(),
+    };
+    this.namesakesByName.set(nameKey, namesakes);
+    const candidate = { entry, identity: getIdentity(entry) };
+    const details = listDetails(candidate.identity);
+    for (const detail of details) if (detail) namesakes.byDetail.set(detail, candidate);
+    namesakes.byPresence.set(details.map(Boolean).join(), candidate);
   }
 
   findSamePerson(person: Person): Entry | undefined {
-    const namesakes = this.entriesByName.get(getNameKey(person));
+    const namesakes = this.namesakesByName.get(getNameKey(person));
     if (!namesakes) return undefined;
     const identity = getIdentity(person);
-    return namesakes.find((namesake) => isSameIdentity(namesake.identity, identity))?.entry;
+    const candidates = [
+      ...listDetails(identity).flatMap((detail) => namesakes.byDetail.get(detail) ?? []),
+      ...namesakes.byPresence.values(),
+    ];
+    return candidates.find((candidate) => isSameIdentity(candidate.identity, identity))?.entry;
   }
 
-  countNamesakes(person: Person): number {
-    return this.entriesByName.get(getNameKey(person))?.length ?? 0;
+  hasName(person: Person): boolean {
+    return this.namesakesByName.has(getNameKey(person));
   }
+}
+
+function listDetails({ sourceId, contactKeys }: Identity): string[] {
+  return [sourceId ?? '', ...contactKeys];
 }
 
 function getNameKey(person: Person): string {

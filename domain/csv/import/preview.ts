@@ -87,7 +87,7 @@ export function previewImport(
     if (student.status === 'active') activeCount += 1;
     const isOverLimit = student.status === 'active' && activeCount > options.remainingStudentCount;
     if (isOverLimit) student.status = 'archived';
-    const hasNamesake = roster.countNamesakes(draft) + newcomers.countNamesakes(draft) > 0;
+    const hasNamesake = roster.hasName(draft) || newcomers.hasName(draft);
     newcomers.add(draft);
     return { kind: 'ready', draft, student, isOverLimit, hasNamesake };
   });

@@ -32,6 +32,11 @@ describe('readTable', () => {
     expect(readValidTable('Name\nOkafor, Ada\nReyes, Sam').rows[0]?.cells).toEqual(['Okafor, Ada']);
   });
 
+  it('keeps the columns below a lone heading', () => {
+    const { titles } = readValidTable('Students\nAda,Violin,40\nSam,Harp,35');
+    expect(titles).toEqual(['Students', 'Column 2', 'Column 3']);
+  });
+
   it('accepts 2,000 rows', () => {
     expect(readValidTable(buildRosterCsv(2000)).rows).toHaveLength(2000);
   });

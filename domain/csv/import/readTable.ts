@@ -70,7 +70,9 @@ function createTable(rows: readonly TableRow[]): ParseResult<Table> {
   if (usedColumnCount > MAX_COLUMN_COUNT) {
     return { isValid: false, message: TOO_MANY_COLUMNS_MESSAGE };
   }
-  const columnCount = Math.min(usedColumnCount, headerCells?.length ?? Infinity);
+  // Cells beyond the header come from a stray delimiter, unless the header is a lone heading.
+  const headerLength = headerCells?.length ?? 0;
+  const columnCount = headerLength > 1 ? Math.min(usedColumnCount, headerLength) : usedColumnCount;
   const titles = createTitles(headerCells ?? [], columnCount);
   return { isValid: true, value: { titles, hasHeader: headerIndex >= 0, rows: dataRows } };
 }

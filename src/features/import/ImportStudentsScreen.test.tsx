@@ -114,7 +114,7 @@ it('imports students over the free limit as archived', async () => {
   await expectText(/2 came in as archived/);
 });
 
-it('frees a place under the limit when a student is left out', async () => {
+it('does not count an excluded student toward the free limit', async () => {
   await previewFile(buildRosterCsv(6));
   await press('Include Student 1');
   await expectText('Import 5 students');
@@ -126,7 +126,7 @@ it('offers nothing to import the second time', async () => {
   importText(studio, buildRosterCsv(3));
   await previewFile(buildRosterCsv(3), studio);
   await expectText('Everyone in this list is already in your studio.');
-  expect(screen.getByLabelText('Import students')).toBeDisabled();
+  expect(screen.getByLabelText('Nothing to import')).toBeDisabled();
 });
 
 it('renders only the first rows of a long list', async () => {

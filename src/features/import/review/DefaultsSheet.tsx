@@ -52,11 +52,7 @@ export function DefaultsSheet({
   });
 
   return (
-    <Sheet
-      title="Fill in what’s missing"
-      message="Values that your list already has stay as they are."
-      onClose={onClose}
-    >
+    <Sheet title="Fill in what’s missing" message="Only empty cells are filled." onClose={onClose}>
       {missingCounts.rate > 0 && (
         <FormAmountField
           control={control}

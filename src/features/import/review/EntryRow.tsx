@@ -5,7 +5,7 @@ import type { Table } from '../../../../domain/csv/import/table';
 import { getFullName } from '../../../../domain/students/names';
 import { Chip, Icon, Text, Touchable } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing, useIsLargeText } from '../../../theme';
 import type { CellProblem } from './CellSheet';
 import { describeMissingFields } from './previewText';
 import { ProblemRow } from './ProblemRow';
@@ -13,6 +13,12 @@ import { StudentDetails } from './StudentDetails';
 
 /** A wrongly matched column can give one student hundreds of problems. The rest show as these are fixed. */
 const MAX_PROBLEM_COUNT = 5;
+
+const CHECKBOX_ICONS = {
+  ready: 'check-box',
+  invalid: 'indeterminate-check-box',
+  excluded: 'check-box-outline-blank',
+} as const;
 
 interface EntryRowProps {
   entry: PreviewEntry;
@@ -23,6 +29,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, table, onToggle, onOpenProblem }: EntryRowProps): ReactElement {
   const { formatAmount } = useFormatters();
+  const isLargeText = useIsLargeText();
   const name = getFullName(entry.draft) || `Row ${entry.draft.rowNumber}`;
   const isIncluded = entry.kind === 'ready' || entry.kind === 'invalid';
 
@@ -41,17 +48,17 @@ export function EntryRow({ entry, table, onToggle, onOpenProblem }: EntryRowProp
           style={styles.marker}
         >
           <Icon
-            name={isIncluded ? 'check-box' : 'check-box-outline-blank'}
-            tone={isIncluded ? 'blue' : 'secondary'}
+            name={CHECKBOX_ICONS[entry.kind]}
+            tone={entry.kind === 'ready' ? 'blue' : 'secondary'}
           />
         </Touchable>
       )}
       <View style={styles.body}>
-        <View style={styles.titleRow}>
+        <View style={isLargeText ? styles.stackedTitle : styles.titleRow}>
           <Text
             variant="bodyStrong"
             tone={isIncluded ? 'default' : 'secondary'}
-            style={styles.name}
+            style={!isLargeText && styles.name}
           >
             {name}
           </Text>
@@ -100,6 +107,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
   },
   body: { flex: 1, gap: spacing.xs, paddingVertical: 10 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedTitle: { alignItems: 'flex-start' },
+  name: { flex: 1 },
 });

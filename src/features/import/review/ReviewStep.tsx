@@ -7,6 +7,7 @@ import { readDrafts } from '../../../../domain/csv/import/readDrafts';
 import type { CellAddress, Table } from '../../../../domain/csv/import/table';
 import { formatCount } from '../../../../domain/formatters';
 import { Button, CardList, LoadingState, StackScreen } from '../../../components/ui';
+import type { Action } from '../../../components/ui';
 import { useSaveImport } from '../useSaveImport';
 import type { ImportResult } from '../useSaveImport';
 import { CellSheet } from './CellSheet';
@@ -53,6 +54,15 @@ export function ReviewStep({
     onChangeChoices({ ...choices, excludedRowNumbers });
   }
 
+  function getMainAction(): Action & { isDisabled?: boolean } {
+    const onPress = (): Promise<void> => saveImport(preview, choices.billFrom);
+    if (studentCount > 0)
+      return { label: `Import ${formatCount(studentCount, 'student')}`, onPress };
+    return entries.some((entry) => entry.kind === 'invalid' && entry.missingFields.length > 0)
+      ? { label: 'Fill in what’s missing', onPress: () => setIsEditingDefaults(true) }
+      : { label: 'Nothing to import', onPress, isDisabled: true };
+  }
+
   if (isSaving) {
     return (
       <StackScreen title="Preview">
@@ -61,19 +71,7 @@ export function ReviewStep({
     );
   }
   return (
-    <StackScreen
-      title="Preview"
-      isScrollable={false}
-      footer={
-        <Button
-          label={
-            studentCount > 0 ? `Import ${formatCount(studentCount, 'student')}` : 'Import students'
-          }
-          isDisabled={studentCount === 0}
-          onPress={() => saveImport(preview, choices.billFrom)}
-        />
-      }
-    >
+    <StackScreen title="Preview" isScrollable={false} footer={<Button {...getMainAction()} />}>
       <CardList
         items={entries}
         getKey={({ draft }) => String(draft.rowNumber)}
