@@ -91,13 +91,18 @@ export class SessionController {
     return this.runTask(() => this.endSession());
   }
 
-  /** Resolves when no storage write is running. */
+  /** Stops syncing at once, and resolves when no storage write is running. */
   async dispose(): Promise<void> {
     this.isDisposed = true;
-    await this.lastTask;
     this.restartTimer.reset();
-    this.unsubscribeFromAuth?.();
     this.profileSubscription?.stop();
+    this.studioStore.setConnectionState({
+      isAuthenticated: false,
+      isExpired: false,
+      isOnline: false,
+    });
+    await this.lastTask;
+    this.unsubscribeFromAuth?.();
     this.state.setState({ status: 'loading' }, true);
     await this.closeAccount();
   }

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import type { CalendarDate } from '../../domain/dates/calendar';
+import { compareStrings } from '../../domain/lists';
+import type { RecordLists } from '../../domain/records/collections';
+import type { Studio } from '../../domain/studio/studio';
+import { buildStudio } from '../../domain/studio/studioIndex';
+import { getRecordKey } from '../../src/sync/queuedEdit';
+import { assertBillingInvariants } from '../builders/billingInvariants';
+import { MemoryBackend } from '../fakes/memoryBackend';
+import type { SimulationEnvironment } from './environment';
+import type { SaveAttempt, SimulatedPhone } from './simulatedPhone';
+
+type CommitTimes = ReadonlyMap<SaveAttempt, number>;
+
+/** Serializes a studio independently of the order of its records. */
+export function serializeStudio(studio: Studio | null) {
+  const sortById = (records: readonly { id: string }[]) =>
+    [...records].sort((first, second) => compareStrings(first.id, second.id));
+  const students = [...(studio?.students.values() ?? [])].map(({ student, ...lists }) => ({
+    ...student,
+    lists: Object.values(lists).map(sortById),
+  }));
+  const trials = [...(studio?.trials ?? [])].map(([id, records]) => ({ id, ...records }));
+  return JSON.stringify([studio?.teacher, sortById(students), sortById(trials)]);
+}
+
+/** Checks a finished history, and returns how many of its edits were committed and refused. */
+export async function checkHistory(
+  environment: SimulationEnvironment,
+  phones: readonly SimulatedPhone[],
+  initialRecords: RecordLists,
+  today: CalendarDate,
+) {
+  const serverStudio = buildStudio(await environment.readRecords());
+  const commitTimes = new Map<SaveAttempt, number>();
+  await Promise.all(
+    phones
+      .flatMap(({ attempts }) => attempts)
+      .map(async (attempt) => {
+        const commitTime = await environment.readCommitTime(attempt.editId);
+        if (commitTime !== null) commitTimes.set(attempt, commitTime);
+      }),
+  );
+
+  for (const phone of phones) {
+    assertSavesAreAccountedFor(phone, commitTimes);
+    assertNoticesHaveACause(phone);
+    assertCommitOrder(phone, commitTimes);
+    const { studio, hasUnreadableQueue } = phone.getStudioState();
+    assert.equal(hasUnreadableQueue, false, 'A kill left the queue unreadable.');
+    assertEqualStudios(studio, serverStudio);
+  }
+  assertEqualStudios(replayCommits(initialRecords, commitTimes), serverStudio);
+  assertBillingInvariants(serverStudio, today);
+  const notices = phones.flatMap((phone) => phone.getStudioState().conflictNotices);
+  return { commitCount: commitTimes.size, noticeCount: notices.length };
+}
+
+function assertEqualStudios(actual: Studio | null, expected: Studio) {
+  assert.deepEqual(JSON.parse(serializeStudio(actual)), JSON.parse(serializeStudio(expected)));
+}
+
+/** A saved edit is either committed or in a notice, and a failed one is neither. */
+function assertSavesAreAccountedFor(phone: SimulatedPhone, commitTimes: CommitTimes) {
+  const refusedEdits = phone.getStudioState().conflictNotices.flatMap(({ edits }) => edits);
+  for (const attempt of phone.attempts) {
+    const { editId, result } = attempt;
+    const noticeCount = refusedEdits.filter(({ description }) => description === editId).length;
+    const outcomeCount = noticeCount + Number(commitTimes.has(attempt));
+    assert.ok(outcomeCount <= 1, `Edit ${editId} has ${outcomeCount} outcomes.`);
+    if (result === 'saved') assert.equal(outcomeCount, 1, `Saved edit ${editId} was lost.`);
+    if (result === 'failed') assert.equal(outcomeCount, 0, `Failed edit ${editId} was pushed.`);
+  }
+}
+
+/** The only rule that a valid command can break is the one on activating a student. */
+function assertNoticesHaveACause(phone: SimulatedPhone) {
+  for (const { description, edits } of phone.getStudioState().conflictNotices) {
+    const activatesStudent = edits[0]!.writes.some(
+      ({ collection, fields }) => collection === 'students' && fields.status === 'active',
+    );
+    assert.ok(activatesStudent, `Edit ${description} was refused without breaking a rule.`);
+  }
+}
+
+/** One phone's writes reach each record in the order in which they were saved. */
+function assertCommitOrder(phone: SimulatedPhone, commitTimes: CommitTimes) {
+  const commitTimesByRecordKey = new Map<string, number>();
+  for (const attempt of phone.attempts) {
+    const commitTime = commitTimes.get(attempt);
+    if (commitTime === undefined) continue;
+    for (const key of attempt.edit.writes.map(getRecordKey)) {
+      const previousCommitTime = commitTimesByRecordKey.get(key) ?? 0;
+      assert.ok(commitTime >= previousCommitTime, `Edit ${attempt.editId} committed out of order.`);
+      commitTimesByRecordKey.set(key, commitTime);
+    }
+  }
+}
+
+/**
+ * Applies each committed edit exactly once, in commit order. Matching the server shows that every
+ * field holds its last write and that no record is duplicated. After a run against the emulator,
+ * it also shows that the in-memory back end agrees with Firestore and the real rules.
+ */
+function replayCommits(initialRecords: RecordLists, commitTimes: CommitTimes) {
+  const backend = new MemoryBackend();
+  const { uid } = backend.seedTeacher(initialRecords);
+  for (const [{ editId, edit }] of [...commitTimes].sort((first, second) => first[1] - second[1])) {
+    assert.ok(backend.commitEdit(uid, edit.writes, editId), `Edit ${editId} breaks a rule.`);
+  }
+  return buildStudio(backend.listRecords(uid));
+}
