@@ -6,6 +6,7 @@ import type { DeliveryOutcome } from '../../../domain/api/invoices';
 import { toLocalDateTime } from '../../../domain/dates/timeZone';
 import { serializeCharges } from '../../../domain/invoices/status';
 import type { Invoice } from '../../../domain/records/invoice';
+import { requireTeacher } from '../shared/callerChecks';
 import { readRecord } from '../shared/readRecords';
 import { getCollectionRef, getTeacherRef } from '../shared/references';
 import { setRecord } from '../shared/writeRecords';
@@ -55,6 +56,7 @@ export function claimInvoices(
   timestamp: number,
 ): Promise<Map<string, Claim | ClaimRefusal>> {
   return getFirestore().runTransaction(async (transaction) => {
+    await requireTeacher({ uid: teacherId }, transaction);
     const counters = await readCounters(transaction, teacherId, timestamp);
     const states = await Promise.all(
       requests.map(async (request) => ({
@@ -141,6 +143,7 @@ function writeIfLeaseIsHeld(
   write: (transaction: Transaction, claimRef: DocumentReference) => void,
 ): Promise<boolean> {
   return getFirestore().runTransaction(async (transaction) => {
+    await requireTeacher({ uid: teacherId }, transaction);
     const isHeld = (await readClaim(transaction, teacherId, invoice.id))?.leaseId === leaseId;
     if (isHeld) write(transaction, getClaimRef(teacherId, invoice.id));
     return isHeld;

@@ -18,7 +18,10 @@ export async function requireLiveAccount({ uid }: Caller): Promise<void> {
 }
 
 /** Returns the caller's teacher record, or throws if the studio is absent or being deleted. */
-export async function requireTeacher(caller: Caller, transaction?: Transaction): Promise<Teacher> {
+export async function requireTeacher(
+  caller: Pick<Caller, 'uid'>,
+  transaction?: Transaction,
+): Promise<Teacher> {
   const teacher = await readRecord(caller.uid, 'teachers', caller.uid, transaction);
   if (!teacher) throw createForbiddenError('Only a teacher can do this.');
   if (teacher.isDeleting) throw createForbiddenError(ACCOUNT_DELETING_MESSAGE);
