@@ -58,3 +58,8 @@ export function isMoved(occurrence: Occurrence): boolean {
 export function hasAttendance({ status }: Pick<Occurrence, 'status'>): boolean {
   return status === 'attended' || status === 'absent';
 }
+
+/** Returns whether the lesson was added on its own, as an extra or make-up lesson. */
+export function isExtraLesson({ slotId, trialId }: Occurrence): boolean {
+  return slotId === null && trialId === null;
+}
