@@ -13,7 +13,10 @@ import { sumBy } from '../lists';
 import { memoizeByKey } from '../memoize';
 import { listLessons } from '../schedule/lessons';
 import { buildStudio } from '../studio/studioIndex';
+import { getLedger } from './ledger';
+import { listChargeLines, listReceiptLines } from './lines';
 import { listFigureHouseholds, summarizeMonth } from './monthSummary';
+import { buildStatement } from './statement';
 
 const SEEDS = Array.from({ length: 40 }, (_, index) => index);
 const MONTHS = listMonths('2026-12', '2027-08');
@@ -136,6 +139,22 @@ test.each(['billed', 'received', 'pending', 'rolledOver', 'expected'])(
     });
   },
 );
+
+test('a month’s lines sum to its billed and received amounts', () => {
+  checkStudentProperty((records, today) => {
+    for (const month of getLedger(records, today).months.values()) {
+      expect(sumBy(listChargeLines(month), ({ amount }) => amount)).toBe(month.totalAmount);
+      expect(sumBy(listReceiptLines(month), ({ amount }) => amount)).toBe(month.receivedAmount);
+    }
+  });
+});
+
+test('a statement’s last line equals the balance', () => {
+  checkStudentProperty((records, today) => {
+    const lastEntry = buildStatement(records, today).entries.at(-1);
+    expect(lastEntry?.balance ?? 0).toBe(getLedger(records, today).balance);
+  });
+});
 
 test('the calendar and the ledger agree on each month’s fees', () => {
   checkProperty((studio) => {
