@@ -8,7 +8,7 @@ import type { StudentInvoice } from '../../../domain/invoices/summary';
 import { Button, IconButton, useConfirm } from '../../components/ui';
 import { useFormatters, useIsOnline, useToday } from '../../store/environmentHooks';
 import { useStudioActions } from '../../store/studioHooks';
-import { spacing, useIsLargeText } from '../../theme';
+import { spacing } from '../../theme';
 import { buildConfirmation, formatActionLabel } from './deliveryWording';
 import { OfflineNote } from './OfflineNote';
 import type { InvoiceDelivery } from './useInvoiceDelivery';
@@ -27,7 +27,6 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
   const today = useToday();
   const formatters = useFormatters();
   const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
   const confirm = useConfirm();
   const output = useInvoiceOutput(() => buildCurrentDocuments(getStudio(), invoices, today));
 
@@ -51,12 +50,10 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
   const methods: DeliveryMethod[] =
     invoices.length === 1 ? ['email', 'manual', 'copy'] : ['email', 'manual'];
   const primaryMethod = methods.find((method) => listApplicable(method).length > 0);
-  const buttonStyle = isLargeText ? styles.fullWidth : styles.flexible;
   const outputButtonProps = {
     variant: 'tonal',
     isSquare: true,
     isDisabled: output.isPending,
-    style: isLargeText && styles.flexible,
   } as const;
 
   return (
@@ -95,7 +92,7 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
           isLoading={delivery.isPending}
           isDisabled={!isOnline || !primaryMethod}
           onPress={() => primaryMethod && deliverInvoices(primaryMethod)}
-          style={buttonStyle}
+          style={styles.primaryButton}
         />
       </View>
     </>
@@ -107,7 +104,6 @@ function formatSentLabel(invoices: readonly StudentInvoice[]): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  flexible: { flex: 1 },
-  fullWidth: { width: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  primaryButton: { flex: 1 },
 });
