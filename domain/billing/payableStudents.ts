@@ -19,14 +19,18 @@ export function listPayableStudents(studio: Studio, today: CalendarDate): Studen
     .sort((first, second) => compareStudentNames(first.student, second.student));
 }
 
-/** Lists the payable students in the household of `studentId`, by name. */
+/** Lists the payable students in the household of `studentId`: that student, then the others by name. */
 export function listPayableSiblings(
   studio: Studio,
   studentId: string,
   today: CalendarDate,
 ): StudentBalance[] {
   const households = getHouseholds(studio.students);
-  return listPayableStudents(studio, today).filter(
+  const siblings = listPayableStudents(studio, today).filter(
     ({ student }) => households.get(student.id) === households.get(studentId),
   );
+  return [
+    ...siblings.filter(({ student }) => student.id === studentId),
+    ...siblings.filter(({ student }) => student.id !== studentId),
+  ];
 }

@@ -28,21 +28,23 @@ export function AmountLine({
   const isLargeText = useIsLargeText();
   const variant = isStrong ? 'smallStrong' : 'small';
   const accessibilityLabel = [title, caption, amountText].filter(Boolean).join(', ');
-  const style = [styles.line, !isLargeText && styles.indented];
+  const style = [styles.line, !isLargeText && styles.indented, isStrong && styles.subtotal];
   const content = (
     <>
-      <View style={[styles.body, !isLargeText && styles.row]}>
-        <View style={!isLargeText && styles.titles}>
-          <Text variant={variant}>{title}</Text>
-          {!!caption && (
-            <Text variant="caption" tone="secondary">
-              {caption}
-            </Text>
-          )}
+      <View style={styles.body}>
+        <View style={!isLargeText && styles.row}>
+          <Text variant={variant} style={!isLargeText && styles.title}>
+            {title}
+          </Text>
+          <Text variant={variant} isTabular>
+            {amountText}
+          </Text>
         </View>
-        <Text variant={variant} tone={isStrong ? 'default' : 'secondary'} isTabular>
-          {amountText}
-        </Text>
+        {!!caption && (
+          <Text variant="caption" tone="secondary">
+            {caption}
+          </Text>
+        )}
       </View>
       <View style={styles.chevron}>
         {onPress && <Icon name="chevron-right" size={CHEVRON_SIZE} />}
@@ -78,7 +80,8 @@ const useStyles = createStyles(({ colors }) => ({
   indented: { paddingLeft: AMOUNT_LINE_INDENT },
   pressed: { backgroundColor: colors.track },
   body: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+  subtotal: { marginTop: spacing.xs },
   chevron: { width: CHEVRON_SIZE, marginHorizontal: -spacing.xs },
 }));

@@ -66,7 +66,7 @@ export function PaymentBreakdownScreen({
         emptyState={
           <EmptyState
             {...EMPTY_TEXTS[figure]}
-            icon={icon}
+            icon={figure === 'received' ? 'payments' : icon}
             tone={tone}
             action={figure === 'received' ? recordAction : undefined}
           />

@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { buildStatement } from '../../../domain/billing/statement';
-import { getFullName } from '../../../domain/students/names';
 import type { StudentRecords } from '../../../domain/studio/studio';
-import {
-  Button,
-  CardList,
-  EmptyState,
-  NotFoundScreen,
-  SectionTitle,
-  StackScreen,
-} from '../../components/ui';
+import { Button, CardList, EmptyState, NotFoundScreen, StackScreen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
 import { BalanceCard } from './statement/BalanceCard';
@@ -21,7 +13,7 @@ import { UpcomingAdjustments } from './statement/UpcomingAdjustments';
 import { useVisibleStudio } from './useVisibleStudio';
 
 /** Earlier entries start folded, so that a statement of several years opens on its latest lines. */
-const RECENT_ENTRY_COUNT = 8;
+const RECENT_ENTRY_COUNT = 5;
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
   const records = useVisibleStudio().students.get(route.params.studentId);
@@ -43,7 +35,7 @@ function StudentStatement({ records }: { records: StudentRecords }): ReactElemen
 
   return (
     <StackScreen
-      title={getFullName(records.student)}
+      title="Statement"
       isScrollable={false}
       footer={
         <Button
@@ -63,12 +55,7 @@ function StudentStatement({ records }: { records: StudentRecords }): ReactElemen
             <EntryRow entry={entry} />
           )
         }
-        header={
-          <>
-            <BalanceCard records={records} />
-            {entries.length > 0 && <SectionTitle title="Statement" variant="group" />}
-          </>
-        }
+        header={<BalanceCard records={records} />}
         footer={
           upcomingAdjustments.length > 0 && (
             <UpcomingAdjustments adjustments={upcomingAdjustments} />

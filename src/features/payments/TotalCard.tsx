@@ -5,6 +5,9 @@ import type { IconName } from '../../components/ui';
 import { spacing } from '../../theme';
 import type { Tone } from '../../theme';
 
+/** The longest `amountText` that fits a 360-point screen in the display size. */
+const MAX_DISPLAY_LENGTH = 9;
+
 interface TotalCardProps {
   label: string;
   amountText: string;
@@ -34,7 +37,12 @@ export function TotalCard({
         <Text variant="smallStrong" tone="secondary">
           {label}
         </Text>
-        <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={amountText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {amountText}
         </Text>
         <Text variant="small" tone="secondary">

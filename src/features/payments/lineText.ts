@@ -41,7 +41,7 @@ export function formatLine(line: LedgerLine, formatters: Formatters): LineText {
       return {
         title: 'Credit',
         caption: line.credit.sourceDate
-          ? `For the ${formatShortDate(line.credit.sourceDate)} lesson`
+          ? `${formatShortDate(line.credit.sourceDate)} lesson`
           : `From ${formatMonthName(line.credit.sourceMonth)}`,
       };
     case 'excessDiscount':

@@ -11,6 +11,7 @@ import { AMOUNT_LINE_INDENT, AmountLine } from '../AmountLine';
 import { formatNearMonth } from '../lineText';
 import { useReminderSharing } from '../useReminderSharing';
 import { HouseholdRow } from './HouseholdRow';
+import { prefixSiblingName } from './rowCaption';
 import { useStatementChooser } from './useStatementChooser';
 
 export function DebtRows({ entry }: { entry: HouseholdDebt }): ReactElement {
@@ -21,7 +22,8 @@ export function DebtRows({ entry }: { entry: HouseholdDebt }): ReactElement {
   const shareReminder = useReminderSharing();
   const chooseStatement = useStatementChooser();
   const { household, debts } = entry;
-  const hasSiblings = household.students.length > 1;
+  const hasSubtotals = debts.length > 1;
+  const onlyDebt = hasSubtotals ? undefined : debts[0];
 
   function formatAge(oldestMonth: Month): string {
     return `Since ${formatNearMonth(oldestMonth, today, formatters)}`;
@@ -35,7 +37,7 @@ export function DebtRows({ entry }: { entry: HouseholdDebt }): ReactElement {
     const amounts = debts.map(({ student, balance }) => [student.id, balance] as const);
     navigate('PaymentForm', {
       studentId: debts[0]?.student.id,
-      amountsByStudentId: debts.length > 1 ? Object.fromEntries(amounts) : undefined,
+      amountsByStudentId: hasSubtotals ? Object.fromEntries(amounts) : undefined,
     });
   }
 
@@ -43,11 +45,15 @@ export function DebtRows({ entry }: { entry: HouseholdDebt }): ReactElement {
     <>
       <HouseholdRow
         household={household}
-        subtitle={hasSiblings ? formatAge(entry.oldestMonth) : debts.map(formatDebt).join()}
+        subtitle={
+          onlyDebt
+            ? prefixSiblingName(household, onlyDebt.student, formatDebt(onlyDebt))
+            : formatAge(entry.oldestMonth)
+        }
         amount={entry.amount}
         onPress={() => chooseStatement(debts.map(({ student }) => student))}
       />
-      {hasSiblings &&
+      {hasSubtotals &&
         debts.map((debt) => (
           <AmountLine
             key={debt.student.id}
@@ -66,7 +72,7 @@ export function DebtRows({ entry }: { entry: HouseholdDebt }): ReactElement {
           onPress={() => shareReminder(debts)}
         />
         <Chip
-          label="Record payment"
+          label="Record"
           icon="add"
           accessibilityLabel={`Record payment from ${household.name}`}
           onPress={recordPayment}

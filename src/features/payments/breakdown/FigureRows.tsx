@@ -12,7 +12,7 @@ import { AmountLine } from '../AmountLine';
 import { formatLine } from '../lineText';
 import { useLineOpener } from '../useLineOpener';
 import { HouseholdRow } from './HouseholdRow';
-import { formatRowCaption } from './rowCaption';
+import { formatRowCaption, prefixSiblingName } from './rowCaption';
 import { useStatementChooser } from './useStatementChooser';
 
 type Row = HouseholdFigure['rows'][number];
@@ -31,7 +31,7 @@ export function FigureRows({ entry, figure, month }: FigureRowsProps): ReactElem
   const getLineOpener = useLineOpener();
   const { household, rows } = entry;
   const { formatAmount } = formatters;
-  const hasSiblings = household.students.length > 1;
+  const hasSubtotals = rows.length > 1;
 
   function openRow({ student, amount }: Row): void {
     if (figure === 'pending') navigate('PaymentForm', { studentId: student.id, month, amount });
@@ -48,14 +48,18 @@ export function FigureRows({ entry, figure, month }: FigureRowsProps): ReactElem
       studentId: rows[0]?.student.id,
       month,
       amount: entry.amount,
-      amountsByStudentId: rows.length > 1 ? Object.fromEntries(amounts) : undefined,
+      amountsByStudentId: hasSubtotals ? Object.fromEntries(amounts) : undefined,
     });
   }
 
   const subtitle = rows
-    .map((row) => (hasSiblings ? row.student.firstName : formatRowCaption(row, figure, formatters)))
+    .map((row) =>
+      hasSubtotals
+        ? row.student.firstName
+        : prefixSiblingName(household, row.student, formatRowCaption(row, figure, formatters)),
+    )
     .join(', ');
-  const hasLines = hasSiblings || (figure !== 'pending' && figure !== 'expected');
+  const hasLines = hasSubtotals || (figure !== 'pending' && figure !== 'expected');
 
   return (
     <View style={hasLines && styles.itemized}>
@@ -67,7 +71,7 @@ export function FigureRows({ entry, figure, month }: FigureRowsProps): ReactElem
       />
       {rows.map((row) => (
         <Fragment key={row.student.id}>
-          {hasSiblings && (
+          {hasSubtotals && (
             <AmountLine
               isStrong
               title={getFullName(row.student)}

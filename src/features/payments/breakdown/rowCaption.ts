@@ -2,6 +2,13 @@ import { listBilledLessons } from '../../../../domain/billing/lines';
 import type { Figure, StudentMonth } from '../../../../domain/billing/monthSummary';
 import { formatCount } from '../../../../domain/formatters';
 import type { Formatters } from '../../../../domain/formatters';
+import type { Student } from '../../../../domain/records/student';
+import type { Household } from '../../../../domain/students/households';
+
+/** Names `student` before `caption` when the row's title is a family's name. */
+export function prefixSiblingName(household: Household, student: Student, caption: string): string {
+  return household.students.length > 1 ? `${student.firstName} · ${caption}` : caption;
+}
 
 /** Words the state of one student's month below the student's name. */
 export function formatRowCaption(

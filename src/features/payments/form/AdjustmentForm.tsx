@@ -8,14 +8,7 @@ import { deleteAdjustment } from '../../../../domain/edits/adjustmentCommands';
 import { toAmountText } from '../../../../domain/money/amount';
 import type { Adjustment } from '../../../../domain/records/adjustment';
 import { FormAmountField, FormSegmentedField, FormTextField } from '../../../components/form';
-import {
-  Button,
-  Card,
-  Checkbox,
-  Columns,
-  FormScreen,
-  useDiscardGuard,
-} from '../../../components/ui';
+import { Button, Card, Checkbox, FormScreen, useDiscardGuard } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
@@ -134,10 +127,8 @@ export function AdjustmentForm({
             placeholder="Shown on the invoice"
             suggestions={inputValues.isDiscount ? DISCOUNT_SUGGESTIONS : CHARGE_SUGGESTIONS}
           />
-          <Columns>
-            <FormAmountField control={control} name="amount" label="Amount" />
-            <MonthField name="billMonth" />
-          </Columns>
+          <FormAmountField control={control} name="amount" label="Amount" />
+          <MonthField name="billMonth" />
           <Checkbox
             label="Opening balance"
             hint="Carried over from your earlier records"

@@ -114,6 +114,7 @@ export function NewPaymentForm({ prefill }: { prefill: PaymentPrefill }): ReactE
                   (text) => changePart(index, text),
                 )}
                 <MonthField
+                  isCompact
                   name={`parts.${index}.billMonth`}
                   accessibilityLabel={`${firstName}’s month`}
                 />

@@ -40,7 +40,7 @@ export const MonthFigures = memo(function MonthFigures({
       <StatCard
         {...FIGURE_STYLES[figure]}
         value={formatAmount(overview[figure])}
-        caption={note ? `${countText} · ${note}` : countText}
+        caption={note ? `${countText}\n${note}` : countText}
         onPress={() => openFigure(figure)}
       />
     );
@@ -91,7 +91,7 @@ export const MonthFigures = memo(function MonthFigures({
       )}
       <ListCard>
         {isFuture
-          ? renderFigureRow('billed', 'With credits and charges')
+          ? renderFigureRow('billed', 'After credits')
           : renderFigureRow('rolledOver', rolloverSubtitle)}
         {isFuture && overview.received !== 0 && renderFigureRow('received', 'Paid ahead')}
         <InvoicesRow studio={studio} month={month} />

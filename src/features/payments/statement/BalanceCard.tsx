@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { findStudentDebt } from '../../../../domain/billing/debts';
 import { getLedger } from '../../../../domain/billing/ledger';
+import { getFullName } from '../../../../domain/students/names';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Button, Columns } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
@@ -16,11 +17,11 @@ export function BalanceCard({ records }: { records: StudentRecords }): ReactElem
   const shareReminder = useReminderSharing();
   const { balance } = getLedger(records, today);
   const debt = findStudentDebt(records, today);
-  const settledCaption = balance < 0 ? 'Goes toward the next bill' : 'Nothing to pay';
+  const settledCaption = balance < 0 ? 'Paid ahead' : 'Nothing to pay';
 
   return (
     <TotalCard
-      label={balance < 0 ? 'Paid ahead' : 'Balance'}
+      label={getFullName(records.student)}
       amountText={formatters.formatAmount(Math.abs(balance))}
       caption={
         debt ? `Due since ${formatNearMonth(debt.oldestMonth, today, formatters)}` : settledCaption

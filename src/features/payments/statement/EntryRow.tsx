@@ -39,12 +39,22 @@ export function EntryRow({ entry }: { entry: StatementEntry }): ReactElement {
   );
 }
 
-/** A statement spans months and dates each row itself, so two kinds differ from `formatLine`. */
+/** A statement spans months and dates each row itself, so most kinds differ from `formatLine`. */
 function formatEntry({ line, billMonth }: StatementEntry, formatters: Formatters): LineText {
   const { title, caption } = formatLine(line, formatters);
-  if (line.kind === 'payment') return { title, caption: METHOD_LABELS[line.payment.method] };
-  if (line.kind !== 'lessons') return { title, caption };
-  return { title: `${formatters.formatMonthName(billMonth)} tuition`, caption: title };
+  switch (line.kind) {
+    case 'lessons':
+      return { title: `${formatters.formatMonthName(billMonth)} tuition`, caption: title };
+    case 'rollover':
+      return {
+        title: 'Rolled over',
+        caption: `${formatters.formatShortDate(line.occurrence.actualDate)} lesson`,
+      };
+    case 'payment':
+      return { title, caption: METHOD_LABELS[line.payment.method] };
+    default:
+      return { title, caption };
+  }
 }
 
 function getBadge({ line }: StatementEntry): { icon: IconName; tone: Tone } {
