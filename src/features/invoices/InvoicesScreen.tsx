@@ -1,22 +1,17 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { clampMonth, getMonthLimits } from '../../../domain/billing/ledger';
-import { addMonths, getMonth } from '../../../domain/dates/calendar';
+import { clampMonth } from '../../../domain/billing/ledger';
+import { getMonth } from '../../../domain/dates/calendar';
 import { listMonthInvoices } from '../../../domain/invoices/summary';
 import type { StudentInvoice } from '../../../domain/invoices/summary';
 import { compareStudentNames, getFullName } from '../../../domain/students/names';
 import type { Studio } from '../../../domain/studio/studio';
-import {
-  EmptyState,
-  SegmentedControl,
-  SelectField,
-  StackScreen,
-  Stepper,
-} from '../../components/ui';
+import { EmptyState, SegmentedControl, SelectField, StackScreen } from '../../components/ui';
 import type { Option } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
+import { BillingMonthStepper } from '../payments/BillingMonthStepper';
 import { DeliverySheet } from './DeliverySheet';
 import { findFailureMessage } from './deliveryWording';
 import { InvoiceActions } from './InvoiceActions';
@@ -32,10 +27,9 @@ const SCOPE_OPTIONS: Option<'all' | 'one'>[] = [
 export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): ReactElement {
   const studio = useStudio();
   const today = useToday();
-  const { formatMonth, formatMonthName } = useFormatters();
+  const { formatMonthName } = useFormatters();
   const delivery = useInvoiceDelivery();
   const month = clampMonth(route.params?.month ?? getMonth(today), today);
-  const { firstMonth, lastMonth } = getMonthLimits(today);
   // Undefined while all students are shown.
   const studentId = route.params?.studentId;
   const monthInvoices = useMemo(
@@ -55,12 +49,9 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
 
   const filters = (
     <>
-      <Stepper
-        title={formatMonth(month)}
-        unit="month"
-        hasPrevious={month > firstMonth}
-        hasNext={month < lastMonth}
-        onStep={(stepCount) => navigation.setParams({ month: addMonths(month, stepCount) })}
+      <BillingMonthStepper
+        month={month}
+        onChange={(newMonth) => navigation.setParams({ month: newMonth })}
       />
       {studentOptions.length > 0 && (
         <SegmentedControl

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { clampMonth, getMonthLimits } from '../../../domain/billing/ledger';
-import { addMonths, getMonth } from '../../../domain/dates/calendar';
-import { Button, EmptyState, Stepper, TabScreen } from '../../components/ui';
+import { clampMonth } from '../../../domain/billing/ledger';
+import { getMonth } from '../../../domain/dates/calendar';
+import { Button, EmptyState, TabScreen } from '../../components/ui';
 import type { TeacherTabProps } from '../../navigation/types';
-import { useFormatters, useToday } from '../../store/environmentHooks';
+import { useToday } from '../../store/environmentHooks';
 import { spacing } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
+import { BillingMonthStepper } from './BillingMonthStepper';
 import { MonthFigures } from './overview/MonthFigures';
 import { OtherActions } from './overview/OtherActions';
 import { useVisibleStudio } from './useVisibleStudio';
@@ -14,9 +15,7 @@ import { useVisibleStudio } from './useVisibleStudio';
 export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'>): ReactElement {
   const studio = useVisibleStudio();
   const today = useToday();
-  const { formatMonth } = useFormatters();
   const month = clampMonth(route.params?.month ?? getMonth(today), today);
-  const { firstMonth, lastMonth } = getMonthLimits(today);
 
   return (
     <TabScreen
@@ -45,12 +44,9 @@ export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'
         />
       ) : (
         <>
-          <Stepper
-            title={formatMonth(month)}
-            unit="month"
-            hasPrevious={month > firstMonth}
-            hasNext={month < lastMonth}
-            onStep={(stepCount) => navigation.setParams({ month: addMonths(month, stepCount) })}
+          <BillingMonthStepper
+            month={month}
+            onChange={(newMonth) => navigation.setParams({ month: newMonth })}
             style={styles.stepper}
           />
           <MonthFigures studio={studio} month={month} />
