@@ -1,0 +1,59 @@
+import { addDays, getLater, getNextWeekday, getWeekday } from '../dates/calendar';
+import type { CalendarDate } from '../dates/calendar';
+import type { EnrollmentRequest } from '../records/family';
+import { emailSchema } from '../records/fields';
+import type { SlotPattern } from '../records/slot';
+import type { Student, StudentProfile } from '../records/student';
+import { resolveSlotlessRecord } from '../schedule/expand';
+import type { TrialRecords } from '../studio/studio';
+import { splitFullName } from './names';
+
+/** What another record already says about a new student. */
+export interface StudentPrefill {
+  profile?: Partial<StudentProfile>;
+  slot?: Partial<SlotPattern>;
+}
+
+type ParentContact = Pick<StudentProfile, 'parentName' | 'parentEmail' | 'parentPhone'>;
+
+const PHONE_PATTERN = /\+?\(?\d[\d ()./-]{3,}\d/;
+
+export function getSiblingPrefill(sibling: Student): StudentPrefill {
+  const { lastName, parentName, parentEmail, parentPhone } = sibling;
+  return { profile: { lastName, parentName, parentEmail, parentPhone } };
+}
+
+export function getEnrollmentPrefill(request: EnrollmentRequest): StudentPrefill {
+  const { studentName, instrument, parentName, parentEmail } = request;
+  return { profile: { ...splitFullName(studentName), instrument, parentName, parentEmail } };
+}
+
+/** Lessons start on the trial's weekday after the trial, and never before `today`. */
+export function getTrialPrefill(
+  { trial, occurrence }: TrialRecords,
+  today: CalendarDate,
+): StudentPrefill {
+  const profile = {
+    ...splitFullName(trial.name),
+    ...parseContact(trial.contact ?? ''),
+    instrument: trial.instrument,
+  };
+  const lesson = resolveSlotlessRecord(occurrence);
+  if (!lesson) return { profile };
+  const { actualDate, startTime, lengthMin } = lesson;
+  const weekday = getWeekday(actualDate);
+  const startDate = getNextWeekday(getLater(addDays(actualDate, 1), today), weekday);
+  return { profile: { ...profile, startDate }, slot: { weekday, startTime, lengthMin } };
+}
+
+/** Extracts an email address and a phone number from `contact`. The remaining text is the name. */
+export function parseContact(contact: string): ParentContact {
+  const parentEmail =
+    contact.split(/[\s,;:<>()]+/).find((word) => emailSchema.safeParse(word).success) ?? null;
+  const textWithoutEmail = contact.replace(parentEmail ?? '', '');
+  const parentPhone = PHONE_PATTERN.exec(textWithoutEmail)?.[0] ?? null;
+  const parentName = textWithoutEmail
+    .replace(parentPhone ?? '', '')
+    .replace(/^[\s,;:<>/-]+|(?:[\s,;:<>/-]|\(\))+$/g, '');
+  return { parentName, parentEmail, parentPhone };
+}

@@ -1,0 +1,35 @@
+import { memoizeByObject } from '../memoize';
+import type { Student } from '../records/student';
+import type { StudentRecords, Studio } from '../studio/studio';
+import { getHouseholds } from './households';
+import { compareStudentNames, getFullName, normalizeText } from './names';
+
+export type Roster = Record<Student['status'], readonly StudentRecords[]>;
+
+const sortByName = memoizeByObject((students: Studio['students']): StudentRecords[] =>
+  [...students.values()].sort((first, second) =>
+    compareStudentNames(first.student, second.student),
+  ),
+);
+
+const getSearchText = memoizeByObject((student: Student) =>
+  normalizeText(`${getFullName(student)} ${student.parentName} ${student.instrument}`),
+);
+
+/** Lists, by status and name, the students whose name, parent and instrument contain every word of `query`. */
+export function searchRoster(students: Studio['students'], query: string): Roster {
+  const words = normalizeText(query).split(' ');
+  const matches = sortByName(students).filter(({ student }) =>
+    words.every((word) => getSearchText(student).includes(word)),
+  );
+  return {
+    active: matches.filter(({ student }) => student.status === 'active'),
+    archived: matches.filter(({ student }) => student.status === 'archived'),
+  };
+}
+
+/** Lists the other students in the household of `studentId`, by name. */
+export function listSiblings(students: Studio['students'], studentId: string): Student[] {
+  const household = getHouseholds(students).get(studentId);
+  return household?.students.filter(({ id }) => id !== studentId) ?? [];
+}

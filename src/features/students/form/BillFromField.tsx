@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { getMonth } from '../../../../domain/dates/calendar';
+import { formatCount } from '../../../../domain/formatters';
+import {
+  getBillFrom,
+  isBillFromEditable,
+  previewFirstBill,
+} from '../../../../domain/students/studentEntry';
+import { DateField } from '../../../components/form';
+import { Banner } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { formatNearMonth } from '../../payments/lineText';
+import type { StudentControl } from './formSchema';
+import { useTuitionEntry } from './useStudentForm';
+
+/** Renders only for a start date before the current month. */
+export function BillFromField({ control }: { control: StudentControl }): ReactElement | null {
+  const today = useToday();
+  const startDate = useWatch({ control, name: 'startDate' });
+  const { field } = useController({ control, name: 'billFrom' });
+  if (!isBillFromEditable(startDate, today)) return null;
+  return (
+    <DateField
+      label="Bill from"
+      hint="Lessons before this date aren’t scheduled or billed."
+      value={getBillFrom({ startDate, billFrom: field.value }, today)}
+      minDate={startDate}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function FirstBillBanner({ control }: { control: StudentControl }): ReactElement | null {
+  const today = useToday();
+  const formatters = useFormatters();
+  const entry = useTuitionEntry(control);
+  const firstBill = entry && previewFirstBill(entry, today);
+  if (!firstBill) return null;
+
+  const { month, lessonCount, totalAmount, balance } = firstBill;
+  const { formatAmount } = formatters;
+  const billText = `First bill: ${formatAmount(totalAmount)} for ${formatCount(lessonCount, 'lesson')} in ${formatNearMonth(month, today, formatters)}.`;
+  const balanceText = `With the months since, ${formatAmount(balance)} is due at once.`;
+  return (
+    <Banner
+      icon="receipt-long"
+      message={month < getMonth(today) ? `${billText} ${balanceText}` : billText}
+    />
+  );
+}

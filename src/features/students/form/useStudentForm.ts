@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { FieldErrors, UseFormSetFocus } from 'react-hook-form';
+import type { StudentEntry, TuitionEntry } from '../../../../domain/students/studentEntry';
+import type { Studio } from '../../../../domain/studio/studio';
+import { useDiscardGuard, useToast } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { useInitialRecord } from '../../payments/form/useInitialRecord';
+import { createFormSchemas } from './formSchema';
+import type { StudentControl, StudentValues } from './formSchema';
+import type { ValueContext } from './formValues';
+
+export interface StudentForm {
+  control: StudentControl;
+  setFocus: UseFormSetFocus<StudentValues>;
+  isDirty: boolean;
+  isSaving: boolean;
+  /** Validates the form, then calls `save`, or else points to the first error. */
+  submitForm(save: (entry: StudentEntry) => Promise<void>): void;
+  leaveForm(): void;
+}
+
+function useFormSchemas(): ReturnType<typeof createFormSchemas> {
+  const formatters = useFormatters();
+  return useMemo(() => createFormSchemas(formatters.getSeparators()), [formatters]);
+}
+
+export function useStudentForm(
+  getDefaultValues: (studio: Studio, context: ValueContext) => StudentValues,
+): StudentForm {
+  const context = { today: useToday(), ...useFormatters().getSeparators() };
+  const showToast = useToast();
+  const { control, setFocus, handleSubmit, formState } = useForm({
+    resolver: zodResolver(useFormSchemas().studentSchema),
+    defaultValues: useInitialRecord((studio) => getDefaultValues(studio, context)),
+  });
+  const leaveForm = useDiscardGuard(formState.isDirty);
+
+  // An invalid text field scrolls into view by taking the focus, which an overlap cannot do.
+  function showOverlapError({ slots }: FieldErrors<StudentValues>): void {
+    const message = slots?.root?.message ?? slots?.message;
+    if (message) showToast({ message, isError: true });
+  }
+
+  return {
+    control,
+    setFocus,
+    isDirty: formState.isDirty,
+    isSaving: formState.isSubmitting,
+    submitForm: (save) => handleSubmit(save, showOverlapError)(),
+    leaveForm,
+  };
+}
+
+/** Returns the values that decide what is billed, or undefined while one of them is invalid. */
+export function useTuitionEntry(control: StudentControl): TuitionEntry | undefined {
+  const [startDate, ratePerLesson, billFrom, rateScope, rateFromDate, slots] = useWatch({
+    control,
+    name: ['startDate', 'ratePerLesson', 'billFrom', 'rateScope', 'rateFromDate', 'slots'],
+  });
+  const values = { startDate, ratePerLesson, billFrom, rateScope, rateFromDate, slots };
+  return useFormSchemas().tuitionSchema.safeParse(values).data;
+}

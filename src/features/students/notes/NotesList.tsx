@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { getYear } from '../../../../domain/dates/calendar';
+import { listLessonNotes } from '../../../../domain/schedule/history';
+import type { Occurrence } from '../../../../domain/schedule/occurrence';
+import type { StudentRecords } from '../../../../domain/studio/studio';
+import { Card, Chip, EmptyState, NoteBox, Text, useContentPadding } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { spacing } from '../../../theme';
+import { getLessonAppearance } from '../../lessons/lessonAppearance';
+
+export function NotesList({ records }: { records: StudentRecords }): ReactElement {
+  return (
+    <FlatList
+      data={listLessonNotes(records)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <NotesCard lesson={item} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="edit-note"
+          title="No notes yet"
+          hint="Open a lesson to write what you covered and the homework."
+        />
+      }
+      initialNumToRender={6}
+      contentContainerStyle={[useContentPadding(), styles.list]}
+    />
+  );
+}
+
+function NotesCard({ lesson }: { lesson: Occurrence }): ReactElement {
+  const { navigate } = useNavigation();
+  const { formatDate, formatDayHeading } = useFormatters();
+  const { actualDate, covered, homework } = lesson;
+  const isCurrentYear = getYear(actualDate) === getYear(useToday());
+  const dateText = isCurrentYear ? formatDayHeading(actualDate) : formatDate(actualDate);
+  const appearance = getLessonAppearance(lesson);
+  const notes = [
+    { label: 'Covered', text: covered },
+    { label: 'Homework', text: homework },
+  ].filter(({ text }) => text);
+  const noteTexts = notes.map(({ label, text }) => `${label}: ${text}`);
+
+  return (
+    <Card
+      accessibilityLabel={[dateText, appearance.label, ...noteTexts].join(', ')}
+      onPress={() => navigate('LessonNotes', { occurrenceId: lesson.id })}
+    >
+      <View style={styles.heading}>
+        <Text variant="bodyStrong">{dateText}</Text>
+        <Chip {...appearance} />
+      </View>
+      <NoteBox notes={notes} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});
