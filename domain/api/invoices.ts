@@ -3,7 +3,7 @@ import { idSchema, monthSchema } from '../records/fields';
 import { defineCallable } from './callable';
 
 /** The most students in one call. It bounds the call's duration and paces the app's progress bar. */
-export const INVOICE_BATCH_SIZE = 5;
+export const INVOICE_BATCH_SIZE = 10;
 
 /**
  * - `email`: issues a draft or a changed invoice and emails it.

@@ -17,7 +17,7 @@ import { isRecipientRejected } from '../mail/mailer';
 import type { Mailer } from '../mail/mailer';
 import { requireTeacher } from '../shared/callerChecks';
 import type { Caller } from '../shared/createCallable';
-import { loadStudentRecords } from '../shared/readRecords';
+import { loadStudentGroup } from '../shared/readRecords';
 import { claimInvoices, completeClaim, releaseClaim } from './claims';
 import type { Claim, ClaimRequest } from './claims';
 import { buildInvoiceEmail } from './invoiceEmail';
@@ -55,14 +55,14 @@ export async function sendInvoices(
     today,
   };
 
-  const entries = await Promise.all(
-    [...new Set(request.studentIds)].map(async (studentId) => {
-      const records = await loadStudentRecords(teacher.id, studentId);
-      return { studentId, plan: planDelivery(context, request, records) };
-    }),
-  );
+  const studentIds = [...new Set(request.studentIds)];
+  const students = await loadStudentGroup(teacher, studentIds);
+  const entries = studentIds.map((studentId) => ({
+    studentId,
+    plan: planDelivery(context, request, students.get(studentId)),
+  }));
   const plans = entries.map(({ plan }) => plan).filter((plan) => typeof plan !== 'string');
-  const claims = await claimInvoices(teacher.id, plans, timestamp);
+  const claims = await claimInvoices(caller, plans, timestamp);
 
   return Promise.all(
     entries.map(async ({ studentId, plan }) => {

@@ -1,3 +1,4 @@
+import { FieldPath } from 'firebase-admin/firestore';
 import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { parseRecord } from '../../../domain/records/collections';
 import type { CollectionName, RecordLists, RecordOf } from '../../../domain/records/collections';
@@ -57,13 +58,12 @@ export async function queryRecords<Name extends RecordSubcollectionName>(
     (filteredQuery, [field, value]) => filteredQuery.where(field, '==', value),
     getCollectionRef(teacherId, collection),
   );
-  const snapshot = await (transaction ? transaction.get(query) : query.get());
-  return snapshot.docs.map((document) => parseRecord(collection, document.id, document.data()));
+  return runRecordQuery(collection, query, transaction);
 }
 
 /** Reads every record of the studio. Prefer `loadStudentRecords` where one student is enough. */
 export async function loadStudio(teacher: Teacher, transaction?: Transaction): Promise<Studio> {
-  const recordLists = await queryRecordLists(teacher.id, STUDIO_COLLECTIONS, {}, transaction);
+  const recordLists = await queryRecordLists(teacher.id, STUDIO_COLLECTIONS, null, transaction);
   return buildStudio({ ...recordLists, teachers: [teacher] });
 }
 
@@ -75,25 +75,51 @@ export async function loadStudentRecords(
 ): Promise<StudentRecords | undefined> {
   const [student, recordLists] = await Promise.all([
     readRecord(teacherId, 'students', studentId, transaction),
-    queryRecordLists(teacherId, STUDENT_COLLECTIONS, { studentId }, transaction),
+    queryRecordLists(teacherId, STUDENT_COLLECTIONS, [studentId], transaction),
   ]);
   if (!student) return undefined;
   return new StudioIndex({ ...recordLists, students: [student] }).buildStudentRecords(studentId);
 }
 
+/** Reads 1 to 30 students, the limit of an `in` filter, with one query per collection. */
+export async function loadStudentGroup(
+  teacher: Teacher,
+  studentIds: readonly string[],
+): Promise<Studio['students']> {
+  const [students, recordLists] = await Promise.all([
+    runRecordQuery(
+      'students',
+      getCollectionRef(teacher.id, 'students').where(FieldPath.documentId(), 'in', studentIds),
+    ),
+    queryRecordLists(teacher.id, STUDENT_COLLECTIONS, studentIds),
+  ]);
+  return buildStudio({ ...recordLists, students, teachers: [teacher] }).students;
+}
+
+/** Reads the records of `studentIds`, or every record if `studentIds` is null. */
 async function queryRecordLists(
   teacherId: string,
   collections: readonly RecordSubcollectionName[],
-  filter: { studentId?: string },
+  studentIds: readonly string[] | null,
   transaction?: Transaction,
 ): Promise<RecordLists> {
   const entries = await Promise.all(
-    collections.map(async (collection) => [
-      collection,
-      await queryRecords(teacherId, collection, filter, transaction),
-    ]),
+    collections.map(async (collection) => {
+      const ref = getCollectionRef(teacherId, collection);
+      const query = studentIds ? ref.where('studentId', 'in', studentIds) : ref;
+      return [collection, await runRecordQuery(collection, query, transaction)];
+    }),
   );
   return Object.fromEntries(entries);
+}
+
+async function runRecordQuery<Name extends RecordSubcollectionName>(
+  collection: Name,
+  query: Query,
+  transaction?: Transaction,
+): Promise<RecordOf<Name>[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => parseRecord(collection, document.id, document.data()));
 }
 
 async function readDocument(

@@ -97,7 +97,7 @@ test('names a student without an email in the results', async () => {
 
 test('shows progress while a later batch is pending', async () => {
   const studio = createStudio();
-  for (const id of ['Ava', 'Eli', 'Kai', 'Zoe'])
+  for (const id of ['Ada', 'Ava', 'Eli', 'Ian', 'Kai', 'Leo', 'Max', 'Sam', 'Zoe'])
     studio.addStudent({ id, firstName: id, parentEmail: 'a@example.com' });
   let finishLastBatch = (_outcome: DeliveryOutcome) => {};
   await openInvoices(studio, (id) =>
@@ -106,9 +106,9 @@ test('shows progress while a later batch is pending', async () => {
 
   await sendInvoices();
 
-  expect(await screen.findByText('5 of 6 students done')).toBeOnTheScreen();
+  expect(await screen.findByText('10 of 11 students done')).toBeOnTheScreen();
   await actAsync(() => finishLastBatch('emailed'));
-  expect(await screen.findByText('6 invoices sent')).toBeOnTheScreen();
+  expect(await screen.findByText('11 invoices sent')).toBeOnTheScreen();
 });
 
 test('retries only the failures', async () => {
