@@ -1,6 +1,6 @@
 import type { CollectionName } from '../../domain/records/collections';
 import type { DatabaseService, Observer, PulledRecord } from '../services/backend';
-import { getLowerBound } from './cursor';
+import { getLowerBound, OVERLAP_MICROSECONDS } from './cursor';
 import type { RecordCache } from './recordCache';
 import { RetryingSubscription } from './retryingSubscription';
 
@@ -9,10 +9,9 @@ export class CollectionPuller {
   private readonly subscription: RetryingSubscription<PulledRecord[]>;
   private isStarted = false;
   private isFirstReport = true;
-  private lowerBound = 0;
-  private maxLowerBound = Infinity;
+  private refetch: { lowerBound: number; onRefetched(): void } | null = null;
 
-  /** `observer` receives the records that each report changed in the cache. */
+  /** `observer` receives each report after the cache has merged it. */
   constructor(
     database: DatabaseService,
     uid: string,
@@ -23,15 +22,19 @@ export class CollectionPuller {
     this.subscription = new RetryingSubscription(
       (reportObserver) => {
         this.isFirstReport = true;
-        this.lowerBound = Math.min(getLowerBound(cache.getCursor(collection)), this.maxLowerBound);
-        return database.watchCollection(uid, collection, this.lowerBound, reportObserver);
+        const lowerBound = Math.min(
+          getLowerBound(cache.getCursor(collection)),
+          this.refetch?.lowerBound ?? Infinity,
+        );
+        return database.watchCollection(uid, collection, lowerBound, reportObserver);
       },
       {
         onValue: (entries) => {
-          const newEntries = cache.mergeReport(collection, entries, this.isFirstReport);
+          cache.mergeReport(collection, entries, this.isFirstReport);
           this.isFirstReport = false;
-          this.maxLowerBound = Infinity;
-          observer.onValue(newEntries);
+          this.refetch?.onRefetched();
+          this.refetch = null;
+          observer.onValue(entries);
         },
         onError: (error) => observer.onError(error),
       },
@@ -49,9 +52,9 @@ export class CollectionPuller {
     this.subscription.skipRetryDelay();
   }
 
-  /** Makes sure that a write known to have committed at `syncedAt` is within the subscription. */
-  includeWrite(syncedAt: number): void {
-    this.maxLowerBound = Math.min(this.maxLowerBound, syncedAt - 1);
-    if (this.isStarted && this.lowerBound >= syncedAt) this.subscription.start();
+  /** Subscribes again from before `syncedAt`. The first report reflects every commit before this call. */
+  refetchSince(syncedAt: number, onRefetched: () => void): void {
+    this.refetch = { lowerBound: syncedAt - OVERLAP_MICROSECONDS, onRefetched };
+    if (this.isStarted) this.subscription.start();
   }
 }

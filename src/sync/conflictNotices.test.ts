@@ -63,3 +63,10 @@ test('a dismissed notice stays dismissed after a restart', async () => {
   await phone.restart();
   expect(phone.getState().conflictNotices).toEqual([]);
 });
+
+test('a denial that does not repeat raises no notice', async () => {
+  const phone = await launchTeacherPhone();
+  jest.spyOn(phone.client.services.database, 'pushWrites').mockResolvedValueOnce('refused');
+  await phone.saveEdits(saveLessonNotes(phone.getLesson(), { covered: 'Scales' }));
+  expect(phone.getState()).toMatchObject({ pendingEditCount: 0, conflictNotices: [] });
+});

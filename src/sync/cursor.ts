@@ -1,4 +1,4 @@
-const OVERLAP_MICROSECONDS = 5_000_000;
+export const OVERLAP_MICROSECONDS = 5_000_000;
 /** With ten collections, this keeps a launch within 25 reads even directly after a bulk write. */
 const MAX_OVERLAP_RECORD_COUNT = 2;
 

@@ -2,6 +2,7 @@ import { cancelOccurrence, saveLessonNotes } from '../../domain/edits/lessonComm
 import { archiveStudent } from '../../domain/edits/archiveCommands';
 import { addStudent } from '../../domain/edits/studentCommands';
 import {
+  createTeacherPhone,
   installFakeTimers,
   launchSecondPhone,
   launchTeacherPhone,
@@ -126,7 +127,19 @@ test('an edit that committed behind the cursor is still pulled', async () => {
   phone.device.storage.rows.set(cursorsKey, JSON.stringify(row));
   await phone.launch();
   await writeNotes(phone, 'Scales');
+  await runPendingWork(10_000);
   expect(phone.getState().pendingEditCount).toBe(0);
+  expect(phone.getLesson().covered).toBe('Scales');
+});
+
+test('a later commit with an earlier timestamp replaces the cached record', async () => {
+  const phone = createTeacherPhone();
+  const watchCollection = jest.spyOn(phone.client.services.database, 'watchCollection');
+  await phone.launch();
+  const [, , , observer] = watchCollection.mock.calls.find(([, name]) => name === 'students')!;
+  const [{ record, syncedAt }] = phone.backend.listChanges('teacher', 'students', 0);
+  observer.onValue([{ record: { ...record, firstName: 'Maya' }, syncedAt: syncedAt - 1 }]);
+  expect(phone.getLesson().firstName).toBe('Maya');
 });
 
 describe('flushEdits', () => {

@@ -15,17 +15,18 @@ type PushResult = number | 'refused' | 'deferred';
  */
 export class EditPusher {
   private readonly commitTimes = new WeakMap<QueuedEdit, number>();
+  private readonly deniedEdits = new WeakSet<QueuedEdit>();
   private readonly retryTimer = new RetryTimer(() => this.pushEdits());
   private isEnabled = false;
   private isPushing = false;
   private isClosed = false;
 
-  /** `onPushed` receives the committed edits of each group after its results are recorded. */
+  /** `onPushed` is called after the results of each group are recorded. */
   constructor(
     private readonly database: DatabaseService,
     private readonly uid: string,
     private readonly queue: EditQueue,
-    private readonly onPushed: (committedEdits: readonly QueuedEdit[]) => void,
+    private readonly onPushed: () => void,
   ) {}
 
   /** Returns undefined until the server has acknowledged `edit`. */
@@ -78,7 +79,7 @@ export class EditPusher {
     return group;
   }
 
-  /** Returns false if part of `group` must be pushed again. */
+  /** Returns false if the next push must wait for a retry. */
   private async pushGroup(group: readonly QueuedEdit[]): Promise<boolean> {
     try {
       // An unstored refusal would be pushed again after a restart, behind the edits of this group.
@@ -90,18 +91,30 @@ export class EditPusher {
     const results = await Promise.all(group.map((edit) => this.pushEdit(edit)));
     if (this.isClosed) return false;
 
+    this.recordResults(group, results);
+    this.onPushed();
+    return !results.includes('deferred');
+  }
+
+  /**
+   * A denial is final only when it repeats, because a rule's look-up can fail transiently, and when
+   * every earlier edit is settled, because it may only mean that one of those is missing.
+   */
+  private recordResults(group: readonly QueuedEdit[], results: readonly PushResult[]): void {
     const refusedEdits: QueuedEdit[] = [];
-    let isDeferred = false;
+    let isEarlierEditUnsettled = false;
     for (const [index, edit] of group.entries()) {
       const result = results[index];
-      if (typeof result === 'number') this.commitTimes.set(edit, result);
-      // A refusal behind a deferred edit may only mean that the deferred edit is missing.
-      else if (result === 'refused' && !isDeferred) refusedEdits.push(edit);
-      else isDeferred = true;
+      if (typeof result === 'number') {
+        this.commitTimes.set(edit, result);
+      } else if (result === 'refused' && this.deniedEdits.has(edit) && !isEarlierEditUnsettled) {
+        refusedEdits.push(edit);
+      } else {
+        if (result === 'refused') this.deniedEdits.add(edit);
+        isEarlierEditUnsettled = true;
+      }
     }
     this.queue.refuseEdits(refusedEdits);
-    this.onPushed(group.filter((edit) => this.commitTimes.has(edit)));
-    return !isDeferred;
   }
 
   /** The server refuses a replay, so only the receipt tells whether the edit was ever committed. */

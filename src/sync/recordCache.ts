@@ -83,31 +83,30 @@ export class RecordCache {
     return COLLECTION_NAMES.every((collection) => this.cursors[collection]);
   }
 
-  /** Stores the `entries` that are not older than their cached copies, and returns those. */
+  /**
+   * Stores `entries`. A listener reports each record's latest commit, whose timestamp can be lower
+   * than that of an earlier commit, so the report wins and the cached `syncedAt` never decreases.
+   */
   mergeReport(
     collection: CollectionName,
     entries: readonly PulledRecord[],
     isFirstReport: boolean,
-  ): PulledRecord[] {
+  ): void {
     const shards = this.shards[collection];
-    const newEntries: PulledRecord[] = [];
     const newSyncedAts: number[] = [];
     const latestSyncedAt = this.cursors[collection]?.latestSyncedAts[0] ?? 0;
-    for (const entry of [...entries].sort((first, second) => first.syncedAt - second.syncedAt)) {
-      const cachedSyncedAt = shards.getEntry(entry.record.id)?.syncedAt ?? 0;
+    for (const { record, syncedAt } of [...entries].sort(
+      (first, second) => first.syncedAt - second.syncedAt,
+    )) {
+      const cachedSyncedAt = shards.getEntry(record.id)?.syncedAt ?? 0;
       // After an interrupted write, the shards can be ahead of the cursor.
-      if (entry.syncedAt > Math.min(cachedSyncedAt, latestSyncedAt))
-        newSyncedAts.push(entry.syncedAt);
-      // Two writes can share a timestamp, so an equal one replaces the cached copy.
-      if (entry.syncedAt < cachedSyncedAt) continue;
-      shards.setEntry(entry);
-      newEntries.push(entry);
+      if (syncedAt > Math.min(cachedSyncedAt, latestSyncedAt)) newSyncedAts.push(syncedAt);
+      shards.setEntry({ record, syncedAt: Math.max(syncedAt, cachedSyncedAt) });
     }
     const cursor = advanceCursor(this.cursors[collection], newSyncedAts, isFirstReport);
     if (cursor !== this.cursors[collection]) {
       this.cursors = { ...this.cursors, [collection]: cursor };
     }
-    return newEntries;
   }
 
   /** Stores the state at the time of the call: shards first, cursors last. Calls must not overlap. */

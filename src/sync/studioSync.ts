@@ -1,5 +1,6 @@
-import type { Edit } from '../../domain/edits/edit';
+import type { Edit, RecordWrite } from '../../domain/edits/edit';
 import { invertEdits } from '../../domain/edits/invertEdits';
+import { groupBy } from '../../domain/lists';
 import { COLLECTION_NAMES } from '../../domain/records/collections';
 import type { CollectionName } from '../../domain/records/collections';
 import { CommandError } from '../../domain/result';
@@ -10,12 +11,15 @@ import { CollectionPuller } from './collectionPuller';
 import type { ConflictNotice } from './conflictNotices';
 import { EditPusher } from './editPusher';
 import { EditQueue } from './editQueue';
-import type { QueuedEdit, RecordAddress } from './queuedEdit';
+import type { QueuedEdit } from './queuedEdit';
 import { QueueStorage } from './queueStorage';
 import type { StoredQueue } from './queueStorage';
 import { RecordCache } from './recordCache';
 import { RetryTimer } from './retryTimer';
 import { VisibleRecords } from './visibleRecords';
+
+/** How long a committed edit waits for the listeners before its records are fetched again. */
+const PULL_TIMEOUT_MS = 10_000;
 
 export type SyncServices = Pick<Services, 'database' | 'storage' | 'createId'>;
 
@@ -72,6 +76,9 @@ export class StudioSync {
   private readonly failedCollections = new Set<CollectionName>();
   private readonly checkpointWriter = new CoalescingWriter(() => this.writeCheckpoint());
   private readonly checkpointRetryTimer = new RetryTimer(() => this.requestCheckpoint());
+  private readonly refetchedWrites = new WeakSet<RecordWrite>();
+  private awaitedEdit: QueuedEdit | undefined;
+  private pullTimeout: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(
@@ -88,8 +95,8 @@ export class StudioSync {
       onChange();
     });
     visibleRecords.addEdits(this.queue.getPendingEdits());
-    this.pusher = new EditPusher(services.database, uid, this.queue, (edits) =>
-      this.handlePushedEdits(edits),
+    this.pusher = new EditPusher(services.database, uid, this.queue, () =>
+      this.requestCheckpoint(),
     );
     this.pullers = new Map(COLLECTION_NAMES.map((name) => [name, this.createPuller(uid, name)]));
   }
@@ -149,6 +156,7 @@ export class StudioSync {
   async close(): Promise<void> {
     this.isClosed = true;
     this.checkpointRetryTimer.reset();
+    clearTimeout(this.pullTimeout);
     this.pusher.close();
     for (const puller of this.pullers.values()) puller.setEnabled(false);
     await this.checkpointWriter.waitUntilIdle();
@@ -172,18 +180,6 @@ export class StudioSync {
     });
   }
 
-  private handlePushedEdits(committedEdits: readonly QueuedEdit[]): void {
-    for (const edit of committedEdits) {
-      const commitTime = this.pusher.getCommitTime(edit) ?? Infinity;
-      for (const write of edit.writes) {
-        if (!this.isCachedSince(write, commitTime)) {
-          this.pullers.get(write.collection)?.includeWrite(commitTime);
-        }
-      }
-    }
-    this.requestCheckpoint();
-  }
-
   private requestCheckpoint(): void {
     this.checkpointWriter.requestWrite().then(
       () => this.checkpointRetryTimer.reset(),
@@ -199,15 +195,36 @@ export class StudioSync {
     const unpulledIndex = pendingEdits.findIndex((edit) => !this.isPulled(edit));
     await this.cache.persist();
     this.queue.removeEdits(unpulledIndex < 0 ? pendingEdits : pendingEdits.slice(0, unpulledIndex));
+    this.updatePullTimeout();
     await this.queue.persist();
   }
 
   private isPulled(edit: QueuedEdit): boolean {
     const commitTime = this.pusher.getCommitTime(edit) ?? Infinity;
-    return edit.writes.every((write) => this.isCachedSince(write, commitTime));
+    return edit.writes.every(
+      (write) =>
+        this.refetchedWrites.has(write) ||
+        (this.cache.getEntry(write)?.syncedAt ?? 0) >= commitTime,
+    );
   }
 
-  private isCachedSince(address: RecordAddress, commitTime: number): boolean {
-    return (this.cache.getEntry(address)?.syncedAt ?? 0) >= commitTime;
+  /**
+   * Timestamps can commit out of order, so the listeners may never show a record as of its edit's
+   * commit time. Fetching the record again keeps that edit from blocking the front of the queue.
+   */
+  private updatePullTimeout(): void {
+    const [edit] = this.queue.getPendingEdits();
+    if (edit && edit === this.awaitedEdit) return;
+    clearTimeout(this.pullTimeout);
+    const commitTime = edit && this.pusher.getCommitTime(edit);
+    if (!edit || commitTime === undefined || this.isClosed) return;
+    this.awaitedEdit = edit;
+    this.pullTimeout = setTimeout(() => {
+      for (const [collection, writes] of groupBy(edit.writes, (write) => write.collection)) {
+        this.pullers.get(collection)?.refetchSince(commitTime, () => {
+          for (const write of writes) this.refetchedWrites.add(write);
+        });
+      }
+    }, PULL_TIMEOUT_MS);
   }
 }

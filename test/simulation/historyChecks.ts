@@ -79,7 +79,10 @@ function assertNoticesHaveACause(phone: SimulatedPhone) {
     const activatesStudent = edits[0]!.writes.some(
       ({ collection, fields }) => collection === 'students' && fields.status === 'active',
     );
-    assert.ok(activatesStudent, `Edit ${description} was refused without breaking a rule.`);
+    assert.ok(
+      activatesStudent,
+      `Edit ${description} was refused without breaking a rule: ${JSON.stringify(edits[0])}`,
+    );
   }
 }
 

@@ -23,7 +23,7 @@ export function buildInitialRecords() {
 export async function runHistory(
   environment: SimulationEnvironment,
   seed: number,
-  { isQueuePersisted = true } = {},
+  { isQueuePersisted = true, faultyFirstSyncProbability = 0.3 } = {},
 ) {
   const random = createRandom(seed);
   const faults = new FaultSource(random);
@@ -36,8 +36,8 @@ export async function runHistory(
 
   for (const phone of phones) await phone.launch();
   try {
-    // The remaining histories start their faults during the first sync.
-    if (random.drawBoolean(0.7)) await settlePhones(environment, phones, faults);
+    if (!random.drawBoolean(faultyFirstSyncProbability))
+      await settlePhones(environment, phones, faults);
     faults.setEnabled(true);
     for (let step = 0; step < STEP_COUNT; step += 1) {
       await runStep(environment, random.pickItem(phones), random, createId);
