@@ -58,7 +58,6 @@ export function claimInvoices(
   timestamp: number,
 ): Promise<Map<string, Claim | ClaimRefusal>> {
   return getFirestore().runTransaction(async (transaction) => {
-    await requireTeacher({ uid: teacherId }, transaction);
     // Reading the teacher here keeps a concurrent account deletion from leaving claims behind.
     const { id: teacherId } = await requireTeacher(caller, transaction);
     const counters = await readCounters(transaction, teacherId, timestamp);
