@@ -2,6 +2,7 @@ import { isRolledOver } from '../billing/charges';
 import type { MonthCharges } from '../billing/charges';
 import type { LedgerMonth } from '../billing/ledger';
 import type { Month } from '../dates/calendar';
+import { memoizeByObject } from '../memoize';
 import type { InvoiceCharges, InvoiceLine } from '../records/invoice';
 
 export type InvoiceStatus = 'draft' | 'sent' | 'partial' | 'paid' | 'needsReissue';
@@ -46,13 +47,14 @@ export function hasInvoice(ledgerMonth: LedgerMonth): boolean {
   return invoice !== null || tuitionAmount > 0 || rolloverAmount > 0 || adjustments.length > 0;
 }
 
-export function getInvoiceStatus(ledgerMonth: LedgerMonth): InvoiceStatus {
+/** Memoized, so that an edit compares only the edited student's invoices again. */
+export const getInvoiceStatus = memoizeByObject((ledgerMonth: LedgerMonth): InvoiceStatus => {
   const { invoice, allocatedAmount, pendingAmount } = ledgerMonth;
   if (!invoice) return 'draft';
   if (!areChargesEqual(invoice, buildInvoiceCharges(ledgerMonth))) return 'needsReissue';
   if (pendingAmount === 0) return 'paid';
   return allocatedAmount > 0 ? 'partial' : 'sent';
-}
+});
 
 /** Returns whether the invoice is sent and its snapshot still matches the month. */
 export function isInvoiceCurrent(status: InvoiceStatus): boolean {
