@@ -27,8 +27,12 @@ export async function typeText(label: Label, text: string) {
 }
 
 export async function toggleSwitch(label: Label) {
-  const control = await screen.findByRole('switch', { name: label });
-  await actAsync(() => fireEvent(control, 'valueChange', !control.props.value));
+  // Role queries do not find Android's switch, whose host component holds its state in `on`.
+  const controls = await screen.findAllByLabelText(label);
+  const control = controls.find(({ props }) => props.accessibilityRole === 'switch')!;
+  await actAsync(() =>
+    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on)),
+  );
 }
 
 export async function openTab(label: string) {
