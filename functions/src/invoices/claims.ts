@@ -7,8 +7,6 @@ import { toLocalDateTime } from '../../../domain/dates/timeZone';
 import { serializeCharges } from '../../../domain/invoices/status';
 import type { Invoice } from '../../../domain/records/invoice';
 import { requireTeacher } from '../shared/callerChecks';
-import { requireTeacher } from '../shared/callerChecks';
-import type { Caller } from '../shared/createCallable';
 import { readRecord } from '../shared/readRecords';
 import { getCollectionRef, getTeacherRef } from '../shared/references';
 import { setRecord } from '../shared/writeRecords';
@@ -53,13 +51,12 @@ interface InvoiceCounters {
 
 /** Claims `requests` in one transaction, numbering new invoices in order. Results are keyed by student id. */
 export function claimInvoices(
-  caller: Caller,
+  teacherId: string,
   requests: readonly ClaimRequest[],
   timestamp: number,
 ): Promise<Map<string, Claim | ClaimRefusal>> {
   return getFirestore().runTransaction(async (transaction) => {
-    // Reading the teacher here keeps a concurrent account deletion from leaving claims behind.
-    const { id: teacherId } = await requireTeacher(caller, transaction);
+    await requireTeacher({ uid: teacherId }, transaction);
     const counters = await readCounters(transaction, teacherId, timestamp);
     const states = await Promise.all(
       requests.map(async (request) => ({

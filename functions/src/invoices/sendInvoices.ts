@@ -62,7 +62,7 @@ export async function sendInvoices(
     plan: planDelivery(context, request, students.get(studentId)),
   }));
   const plans = entries.map(({ plan }) => plan).filter((plan) => typeof plan !== 'string');
-  const claims = await claimInvoices(caller, plans, timestamp);
+  const claims = await claimInvoices(teacher.id, plans, timestamp);
 
   return Promise.all(
     entries.map(async ({ studentId, plan }) => {
