@@ -1,0 +1,21 @@
+import type { Formatters } from '../formatters';
+import type { MonthEffect } from './effects';
+
+/** A large credit lowers many months; the first ones are enough to show that it carries over. */
+const MAX_MONTH_COUNT = 3;
+
+export const REISSUE_SENTENCE = 'The invoice you sent will need a reissue.';
+
+/** Lists sentences such as "April drops from $160 to $120." */
+export function formatMonthEffects(
+  effects: readonly MonthEffect[],
+  { formatAmount, formatMonthName }: Formatters,
+): string[] {
+  const sentences = effects
+    .slice(0, MAX_MONTH_COUNT)
+    .map(
+      ({ month, totalBefore, totalAfter }) =>
+        `${formatMonthName(month)} ${totalAfter > totalBefore ? 'rises' : 'drops'} from ${formatAmount(totalBefore)} to ${formatAmount(totalAfter)}.`,
+    );
+  return effects.length > MAX_MONTH_COUNT ? [...sentences, 'Later months change too.'] : sentences;
+}
