@@ -11,6 +11,7 @@ interface FormScreenProps extends ScreenProps {
   title: string;
   onSave(): void;
   saveLabel?: string;
+  cancelLabel?: string;
   isSaving?: boolean;
   isSaveDisabled?: boolean;
 }
@@ -20,6 +21,7 @@ export function FormScreen({
   title,
   onSave,
   saveLabel = 'Save',
+  cancelLabel = 'Cancel',
   isSaving,
   isSaveDisabled,
   ...screenProps
@@ -31,7 +33,7 @@ export function FormScreen({
       header={
         <HeaderBar
           title={title}
-          left={<Button label="Cancel" variant="plain" onPress={goBack} />}
+          left={<Button label={cancelLabel} variant="plain" onPress={goBack} />}
           right={
             <Button
               label={saveLabel}
