@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { FormatAnswers, FormatDetection } from '../../../domain/csv/import/formats';
-import { ListCard, ListRow, StackScreen } from '../../components/ui';
+import { EmptyState, ListCard, ListRow, StackScreen } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
 import { listFormatQuestions } from './formatQuestions';
-import { StepIntro } from './StepIntro';
 
 interface FormatQuestionStepProps {
   detection: FormatDetection;
@@ -21,11 +21,14 @@ export function FormatQuestionStep({
   if (!question) return null;
   return (
     <StackScreen title="Import students">
-      <StepIntro
-        icon={question.icon}
-        title={question.title}
-        hint={`It can be read two ways. Your answer applies to all the ${question.subject.toLowerCase()} in this list.`}
-      />
+      {/* The wrapper keeps the question beside its answers instead of centred on the screen. */}
+      <View>
+        <EmptyState
+          icon={question.icon}
+          title={question.title}
+          hint={`It can be read two ways. Your answer applies to all the ${question.subject.toLowerCase()} in this list.`}
+        />
+      </View>
       <ListCard>
         {question.options.map(({ answer, reading, description }) => (
           <ListRow

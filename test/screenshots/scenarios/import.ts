@@ -16,9 +16,8 @@ function getButton(page: Page, name: string | RegExp) {
 
 async function openImport(page: Page) {
   await page.getByRole('tab', { name: 'Students' }).click();
-  await getButton(page, /^Import/)
-    .first()
-    .click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Import students').click();
   await page.getByText('Bring your spreadsheet').waitFor();
 }
 

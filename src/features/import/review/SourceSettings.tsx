@@ -38,7 +38,7 @@ export function SourceSettings({
       {detection.assumesAfternoon && (
         <Banner
           icon="schedule"
-          message="Your times have no am or pm, so hours from 1 to 7 are read as the afternoon."
+          message="Your times have no am or pm, so 1 to 7 is read as afternoon and 8 to 11 as morning."
         />
       )}
       <ListCard>
