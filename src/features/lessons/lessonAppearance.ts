@@ -39,3 +39,7 @@ export function formatLessonSubject(lesson: Occurrence & { instrument: string })
   if (isExtraLesson(lesson)) return `${lesson.instrument} · Extra lesson`;
   return [lesson.instrument, lesson.location].filter(Boolean).join(' · ');
 }
+
+export function getLessonNoun({ trialId }: Occurrence): 'lesson' | 'trial' {
+  return trialId === null ? 'lesson' : 'trial';
+}

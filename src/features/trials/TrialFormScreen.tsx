@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { NotFoundScreen } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useToday } from '../../store/environmentHooks';
+import { useInitialRecord } from '../payments/form/useInitialRecord';
+import { TrialForm } from './TrialForm';
 
-export function TrialFormScreen(): ReactElement {
-  return <StackScreen title="TrialForm" />;
+export function TrialFormScreen({ route }: ScreenProps<'TrialForm'>): ReactElement {
+  const today = useToday();
+  const { trialId, date = today } = route.params ?? {};
+  const records = useInitialRecord(({ trials }) => (trialId ? trials.get(trialId) : undefined));
+  if (trialId && !records) return <NotFoundScreen recordName="trial" />;
+  return <TrialForm records={records} date={date} />;
 }

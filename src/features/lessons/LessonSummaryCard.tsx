@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Lesson } from '../../../domain/schedule/lessons';
+import { Card } from '../../components/ui';
+import { useFormatters } from '../../store/environmentHooks';
+import { LessonIdentity } from './LessonIdentity';
+
+interface LessonSummaryCardProps {
+  lesson: Lesson;
+  children?: ReactNode;
+}
+
+/** Names the lesson that a form changes. */
+export function LessonSummaryCard({ lesson, children }: LessonSummaryCardProps): ReactElement {
+  const { formatDayHeading, formatTime } = useFormatters();
+  const subtitle = `${formatDayHeading(lesson.actualDate)} · ${formatTime(lesson.startTime)}`;
+  return (
+    <Card>
+      <LessonIdentity lesson={lesson} subtitle={subtitle} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { describeCancellation } from '../../../../domain/billing/cancellation';
+import type { CancelOutcome } from '../../../../domain/records/occurrence';
+import type { Lesson } from '../../../../domain/schedule/lessons';
+import { IconBadge, ListRow } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { useStudentRecords } from '../../../store/studioHooks';
+import { createStyles, radii } from '../../../theme';
+import { LESSON_APPEARANCES } from '../lessonAppearance';
+
+const OPTIONS = {
+  rollover: { title: 'Roll fee over', tone: 'violet' },
+  waived: { title: 'Waive', tone: 'green' },
+} as const;
+
+interface CancelOptionProps {
+  lesson: Lesson;
+  outcome: CancelOutcome;
+  onSelect(outcome: CancelOutcome): void;
+}
+
+/** Offers one outcome for the fee, with its effect on the monthly totals. */
+export function CancelOption({ lesson, outcome, onSelect }: CancelOptionProps): ReactElement {
+  const styles = useStyles();
+  const records = useStudentRecords(lesson.studentId);
+  const today = useToday();
+  const formatters = useFormatters();
+  const sentences = useMemo(
+    () => (records ? describeCancellation(records, lesson, outcome, today, formatters) : []),
+    [records, lesson, outcome, today, formatters],
+  );
+  const option = OPTIONS[outcome];
+  const title = lesson.status === 'cancelled' ? `${option.title} instead` : option.title;
+
+  return (
+    <View style={styles.frame}>
+      <ListRow
+        title={title}
+        subtitle={sentences.join('\n')}
+        accessibilityLabel={`${title}, ${sentences.join(' ')}`}
+        leading={<IconBadge icon={LESSON_APPEARANCES[outcome].icon} tone={option.tone} />}
+        onPress={() => onSelect(outcome)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.card,
+  },
+}));

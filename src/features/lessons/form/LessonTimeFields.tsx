@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { FormDateField, FormTextField, FormTimeField, INPUT_PROPS } from '../../../components/form';
+import { Columns } from '../../../components/ui';
+import type { LessonTimeInput } from './lessonTimeValues';
+
+/** Requires a `FormProvider` whose values extend `LessonTimeInput`. */
+export function LessonTimeFields(): ReactElement {
+  const { control } = useFormContext<LessonTimeInput>();
+  return (
+    <>
+      <FormDateField control={control} name="date" label="Date" />
+      <Columns>
+        <FormTimeField control={control} name="startTime" label="Time" />
+        <FormTextField
+          {...INPUT_PROPS.integer}
+          control={control}
+          name="lengthMin"
+          label="Length"
+          suffix="min"
+        />
+      </Columns>
+    </>
+  );
+}
