@@ -1,0 +1,101 @@
+import { useCallback, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Lesson } from '../../../../domain/schedule/lessons';
+import type { CalendarWeek } from '../../../../domain/schedule/monthWeeks';
+import { useToast } from '../../../components/ui';
+import { useServices } from '../../../store/StoresProvider';
+import { useMoveLesson } from '../../lessons/useMoveLesson';
+import { findLessonId } from '../grid/gridLayout';
+import type { GridLayout, Point } from '../grid/gridLayout';
+import { findVisibleDayIndex, toGridPoint } from './viewport';
+import type { Viewport } from './viewport';
+
+const LONG_PRESS_MS = 300;
+const MOVE_THRESHOLD = 12;
+
+/** The finger's position in the viewport. */
+export interface DragPointer extends Point {
+  hasMoved: boolean;
+}
+
+export interface LessonDrag {
+  gesture: PanGesture;
+  pointer: SharedValue<DragPointer>;
+  liftedLesson: Lesson | null;
+  /** The lesson that was last moved, until `clearDroppedLesson` is called. */
+  droppedLesson: Lesson | null;
+  clearDroppedLesson(): void;
+}
+
+/** React renders at the lift and at the drop. In between, only `pointer` changes, on the UI thread. */
+export function useLessonDrag(
+  weeks: readonly CalendarWeek[],
+  layout: GridLayout,
+  viewport: Viewport,
+): LessonDrag {
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const moveLesson = useMoveLesson();
+  const pointer = useSharedValue<DragPointer>({ x: 0, y: 0, hasMoved: false });
+  // An id stays valid when a sync reorders the day during the drag.
+  const draggedId = useSharedValue<string | null>(null);
+  const [liftedLesson, setLiftedLesson] = useState<Lesson | null>(null);
+  const [droppedLesson, setDroppedLesson] = useState<Lesson | null>(null);
+  const clearDroppedLesson = useCallback(() => setDroppedLesson(null), []);
+  const days = weeks.flat();
+
+  function findShownLesson(lessonId: string): Lesson | undefined {
+    return days.flatMap(({ lessons }) => lessons).find(({ id }) => id === lessonId);
+  }
+
+  function liftLesson(lessonId: string): void {
+    const lesson = findShownLesson(lessonId);
+    if (lesson?.status === 'cancelled') {
+      showToast({ message: `${lesson.firstName}’s lesson is cancelled. Restore it to move it.` });
+    } else if (lesson) {
+      haptics.playTick();
+      setLiftedLesson(lesson);
+      setDroppedLesson(null);
+    }
+  }
+
+  async function dropLesson(lessonId: string, dayIndex: number | null): Promise<void> {
+    setLiftedLesson(null);
+    const lesson = findShownLesson(lessonId);
+    const date = dayIndex === null ? undefined : days[dayIndex]?.date;
+    if (!lesson || lesson.status === 'cancelled' || !date || date === lesson.actualDate) return;
+    if (await moveLesson(lesson, date)) setDroppedLesson(lesson);
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId('lessonDrag')
+    .maxPointers(1)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onTouchesDown(({ allTouches: [touch] }, stateManager) => {
+      // A finger that rests beside the lessons can still tap, swipe or scroll.
+      if (touch && !findLessonId(layout, toGridPoint(viewport, touch))) stateManager.fail();
+    })
+    .onBegin(({ x, y }) => {
+      pointer.set({ x, y, hasMoved: false });
+    })
+    .onStart(() => {
+      const lessonId = findLessonId(layout, toGridPoint(viewport, pointer.get()));
+      draggedId.set(lessonId);
+      if (lessonId) scheduleOnRN(liftLesson, lessonId);
+    })
+    .onUpdate(({ x, y, translationX, translationY }) => {
+      const isPastThreshold = Math.hypot(translationX, translationY) > MOVE_THRESHOLD;
+      pointer.set({ x, y, hasMoved: pointer.get().hasMoved || isPastThreshold });
+    })
+    .onEnd(({ x, y }, isSuccess) => {
+      const lessonId = draggedId.get();
+      const dayIndex = isSuccess ? findVisibleDayIndex(layout, viewport, { x, y }) : null;
+      if (lessonId) scheduleOnRN(dropLesson, lessonId, dayIndex);
+    });
+
+  return { gesture, pointer, liftedLesson, droppedLesson, clearDroppedLesson };
+}

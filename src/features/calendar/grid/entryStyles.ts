@@ -1,0 +1,58 @@
+import type { TextStyle } from 'react-native';
+import type { Formatters } from '../../../../domain/formatters';
+import type { Lesson } from '../../../../domain/schedule/lessons';
+import { createStyles, fonts } from '../../../theme';
+import type { ToneColors } from '../../../theme/colors';
+import { LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
+import { GRID_SIZES } from './gridLayout';
+
+export const ENTRY_KINDS = ['scheduled', 'attended', 'absent', 'cancelled', 'trial'] as const;
+
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+export function getEntryKind({ status, trialId }: Lesson): EntryKind {
+  return status === 'scheduled' && trialId !== null ? 'trial' : status;
+}
+
+/** The no-break space makes a long name clip at the entry's edge instead of wrapping out of view. */
+export function formatEntryText(lesson: Lesson, { formatCompactTime }: Formatters): string {
+  return `${formatCompactTime(lesson.startTime)}\u00a0${lesson.firstName}`;
+}
+
+function createEntryStyle({ text, fill }: ToneColors): TextStyle {
+  return {
+    height: GRID_SIZES.entryHeight,
+    marginBottom: GRID_SIZES.entryPitch - GRID_SIZES.entryHeight,
+    paddingLeft: 2,
+    overflow: 'hidden',
+    borderRadius: 4,
+    borderColor: text,
+    backgroundColor: fill,
+    color: text,
+    fontFamily: fonts.semiBold,
+    fontSize: 10,
+    lineHeight: GRID_SIZES.entryHeight,
+    letterSpacing: -0.45,
+    includeFontPadding: false,
+  };
+}
+
+const OUTLINE: TextStyle = {
+  borderWidth: 1,
+  paddingLeft: 1,
+  lineHeight: GRID_SIZES.entryHeight - 2,
+};
+
+/** An icon would displace the name, so each kind differs in its border or strike-through. */
+export const useEntryStyles = createStyles(({ colors }) => {
+  const getKindStyle = (kind: EntryKind): TextStyle =>
+    createEntryStyle(colors.tones[LESSON_APPEARANCES[kind].tone]);
+  return {
+    scheduled: getKindStyle('scheduled'),
+    attended: { ...getKindStyle('attended'), borderLeftWidth: 2, paddingLeft: 1 },
+    absent: { ...getKindStyle('absent'), ...OUTLINE },
+    cancelled: { ...getKindStyle('cancelled'), textDecorationLine: 'line-through' },
+    trial: { ...getKindStyle('trial'), ...OUTLINE, borderStyle: 'dashed' },
+    highlighted: createEntryStyle({ text: colors.onPrimary, fill: colors.primary }),
+  };
+});
