@@ -63,10 +63,16 @@ function isActionMenu({ props }: { props: object }) {
   return 'cancelButtonIndex' in props;
 }
 
+function isAnimatingMenu({ instance }: { instance: { state?: { isAnimating?: boolean } } | null }) {
+  return instance?.state?.isAnimating === true;
+}
+
 /** Presses the control labelled `label`, then `itemLabel` in the action menu that it opens. */
 export async function chooseMenuItem(label: Label, itemLabel: string) {
   if (Platform.OS !== 'ios') {
     await press(label);
+    // The library ignores a press during its opening animation.
+    await waitFor(() => expect(screen.UNSAFE_root.findAll(isAnimatingMenu)).toHaveLength(0));
     await press(itemLabel);
     // The library reports the choice after its closing animation.
     await waitFor(() => expect(screen.UNSAFE_root.findAll(isActionMenu)).toHaveLength(0));
