@@ -71,7 +71,7 @@ export function AmountLine({
 const useStyles = createStyles(({ colors }) => ({
   line: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
@@ -83,5 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
   subtotal: { marginTop: spacing.xs },
-  chevron: { width: CHEVRON_SIZE, marginHorizontal: -spacing.xs },
+  chevron: { width: CHEVRON_SIZE, marginTop: -1, marginHorizontal: -spacing.xs },
 }));

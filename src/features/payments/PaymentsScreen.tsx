@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { clampMonth } from '../../../domain/billing/ledger';
 import { getMonth } from '../../../domain/dates/calendar';
 import { Button, EmptyState, TabScreen } from '../../components/ui';
@@ -12,14 +12,28 @@ import { MonthFigures } from './overview/MonthFigures';
 import { OtherActions } from './overview/OtherActions';
 import { useVisibleStudio } from './useVisibleStudio';
 
+/** In a shorter window the figures would push the main button out of view, so it moves to the footer. */
+const MIN_INLINE_BUTTON_WINDOW_HEIGHT = 780;
+
 export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'>): ReactElement {
   const studio = useVisibleStudio();
   const today = useToday();
   const month = clampMonth(route.params?.month ?? getMonth(today), today);
+  const hasStudents = studio.students.size > 0;
+  const { height, fontScale } = useWindowDimensions();
+  const isButtonInline = height / fontScale >= MIN_INLINE_BUTTON_WINDOW_HEIGHT;
+  const recordButton = (
+    <Button
+      label="Record payment"
+      icon="add"
+      onPress={() => navigation.navigate('PaymentForm', { month })}
+    />
+  );
 
   return (
     <TabScreen
       title="Payments"
+      footer={hasStudents && !isButtonInline && recordButton}
       action={{
         label: 'Income report',
         icon: 'bar-chart',
@@ -27,7 +41,7 @@ export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'
       }}
     >
       <SyncBanner />
-      {studio.students.size === 0 ? (
+      {!hasStudents ? (
         <EmptyState
           icon="payments"
           title="No tuition yet"
@@ -50,11 +64,7 @@ export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'
             style={styles.stepper}
           />
           <MonthFigures studio={studio} month={month} />
-          <Button
-            label="Record payment"
-            icon="add"
-            onPress={() => navigation.navigate('PaymentForm', { month })}
-          />
+          {isButtonInline && recordButton}
           <OtherActions month={month} />
         </>
       )}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { listPayableStudents } from '../../../domain/billing/payableStudents';
 import type { StudentBalance } from '../../../domain/billing/payableStudents';
-import { getFullName, normalizeText } from '../../../domain/students/names';
+import { getFullName } from '../../../domain/students/names';
+import { searchRoster } from '../../../domain/students/roster';
 import { Avatar, Chip, ListRow, SearchField, Sheet, Text } from '../../components/ui';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
@@ -32,17 +33,17 @@ function StudentSearch({ isActiveOnly, onSelect }: StudentSheetProps): ReactElem
   const height = useWindowDimensions().height * LIST_HEIGHT_FRACTION;
   const [query, setQuery] = useState('');
   const entries = useMemo(() => listPayableStudents(studio, today), [studio, today]);
-  const matches = entries.filter(
-    ({ student }) =>
-      (!isActiveOnly || student.status === 'active') &&
-      normalizeText(`${getFullName(student)} ${student.parentName}`).includes(normalizeText(query)),
+  const { active, archived } = searchRoster(studio.students, query);
+  const matchingIds = new Set(
+    [...active, ...(isActiveOnly ? [] : archived)].map(({ student }) => student.id),
   );
+  const matches = entries.filter(({ student }) => matchingIds.has(student.id));
 
   return (
     <>
       <SearchField
         accessibilityLabel="Search students"
-        placeholder="Student or parent"
+        placeholder="Name, parent or instrument"
         value={query}
         onChangeText={setQuery}
       />

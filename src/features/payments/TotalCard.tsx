@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, IconBadge, Text } from '../../components/ui';
 import type { IconName } from '../../components/ui';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { Tone } from '../../theme';
 
 /** The longest `amountText` that fits a 360-point screen in the display size. */
@@ -29,10 +29,11 @@ export function TotalCard({
   onPress,
   children,
 }: TotalCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const accessibilityLabel = `${label}, ${amountText}, ${caption}`;
   const summary = (
     <>
-      <IconBadge icon={icon} tone={tone} size={48} />
+      {!isLargeText && <IconBadge icon={icon} tone={tone} size={48} />}
       <View style={styles.texts}>
         <Text variant="smallStrong" tone="secondary">
           {label}

@@ -123,6 +123,18 @@ it('flags an invoice that needs a reissue', async () => {
   await expectLabel('Invoices, 1 sent, 1 to reissue');
 });
 
+it('keeps its figures while covered and updates them on return', async () => {
+  await renderPayments(new TestStudio().addStudent());
+  await press(/^Who owes/);
+  await press('Record payment from Mia Chen');
+  await press('Save');
+  await expectText('Everyone is paid up');
+  expect(screen.getByText('0%', { includeHiddenElements: true })).toBeTruthy();
+  await press('Back');
+
+  await expectLabel('Billed, $200, 100% collected');
+});
+
 it('exports a year’s payments on the free tier', async () => {
   const studio = new TestStudio().addStudent();
   studio.recordPayment(4000);
