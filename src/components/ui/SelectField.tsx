@@ -79,7 +79,7 @@ function WheelSelect({
       {wheelIndex !== null && (
         <Sheet title={fieldProps.label} isScrollable={false} onClose={() => setWheelIndex(null)}>
           <Picker
-            accessibilityLabel={`${fieldProps.label} options`}
+            accessibilityLabel={`${fieldProps.accessibilityLabel ?? fieldProps.label} options`}
             selectedValue={wheelIndex}
             onValueChange={(index) => setWheelIndex(Number(index))}
             itemStyle={styles.wheelItem}
