@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { CalendarDate, Weekday } from '../../domain/dates/calendar';
 import type { TimeOfDay } from '../../domain/dates/time';
+import type { LocalReminder, ReminderTarget } from '../../domain/reminders/reminder';
+import type { Chime } from '../../domain/timer/timerRun';
 import type { Unsubscribe } from './serviceError';
 
 /** The subset of AsyncStorage that the app uses. `multiSet` is not atomic on iOS. */
@@ -54,24 +56,7 @@ export interface Pickers {
   TimePicker: ComponentType<PickerProps<TimeOfDay>>;
 }
 
-export type ReminderTarget =
-  | { kind: 'day'; date: CalendarDate }
-  | { kind: 'lesson'; occurrenceId: string }
-  | { kind: 'timer' };
-
-export type Chime = 'warning' | 'end';
-
-export interface LocalReminder {
-  /** Scheduling an existing id replaces that reminder. */
-  id: string;
-  /** Epoch milliseconds. */
-  firesAt: number;
-  title: string;
-  body: string;
-  target: ReminderTarget;
-  /** A chime reminder is silent in the foreground, where the timer plays the sound itself. */
-  chime: Chime | null;
-}
+export type { Chime, LocalReminder, ReminderTarget };
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
