@@ -31,6 +31,9 @@ export function useStudentLimit(): StudentLimit {
   return {
     isAtLimit,
     showUpgradePrompt,
-    runWithinLimit: (action) => (isAtLimit ? showUpgradePrompt() : action()),
+    runWithinLimit(action) {
+      if (isAtLimit) showUpgradePrompt();
+      else action();
+    },
   };
 }

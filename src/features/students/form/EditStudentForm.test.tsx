@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { actAsync, openRoute, press, selectOption, typeText } from '../../../../test/app/drivers';
+import { renderApp } from '../../../../test/app/renderApp';
+import { waitForServer } from '../../../../test/app/studentDrivers';
+import { TestStudio } from '../../../../test/builders/testStudio';
+
+async function openForm(studio = new TestStudio().addStudent()) {
+  const app = await renderApp({ studio });
+  await openRoute('StudentForm', { studentId: 'mia' });
+  return app;
+}
+
+it('applies a new rate from the first of next month', async () => {
+  const { backend } = await openForm();
+  await typeText('Rate per lesson', '45');
+  expect(screen.getByText(/^April rises from \$160 to \$180\./)).toBeOnTheScreen();
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.student).toMatchObject({
+      ratePerLesson: 4500,
+      rateHistory: [{ beforeDate: '2027-04-01', ratePerLesson: 4000 }],
+    }),
+  );
+});
+
+it('corrects a rate from the start', async () => {
+  const { backend } = await openForm();
+  await typeText('Rate per lesson', '45');
+  await press('From the start');
+  expect(screen.getByText(/^March rises from \$200 to \$225\./)).toBeOnTheScreen();
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.student).toMatchObject({ ratePerLesson: 4500, rateHistory: [] }),
+  );
+});
+
+it('applies a new weekday from the chosen week', async () => {
+  const { backend } = await openForm();
+  await selectOption('Lesson 1 day', 'Thursday');
+  expect(screen.getByText(/^Starts Thursday, Mar 18\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^March drops from \$200 to \$160\./)).toBeOnTheScreen();
+  await selectOption('Lesson 1 applies from', 'Week of Apr 5');
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.slots).toMatchObject([
+      { id: 'mia-0', weekday: 4, revisions: [{ weekday: 2, beforeWeek: '2027-04-05' }] },
+    ]),
+  );
+});
+
+it('ends a removed lesson and states the effect', async () => {
+  const { backend } = await openForm();
+  await press('Remove');
+  expect(screen.getByText(/^March drops from \$200 to \$80\./)).toBeOnTheScreen();
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.slots).toMatchObject([{ validTo: '2027-03-15' }]),
+  );
+});
+
+it('refuses a new lesson that overlaps another until its change applies', async () => {
+  await openForm();
+  await selectOption('Lesson 1 day', 'Thursday');
+  await selectOption('Lesson 1 applies from', 'Week of Apr 5');
+  await press('Add another weekly lesson');
+  await press('Save');
+  expect(await screen.findByText(/would overlap in the week of Mar 15/)).toBeOnTheScreen();
+});
+
+it('keeps another phone’s edit to a field that the teacher left alone', async () => {
+  const studio = new TestStudio().addStudent();
+  const { backend } = await openForm(studio);
+  const student = { ...studio.getRecords().student, parentPhone: '555 0100', ratePerLesson: 5000 };
+  await actAsync(() => backend.setRecords('teacher', { students: [student] }));
+  await typeText('School', 'Oak School');
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.student).toEqual({ ...student, school: 'Oak School' }),
+  );
+});
+
+it('offers no weekly lessons for an archived student', async () => {
+  await openForm(new TestStudio().addStudent({ status: 'archived' }));
+  expect(screen.getByText('Edit student')).toBeOnTheScreen();
+  expect(screen.queryByText('Weekly lessons')).toBeNull();
+});
