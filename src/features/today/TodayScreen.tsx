@@ -6,6 +6,7 @@ import type { TeacherTabProps } from '../../navigation/types';
 import { useFormatters, useNow } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
 import { LessonRow } from '../lessons/LessonRow';
+import { ReminderPrompt } from '../reminders/ReminderPrompt';
 import { SyncBanner } from '../sync/SyncBanner';
 import { EmptyDay } from './EmptyDay';
 import { NextDayCard } from './NextDayCard';
@@ -41,6 +42,7 @@ export function TodayScreen({ navigation }: TeacherTabProps<'Today'>): ReactElem
         </ListCard>
       )}
       {unmarkedLessons.length > 0 && <UnmarkedLessons lessons={unmarkedLessons} />}
+      <ReminderPrompt />
     </HomeScreen>
   );
 }
