@@ -10,12 +10,13 @@ export const REISSUE_SENTENCE = 'The invoice you sent will need a reissue.';
 export function formatMonthEffects(
   effects: readonly MonthEffect[],
   { formatAmount, formatMonthName }: Formatters,
+  maxMonthCount: number = MAX_MONTH_COUNT,
 ): string[] {
   const sentences = effects
-    .slice(0, MAX_MONTH_COUNT)
+    .slice(0, maxMonthCount)
     .map(
       ({ month, totalBefore, totalAfter }) =>
         `${formatMonthName(month)} ${totalAfter > totalBefore ? 'rises' : 'drops'} from ${formatAmount(totalBefore)} to ${formatAmount(totalAfter)}.`,
     );
-  return effects.length > MAX_MONTH_COUNT ? [...sentences, 'Later months change too.'] : sentences;
+  return effects.length > maxMonthCount ? [...sentences, 'Later months change too.'] : sentences;
 }

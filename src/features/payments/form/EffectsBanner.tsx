@@ -10,15 +10,17 @@ import { useStudentRecords } from '../../../store/studioHooks';
 export function EffectsBanner({
   studentId,
   edit,
+  maxMonthCount,
 }: {
   studentId: string;
   edit: Edit;
+  maxMonthCount?: number;
 }): ReactElement {
   const records = useStudentRecords(studentId);
   const today = useToday();
   const formatters = useFormatters();
   const effects = records ? listMonthEffects(records, [edit], today) : [];
-  const sentences = formatMonthEffects(effects, formatters);
+  const sentences = formatMonthEffects(effects, formatters, maxMonthCount);
   if (records?.invoices.some(({ billMonth }) => effects.some(({ month }) => month === billMonth))) {
     sentences.push(REISSUE_SENTENCE);
   }
