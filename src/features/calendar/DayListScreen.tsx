@@ -1,6 +1,55 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { getMonthLimits } from '../../../domain/billing/ledger';
+import { addDays, getMonth, getMonthEnd, getMonthStart } from '../../../domain/dates/calendar';
+import { listDayLessons } from '../../../domain/schedule/lessons';
+import { EmptyState, ListCard, SectionTitle, StackScreen, Stepper } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useFormatters, useToday } from '../../store/environmentHooks';
+import { useStudio } from '../../store/studioHooks';
+import { LessonRow } from '../lessons/LessonRow';
+import { SyncBanner } from '../sync/SyncBanner';
+import { findRelativeDayName } from '../today/todayText';
+import { formatLessonCounts } from './dayText';
+import { ADD_MENU_LABEL, useAddMenu } from './useAddMenu';
 
-export function DayListScreen(): ReactElement {
-  return <StackScreen title="DayList" />;
+export function DayListScreen({ navigation, route }: ScreenProps<'DayList'>): ReactElement {
+  const { date } = route.params;
+  const today = useToday();
+  const { formatDayHeading, formatMonth } = useFormatters();
+  const lessons = listDayLessons(useStudio(), date);
+  const showAddMenu = useAddMenu(date);
+  const { firstMonth, lastMonth } = getMonthLimits(today);
+
+  return (
+    <StackScreen
+      title={findRelativeDayName(date, today) ?? formatMonth(getMonth(date))}
+      action={{ label: ADD_MENU_LABEL, icon: 'add', onPress: showAddMenu }}
+    >
+      <SyncBanner />
+      <Stepper
+        title={formatDayHeading(date)}
+        unit="day"
+        hasPrevious={date > getMonthStart(firstMonth)}
+        hasNext={date < getMonthEnd(lastMonth)}
+        onStep={(stepCount) => navigation.setParams({ date: addDays(date, stepCount) })}
+      />
+      {lessons.length > 0 ? (
+        <>
+          <SectionTitle variant="group" title={formatLessonCounts(lessons)} />
+          <ListCard>
+            {lessons.map((lesson) => (
+              <LessonRow key={lesson.id} lesson={lesson} />
+            ))}
+          </ListCard>
+        </>
+      ) : (
+        <EmptyState
+          icon="event-available"
+          title="No lessons this day"
+          hint="There’s room for a trial or a make-up lesson."
+          action={{ label: 'Add a lesson', icon: 'add', onPress: showAddMenu }}
+        />
+      )}
+    </StackScreen>
+  );
 }

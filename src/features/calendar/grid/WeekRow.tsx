@@ -4,11 +4,10 @@ import { Text as NativeText, View } from 'react-native';
 import { getDayOfMonth, getMonth } from '../../../../domain/dates/calendar';
 import type { CalendarDate, Month } from '../../../../domain/dates/calendar';
 import type { Formatters } from '../../../../domain/formatters';
-import type { Lesson } from '../../../../domain/schedule/lessons';
 import type { CalendarDay, CalendarWeek } from '../../../../domain/schedule/monthWeeks';
 import { createStyles, fonts } from '../../../theme';
 import { formatLessonCounts } from '../dayText';
-import { formatEntryText, getEntryKind, useEntryStyles } from './entryStyles';
+import { areEntriesEqual, DayEntries } from './DayEntries';
 import { getWeekHeight, GRID_SIZES } from './gridLayout';
 
 export interface WeekRowProps {
@@ -23,10 +22,7 @@ export interface WeekRowProps {
 const DAY_ACTIONS = [{ name: 'activate' }];
 const DAY_NUMBER_SIZE = 22;
 
-/**
- * A month holds hundreds of lessons, so each is one native text with a shared style and no
- * component of its own. Index keys let a month step update those views instead of replacing them.
- */
+/** Index keys let a month step update the days' views instead of replacing them. */
 export const WeekRow = memo(function WeekRow({
   week,
   month,
@@ -35,7 +31,6 @@ export const WeekRow = memo(function WeekRow({
   onOpenDay,
 }: WeekRowProps): ReactElement {
   const styles = useStyles();
-  const entryStyles = useEntryStyles();
 
   function renderDay(day: CalendarDay, dayIndex: number): ReactElement {
     const isInMonth = getMonth(day.date) === month;
@@ -59,17 +54,7 @@ export const WeekRow = memo(function WeekRow({
         >
           {getDayOfMonth(day.date)}
         </NativeText>
-        {day.lessons.map((lesson, lessonIndex) => (
-          <NativeText
-            key={lessonIndex}
-            allowFontScaling={false}
-            numberOfLines={1}
-            ellipsizeMode="clip"
-            style={entryStyles[getEntryKind(lesson)]}
-          >
-            {formatEntryText(lesson, formatters)}
-          </NativeText>
-        ))}
+        <DayEntries lessons={day.lessons} formatters={formatters} />
       </View>
     );
   }
@@ -77,7 +62,6 @@ export const WeekRow = memo(function WeekRow({
   return <View style={[styles.week, { height: getWeekHeight(week) }]}>{week.map(renderDay)}</View>;
 }, arePropsEqual);
 
-/** An edit gives all lessons of its student new identities, so weeks are compared by value. */
 function arePropsEqual(previous: WeekRowProps, next: WeekRowProps): boolean {
   return (
     previous.month === next.month &&
@@ -89,19 +73,7 @@ function arePropsEqual(previous: WeekRowProps, next: WeekRowProps): boolean {
 }
 
 function areDaysEqual(first: CalendarDay, second: CalendarDay | undefined): boolean {
-  return (
-    first.date === second?.date &&
-    first.lessons.length === second.lessons.length &&
-    first.lessons.every((lesson, index) => areEntriesEqual(lesson, second.lessons[index]))
-  );
-}
-
-function areEntriesEqual(first: Lesson, second: Lesson | undefined): boolean {
-  return (
-    first.startTime === second?.startTime &&
-    first.firstName === second.firstName &&
-    getEntryKind(first) === getEntryKind(second)
-  );
+  return first.date === second?.date && areEntriesEqual(first.lessons, second.lessons);
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -37,6 +37,13 @@ function createEntryStyle({ text, fill }: ToneColors): TextStyle {
   };
 }
 
+const LEFT_BAR: TextStyle = {
+  borderLeftWidth: 2,
+  borderTopLeftRadius: 1,
+  borderBottomLeftRadius: 1,
+  paddingLeft: 1.5,
+};
+
 const OUTLINE: TextStyle = {
   borderWidth: 1,
   paddingLeft: 1,
@@ -49,7 +56,7 @@ export const useEntryStyles = createStyles(({ colors }) => {
     createEntryStyle(colors.tones[LESSON_APPEARANCES[kind].tone]);
   return {
     scheduled: getKindStyle('scheduled'),
-    attended: { ...getKindStyle('attended'), borderLeftWidth: 2, paddingLeft: 1 },
+    attended: { ...getKindStyle('attended'), ...LEFT_BAR },
     absent: { ...getKindStyle('absent'), ...OUTLINE },
     cancelled: { ...getKindStyle('cancelled'), textDecorationLine: 'line-through' },
     trial: { ...getKindStyle('trial'), ...OUTLINE, borderStyle: 'dashed' },
