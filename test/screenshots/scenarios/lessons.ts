@@ -1,0 +1,93 @@
+import type { Page } from 'playwright-core';
+import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
+import { createLongTextStudio } from '../../builders/longTextStudio';
+import type { Scenario } from '../scenario';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
+  await pressButton(page, label);
+  await page.getByLabel(`Selected ${label.toLowerCase()}`).fill(value);
+  await pressButton(page, 'Done');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'cancelling',
+    async run({ page, capture }) {
+      await pressButton(page, /^Mia Chen, 4:00/);
+      await page.getByText('Start timer').waitFor();
+      await capture('detail');
+      await pressButton(page, 'Cancel lesson');
+      await page.getByText('Roll fee over').waitFor();
+      await capture('cancel');
+      await pressButton(page, /^Roll fee over/);
+      await page.getByText('Restore lesson').waitFor();
+      await capture('rolled-over');
+    },
+  },
+  {
+    name: 'notes and moving',
+    async run({ page, capture, today }) {
+      await pressButton(page, /^Mia Chen, 4:00/);
+      await pressButton(page, 'Notes');
+      await page.getByRole('radio', { name: 'Attended' }).click();
+      await page.getByLabel('Covered').fill('Left-hand leaps in the Minuet; sight-reading.');
+      await capture('notes');
+      await pressButton(page, 'Set this homework again');
+      await pressButton(page, 'Save');
+      await page.getByText('Notes saved.').click();
+      await capture('attended');
+
+      await pressButton(page, 'Move');
+      await pickValue(page, 'Time', '16:15');
+      await page.getByText(/^Overlaps/).waitFor();
+      await capture('move-overlap');
+      await pickValue(page, 'Date', getMonthStart(addMonths(getMonth(today), 1)));
+      await capture('move-month');
+      await pressButton(page, 'Save');
+      await page.getByText(/^Moved from/).waitFor();
+      await capture('moved');
+    },
+  },
+  {
+    name: 'extra lesson',
+    async run({ page, capture }) {
+      await page.getByRole('tab', { name: 'Calendar' }).click();
+      await pressButton(page, 'Add to the calendar');
+      await page.getByRole('button', { name: 'Extra lesson' }).click();
+      await pressButton(page, 'Student');
+      await pressButton(page, /^Kai Tanaka/);
+      await page.getByText(/rises from/).waitFor();
+      await capture('extra');
+      await page.getByRole('radio', { name: 'Other fee' }).click();
+      await pressButton(page, 'Save');
+      await capture('extra-error');
+      await page.getByRole('radio', { name: 'No fee' }).click();
+      await pressButton(page, 'Save');
+      await page.getByText(/^Extra lesson added/).click();
+      await page.getByRole('tab', { name: 'Today' }).click();
+      await pressButton(page, /^Kai Tanaka, .* Extra$/);
+      await page.getByText('Delete extra lesson').waitFor();
+      await capture('extra-detail');
+    },
+  },
+  {
+    name: 'long text',
+    studio: createLongTextStudio,
+    async run({ page, capture }) {
+      await pressButton(page, /^Wilhelmina .*, 4:00/);
+      await page.getByText('Start timer').waitFor();
+      await capture('long-text-detail');
+      await pressButton(page, 'Notes');
+      await page.getByLabel('Covered').waitFor();
+      await capture('long-text-notes');
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Cancel lesson');
+      await page.getByText('Roll fee over').waitFor();
+      await capture('long-text-cancel');
+    },
+  },
+];
