@@ -17,6 +17,8 @@ export interface ListRowProps {
   detail?: string;
   /** Non-interactive content at the right, below `value`. */
   trailing?: ReactNode;
+  /** Moves `value`, `detail` and `trailing` below the titles, as large text always does. */
+  isStacked?: boolean;
   /** Buttons at the right. They are siblings of the row's target, so screen readers reach them. */
   controls?: ReactNode;
   onPress?(): void;
@@ -35,18 +37,19 @@ export function ListRow({
   value,
   detail,
   trailing,
+  isStacked = false,
   controls,
   onPress,
   hasChevron = onPress !== undefined && !controls,
   accessibilityLabel = [title, subtitle, value, detail].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isColumn = useIsLargeText() || isStacked;
   const content = (
     <>
       {leading}
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.titles}>
+      <View style={isColumn ? styles.stackedBody : styles.body}>
+        <View style={!isColumn && styles.titles}>
           <Text
             variant="bodyStrong"
             tone={isStruckThrough ? 'secondary' : titleTone}
@@ -61,7 +64,7 @@ export function ListRow({
           )}
         </View>
         {!!(value || detail || trailing) && (
-          <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
+          <View style={isColumn ? styles.stackedTrailing : styles.trailing}>
             {!!value && (
               <Text variant="bodyStrong" isTabular>
                 {value}
