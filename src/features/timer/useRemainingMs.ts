@@ -7,7 +7,7 @@ const TICK_MS = 1000;
 
 /** Returns the time left in `run`, rounded up to whole seconds, and renders again each second. */
 export function useRemainingMs(run: TimerRun): number {
-  const { clock } = useServices();
+  const { clock, lifecycle } = useServices();
 
   const subscribe = useCallback(
     (onTick: () => void) => {
@@ -20,9 +20,13 @@ export function useRemainingMs(run: TimerRun): number {
         }, delayMs);
       }
       if (run.pausedAt === null) scheduleTick();
-      return () => clearTimeout(timeout);
+      const unsubscribe = lifecycle.watchIsForeground(onTick);
+      return () => {
+        clearTimeout(timeout);
+        unsubscribe();
+      };
     },
-    [run, clock],
+    [run, clock, lifecycle],
   );
 
   return useSyncExternalStore(

@@ -9,7 +9,7 @@ import { useNotificationPermission } from '../reminders/useNotificationPermissio
 import { useTimerRun } from './useTimerRun';
 
 /** Returns a function that starts the timer for a lesson, or returns to it if it is running. */
-export function useStartTimer(): (lesson: Lesson) => Promise<void> {
+export function useStartTimer(): (lesson: Lesson) => void {
   const { navigate } = useNavigation();
   const { clock } = useServices();
   const { getStudio } = useStudioActions();
@@ -17,7 +17,7 @@ export function useStartTimer(): (lesson: Lesson) => Promise<void> {
   const [run, setRun] = useTimerRun();
   const confirm = useConfirm();
 
-  return async (lesson) => {
+  async function startTimer(lesson: Lesson): Promise<void> {
     if (run?.occurrenceId === lesson.id) {
       navigate('Timer');
       return;
@@ -41,5 +41,7 @@ export function useStartTimer(): (lesson: Lesson) => Promise<void> {
     navigate('Timer');
     // A locked phone can chime only through notifications.
     await requestPermission();
-  };
+  }
+
+  return (lesson) => void startTimer(lesson);
 }

@@ -1,0 +1,21 @@
+import { act } from '@testing-library/react-native';
+
+export const MINUTE_MS = 60_000;
+
+/** Fakes the clock and timeouts only, so that promises and sockets keep working. */
+export function enableFakeTimers() {
+  jest.useFakeTimers({
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+      'hrtime',
+      'performance',
+    ],
+  });
+}
+
+export async function advanceTime(milliseconds: number) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
