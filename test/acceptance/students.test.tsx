@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getFirestore } from 'firebase-admin/firestore';
-import { openTab, press, typeText } from '../app/drivers';
+import { openTab, press, signUp } from '../app/drivers';
 import { renderClientApp, renderEmulatorApp } from '../app/renderEmulatorApp';
 import { createFullStudio, fillStudentForm, UPGRADE_PROMPT } from '../app/studentDrivers';
 import { createClient, createLogin } from '../emulator/clients';
@@ -8,13 +8,8 @@ import { createClient, createLogin } from '../emulator/clients';
 const SERVER_TIMEOUT = { timeout: 40_000 };
 
 it('acceptance check 1: a new teacher opens Students and sees the empty state with Add', async () => {
-  const { email, password } = createLogin();
   await renderClientApp(await createClient());
-  await press('Start a studio');
-  await typeText('Studio name', 'Oak Strings');
-  await typeText('Email', email);
-  await typeText('Password', password);
-  await press('Create studio');
+  await signUp(createLogin());
   await screen.findByRole('tab', { name: 'Students' }, SERVER_TIMEOUT);
 
   await openTab('Students');

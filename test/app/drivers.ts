@@ -106,3 +106,11 @@ export async function signIn({ email, password }: { email: string; password: str
   await typeText('Password', password);
   await press('Sign in');
 }
+
+export async function signUp({ email, password }: { email: string; password: string }) {
+  await press('Start a studio');
+  await typeText('Studio name', 'Oak Strings');
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await press('Create studio');
+}

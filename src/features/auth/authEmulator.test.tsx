@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { press, signIn, typeText } from '../../../test/app/drivers';
+import { signIn, signUp } from '../../../test/app/drivers';
 import { renderClientApp, renderEmulatorApp } from '../../../test/app/renderEmulatorApp';
 import { createClient, createLogin } from '../../../test/emulator/clients';
 
 it('signs a new teacher up and opens Today', async () => {
-  const { email, password } = createLogin();
   await renderClientApp(await createClient());
-  await press('Start a studio');
-  await typeText('Studio name', 'Oak Strings');
-  await typeText('Email', email);
-  await typeText('Password', password);
-  await press('Create studio');
+  await signUp(createLogin());
   expect(await screen.findByRole('tab', { name: 'Today' }, { timeout: 40_000 })).toBeSelected();
 });
 
