@@ -5,7 +5,7 @@ import { clampMonth, getMonthLimits } from '../../../domain/billing/ledger';
 import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
 import type { CalendarDate, Month } from '../../../domain/dates/calendar';
 import { listMonthWeeks } from '../../../domain/schedule/monthWeeks';
-import { Chip, IconButton, Screen, Stepper, TopInset } from '../../components/ui';
+import { Banner, Chip, IconButton, Screen, Stepper, TopInset } from '../../components/ui';
 import type { TeacherTabProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
@@ -66,6 +66,15 @@ export function CalendarScreen({ navigation }: TeacherTabProps<'Calendar'>): Rea
   return (
     <Screen header={header} isScrollable={false}>
       <SyncBanner style={styles.banner} />
+      {studio.students.size === 0 && (
+        <View style={styles.banner}>
+          <Banner
+            icon="person-add"
+            message="Your students’ weekly lessons will appear here."
+            action={{ label: 'Add a student', onPress: () => navigation.navigate('StudentForm') }}
+          />
+        </View>
+      )}
       <WeekdayHeader firstWeekday={firstWeekday} />
       <MonthView
         {...paging}

@@ -46,7 +46,7 @@ export function DayListScreen({ navigation, route }: ScreenProps<'DayList'>): Re
         <EmptyState
           icon="event-available"
           title="No lessons this day"
-          hint="There’s room for a trial or a make-up lesson."
+          hint="There’s room for a trial or a make-up."
           action={{ label: 'Add a lesson', icon: 'add', onPress: showAddMenu }}
         />
       )}

@@ -42,6 +42,7 @@ export function MonthView({
   const today = useToday();
   const { width } = useWindowDimensions();
   const layout = useMemo(() => computeGridLayout(weeks, width), [weeks, width]);
+  const dates = weeks.flat().map(({ date }) => date);
   const viewport = useViewport();
   const { scrollRef, scrollOffset } = viewport;
   const [isMeasured, setIsMeasured] = useState(false);
@@ -49,8 +50,8 @@ export function MonthView({
   const drag = useLessonDrag(weeks, layout, viewport);
   const swipe = useMonthSwipe(paging);
   const tap = useDayTap(layout, viewport, (dayIndex) => {
-    const day = weeks.flat()[dayIndex];
-    if (day) onOpenDay(day.date);
+    const date = dates[dayIndex];
+    if (date) onOpenDay(date);
   });
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
@@ -62,8 +63,8 @@ export function MonthView({
   }
 
   const resetScroll = useEffectEvent(() => {
-    const todayIndex = weeks.flat().findIndex(({ date }) => date === today);
-    const { top, height } = getDayFrame(layout, getMonth(today) === month ? todayIndex : 0);
+    const dayIndex = getMonth(today) === month ? dates.indexOf(today) : 0;
+    const { top, height } = getDayFrame(layout, dayIndex);
     const isVisibleFromTop = top + height <= viewport.height.get();
     scrollRef.current?.scrollTo({ y: isVisibleFromTop ? 0 : top, animated: false });
   });
@@ -71,7 +72,7 @@ export function MonthView({
     if (isMeasured) resetScroll();
   }, [isMeasured, month, scrollResetCount]);
 
-  const { liftedLesson, droppedLesson, pointer } = drag;
+  const { liftedLesson, droppedLesson, pointer, targetIndex } = drag;
   const liftedPosition = liftedLesson && findEntryPosition(layout, liftedLesson.id);
   const droppedPosition = droppedLesson && findEntryPosition(layout, droppedLesson.id);
 
@@ -99,6 +100,7 @@ export function MonthView({
                 layout={layout}
                 viewport={viewport}
                 pointer={pointer}
+                targetIndex={targetIndex}
               />
             )}
             {droppedPosition && (
@@ -113,7 +115,12 @@ export function MonthView({
           <GridLegend />
         </Animated.ScrollView>
         {liftedLesson && (
-          <LiftedLesson text={formatEntryText(liftedLesson, formatters)} pointer={pointer} />
+          <LiftedLesson
+            text={formatEntryText(liftedLesson, formatters)}
+            dates={dates}
+            pointer={pointer}
+            targetIndex={targetIndex}
+          />
         )}
       </View>
     </GestureDetector>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 import { getDayFrame, getEntryFrame } from '../grid/gridLayout';
 import type { EntryPosition, GridLayout } from '../grid/gridLayout';
 import { useOverlayStyles } from './overlayStyles';
 import { useAutoScroll } from './useAutoScroll';
 import type { DragPointer } from './useLessonDrag';
-import { findVisibleDayIndex } from './viewport';
 import type { Viewport } from './viewport';
 
 interface DragTargetProps {
@@ -15,13 +14,19 @@ interface DragTargetProps {
   layout: GridLayout;
   viewport: Viewport;
   pointer: SharedValue<DragPointer>;
+  targetIndex: DerivedValue<number | null>;
 }
 
 /** Lies over the grid during a drag. It dims the source entry and outlines the day under the finger. */
-export function DragTarget({ source, layout, viewport, pointer }: DragTargetProps): ReactElement {
+export function DragTarget({
+  source,
+  layout,
+  viewport,
+  pointer,
+  targetIndex,
+}: DragTargetProps): ReactElement {
   const styles = useOverlayStyles();
   useAutoScroll(viewport, pointer);
-  const targetIndex = useDerivedValue(() => findVisibleDayIndex(layout, viewport, pointer.get()));
   const targetStyle = useAnimatedStyle(() => {
     const dayIndex = targetIndex.get();
     return { ...getDayFrame(layout, dayIndex ?? 0), opacity: dayIndex === null ? 0 : 1 };

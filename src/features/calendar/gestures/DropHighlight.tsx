@@ -42,8 +42,6 @@ export function DropHighlight({
       <View style={[styles.dayOutline, getDayFrame(layout, position.dayIndex)]} />
       <Text
         allowFontScaling={false}
-        numberOfLines={1}
-        ellipsizeMode="clip"
         style={[entryStyles.highlighted, styles.overlay, getEntryFrame(layout, position)]}
       >
         {text}

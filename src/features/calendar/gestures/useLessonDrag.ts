@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import type { CalendarWeek } from '../../../../domain/schedule/monthWeeks';
@@ -25,6 +25,8 @@ export interface DragPointer extends Point {
 export interface LessonDrag {
   gesture: PanGesture;
   pointer: SharedValue<DragPointer>;
+  /** The day under the finger. It also follows the scroll offset. */
+  targetIndex: DerivedValue<number | null>;
   liftedLesson: Lesson | null;
   /** The lesson that was last moved, until `clearDroppedLesson` is called. */
   droppedLesson: Lesson | null;
@@ -41,6 +43,7 @@ export function useLessonDrag(
   const showToast = useToast();
   const moveLesson = useMoveLesson();
   const pointer = useSharedValue<DragPointer>({ x: 0, y: 0, hasMoved: false });
+  const targetIndex = useDerivedValue(() => findVisibleDayIndex(layout, viewport, pointer.get()));
   // An id stays valid when a sync reorders the day during the drag.
   const draggedId = useSharedValue<string | null>(null);
   const [liftedLesson, setLiftedLesson] = useState<Lesson | null>(null);
@@ -97,5 +100,5 @@ export function useLessonDrag(
       if (lessonId) scheduleOnRN(dropLesson, lessonId, dayIndex);
     });
 
-  return { gesture, pointer, liftedLesson, droppedLesson, clearDroppedLesson };
+  return { gesture, pointer, targetIndex, liftedLesson, droppedLesson, clearDroppedLesson };
 }

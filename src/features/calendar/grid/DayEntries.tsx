@@ -23,8 +23,6 @@ export const DayEntries = memo(
           <NativeText
             key={index}
             allowFontScaling={false}
-            numberOfLines={1}
-            ellipsizeMode="clip"
             style={entryStyles[getEntryKind(lesson)]}
           >
             {formatEntryText(lesson, formatters)}

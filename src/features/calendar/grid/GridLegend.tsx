@@ -25,7 +25,8 @@ export const GridLegend = memo(function GridLegend(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.sm, padding: spacing.lg },
+  // The height lets the last week scroll clear of a toast.
+  legend: { justifyContent: 'center', gap: spacing.sm, minHeight: 104, padding: spacing.lg },
   samples: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
   sample: { paddingLeft: 6, paddingRight: 6, letterSpacing: 0 },
 });

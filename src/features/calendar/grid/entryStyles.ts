@@ -14,7 +14,7 @@ export function getEntryKind({ status, trialId }: Lesson): EntryKind {
   return status === 'scheduled' && trialId !== null ? 'trial' : status;
 }
 
-/** The no-break space makes a long name clip at the entry's edge instead of wrapping out of view. */
+/** The no-break space fills the line letter by letter. The entry's height clips the remainder. */
 export function formatEntryText(lesson: Lesson, { formatCompactTime }: Formatters): string {
   return `${formatCompactTime(lesson.startTime)}\u00a0${lesson.firstName}`;
 }
