@@ -89,6 +89,7 @@ export const scenarios: Scenario[] = [
         .last()
         .waitFor();
       await capture('saved-offline');
+      await page.getByText(/recorded for/).click();
       await press(page, 'Record payment');
       await press(page, 'Student');
       await press(page, /^Mia Chen/);
