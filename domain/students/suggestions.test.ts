@@ -1,5 +1,5 @@
 import { TestStudio, TUESDAY_SLOT } from '../../test/builders/testStudio';
-import { getUsualLesson, suggestInstruments } from './suggestions';
+import { getUsualLesson, suggestInstruments, suggestSlot } from './suggestions';
 
 function createStudio(instruments: string[]) {
   const studio = new TestStudio();
@@ -23,4 +23,9 @@ it('takes the usual rate from lessons of the usual length', () => {
     .addStudent()
     .addStudent({ id: 'leo', ratePerLesson: 5500, slots: [longSlot, { ...longSlot, weekday: 4 }] });
   expect(getUsualLesson(studio.getStudio())).toMatchObject({ lengthMin: 45, ratePerLesson: 5500 });
+});
+
+it('suggests a time that no other student has', () => {
+  const studio = new TestStudio().addStudent().getStudio();
+  expect(suggestSlot(studio, '2027-03-16')).toEqual({ ...TUESDAY_SLOT, startTime: '16:30' });
 });

@@ -1,13 +1,22 @@
+import { getWeekday } from '../dates/calendar';
+import type { CalendarDate } from '../dates/calendar';
+import { addMinutes } from '../dates/time';
 import { compareStrings, groupBy } from '../lists';
 import { memoizeByObject } from '../memoize';
 import type { Amount } from '../money/amount';
 import type { SlotPattern } from '../records/slot';
+import { findOverlappingSlots } from '../schedule/overlaps';
 import { listOpenSlots } from '../schedule/slots';
 import type { Studio } from '../studio/studio';
 import { normalizeText } from './names';
 
 const MAX_SUGGESTION_COUNT = 4;
 const DEFAULT_LESSON_LENGTH_MIN = 30;
+const FIRST_START_TIME = '16:00';
+/** Every quarter of an hour from `FIRST_START_TIME` to 20:00. */
+const START_TIMES = Array.from({ length: 17 }, (_, index) =>
+  addMinutes(FIRST_START_TIME, index * 15),
+);
 
 /** Lists one value per distinct key, most frequent first and then by key. */
 function sortByFrequency<Value>(
@@ -61,4 +70,15 @@ export function getUsualLesson(studio: Studio): UsualLesson {
     lessons.filter((lesson) => lesson.lengthMin === lengthMin).map(({ rate }) => rate),
   );
   return { lengthMin, location, ratePerLesson };
+}
+
+/** Suggests the usual lesson on the weekday of `today`, at the first of `START_TIMES` that is free. */
+export function suggestSlot(studio: Studio, today: CalendarDate): SlotPattern {
+  const { lengthMin, location } = getUsualLesson(studio);
+  const pattern = { weekday: getWeekday(today), lengthMin, location };
+  const freeTime = START_TIMES.find(
+    (startTime) =>
+      findOverlappingSlots(studio, { ...pattern, startTime }, today, null).length === 0,
+  );
+  return { ...pattern, startTime: freeTime ?? FIRST_START_TIME };
 }

@@ -51,7 +51,7 @@ export function StudentsScreen({ navigation }: TeacherTabProps<'Students'>): Rea
           <EmptyState
             icon="people"
             title="No students yet"
-            hint="Add someone you teach. Their lessons and tuition follow by themselves."
+            hint="Add a student once, and their lessons and tuition fill in every week."
             action={{ label: 'Add student', icon: 'add', onPress: openNewStudent }}
             secondaryAction={{ label: 'Import a spreadsheet', onPress: importItem.onPress }}
           />

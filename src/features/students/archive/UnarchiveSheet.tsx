@@ -61,7 +61,7 @@ export function UnarchiveSheet({ records, onClose }: UnarchiveSheetProps): React
       {isOverlapping ? (
         <Banner tone="red" message="Two of these lessons overlap. Choose one of them." />
       ) : (
-        <EffectsBanner studentId={id} edit={edit} />
+        <EffectsBanner studentId={id} edit={edit} maxMonthCount={1} />
       )}
       <Button
         label={chosenPatterns.length > 0 ? 'Restart lessons' : 'Make active'}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Columns } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
 export function BillingButtons({ studentId }: { studentId: string }): ReactElement {
   const { navigate } = useNavigation();
   return (
-    <View style={styles.row}>
+    <Columns>
       <Button
         label="Record payment"
         icon="add"
@@ -23,11 +23,11 @@ export function BillingButtons({ studentId }: { studentId: string }): ReactEleme
         onPress={() => navigate('Invoices', { studentId })}
         style={styles.button}
       />
-    </View>
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1 },
+  // The narrow padding keeps the longer label on one line at 360 points.
+  button: { paddingHorizontal: spacing.xs },
 });

@@ -26,8 +26,13 @@ export function CardHeading({ student }: { student: Student }): ReactElement {
           {name}
         </Text>
         <Text variant="small" tone="secondary">
-          {joinDetails([instrument, schoolText, startText])}
+          {joinDetails([instrument, startText])}
         </Text>
+        {schoolText !== '' && (
+          <Text variant="small" tone="secondary">
+            {schoolText}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -35,5 +40,5 @@ export function CardHeading({ student }: { student: Student }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function DetailsCard({ records }: { records: StudentRecords }): ReactElem
             subtitle={joinDetails([
               formatSlotDetails(slot),
               formatAmount(getRateOn(student, firstDate ?? today)),
-              firstDate && `from ${formatShortDate(firstDate)}`,
+              firstDate && `from ${formatShortDate(firstDate)}`.replaceAll(' ', '\u00a0'),
             ])}
             leading={<IconBadge icon="repeat" />}
           />

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { findStudentDebt } from '../../../../domain/billing/debts';
 import { getLedger } from '../../../../domain/billing/ledger';
-import { getMonth } from '../../../../domain/dates/calendar';
+import { getMonth, getYear } from '../../../../domain/dates/calendar';
 import { ATTENDANCE_MONTH_COUNT, summarizeAttendance } from '../../../../domain/schedule/history';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Columns, StatCard } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { formatNearMonth } from '../../payments/lineText';
 
 export function StudentStats({ records }: { records: StudentRecords }): ReactElement {
   const { navigate } = useNavigation();
@@ -19,8 +18,9 @@ export function StudentStats({ records }: { records: StudentRecords }): ReactEle
 
   function formatBalanceCaption(): string {
     if (!debt) return balance < 0 ? 'for the next bill' : 'nothing to pay';
-    const monthText = formatNearMonth(debt.oldestMonth, today, formatters);
-    return `due ${debt.oldestMonth < getMonth(today) ? 'since' : 'for'} ${monthText}`;
+    const month = debt.oldestMonth;
+    if (month >= getMonth(today)) return `due for ${formatters.formatMonthName(month)}`;
+    return `due since ${formatters.formatMonthName(month, 'short')} ${getYear(month)}`;
   }
 
   return (

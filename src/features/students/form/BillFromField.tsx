@@ -21,17 +21,26 @@ export function BillFromField({ control }: { control: StudentControl }): ReactEl
   const { field } = useController({ control, name: 'billFrom' });
   if (!isBillFromEditable(startDate, today)) return null;
   return (
-    <DateField
-      label="Bill from"
-      hint="Lessons before this date aren’t scheduled or billed."
-      value={getBillFrom({ startDate, billFrom: field.value }, today)}
-      minDate={startDate}
-      onChange={field.onChange}
-    />
+    <>
+      <DateField
+        label="Bill from"
+        hint="Lessons before this date aren’t scheduled or billed."
+        value={getBillFrom({ startDate, billFrom: field.value }, today)}
+        minDate={startDate}
+        onChange={field.onChange}
+      />
+      <FirstBillBanner control={control} />
+    </>
   );
 }
 
-export function FirstBillBanner({ control }: { control: StudentControl }): ReactElement | null {
+/** Shows the first bill unless `BillFromField` already does. */
+export function SlotsFirstBill({ control }: { control: StudentControl }): ReactElement | null {
+  const startDate = useWatch({ control, name: 'startDate' });
+  return isBillFromEditable(startDate, useToday()) ? null : <FirstBillBanner control={control} />;
+}
+
+function FirstBillBanner({ control }: { control: StudentControl }): ReactElement | null {
   const today = useToday();
   const formatters = useFormatters();
   const entry = useTuitionEntry(control);

@@ -24,5 +24,5 @@ export function ChangeEffects({
   const entry = useTuitionEntry(control);
   const edit = entry && updateStudentFromEntry(records, records, entry, now);
   if (!edit?.writes.some((write) => write.collection === collection)) return null;
-  return <EffectsBanner studentId={records.student.id} edit={edit} />;
+  return <EffectsBanner studentId={records.student.id} edit={edit} maxMonthCount={2} />;
 }

@@ -23,6 +23,14 @@ it('applies a new rate from the first of next month', async () => {
   );
 });
 
+it('names today’s rate while a new one is still ahead', async () => {
+  await openForm();
+  await typeText('Rate per lesson', '45');
+  await press('Save');
+  await openRoute('StudentForm', { studentId: 'mia' });
+  expect(screen.getByText('$45 applies from Apr 1. Today’s rate is $40.')).toBeOnTheScreen();
+});
+
 it('corrects a rate from the start', async () => {
   const { backend } = await openForm();
   await typeText('Rate per lesson', '45');
@@ -63,6 +71,7 @@ it('refuses a new lesson that overlaps another until its change applies', async 
   await selectOption('Lesson 1 day', 'Thursday');
   await selectOption('Lesson 1 applies from', 'Week of Apr 5');
   await press('Add another weekly lesson');
+  await selectOption('Lesson 2 day', 'Tuesday');
   await press('Save');
   expect(await screen.findByText(/would overlap in the week of Mar 15/)).toBeOnTheScreen();
 });

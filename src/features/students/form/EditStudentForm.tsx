@@ -58,7 +58,7 @@ export function EditStudentForm({ records }: { records: StudentRecords }): React
         <ChangeEffects control={control} records={records} collection="students" />
       </ProfileCard>
       {student.status === 'active' && (
-        <SlotsCard control={control} records={records}>
+        <SlotsCard form={form} records={records}>
           <ChangeEffects control={control} records={records} collection="slots" />
         </SlotsCard>
       )}

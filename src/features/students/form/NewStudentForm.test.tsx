@@ -74,6 +74,7 @@ it('refuses overlapping lessons of the same student until one is removed', async
   await openForm();
   await fillStudentForm();
   await press('Add another weekly lesson');
+  await selectOption('Lesson 2 day', 'Tuesday');
   expect(screen.getByText(/^Overlaps their other lesson/)).toBeOnTheScreen();
   await press('Save');
   expect(await screen.findByText('Two weekly lessons overlap. Change one.')).toBeOnTheScreen();
@@ -84,8 +85,9 @@ it('refuses overlapping lessons of the same student until one is removed', async
 });
 
 it('warns of another student’s lesson and still saves', async () => {
-  await openForm(new TestStudio().addStudent());
+  const app = await openForm(new TestStudio().addStudent());
   await fillStudentForm();
+  await app.pickTime('Lesson 1 time', '16:15');
   expect(
     screen.getByText(/^Overlaps Mia Chen, 4:00 – 4:30\sPM\. You can still save/),
   ).toBeVisible();

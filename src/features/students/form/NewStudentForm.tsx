@@ -15,7 +15,7 @@ import { useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { useStudentRecords } from '../../../store/studioHooks';
 import { useStudentLimit } from '../useStudentLimit';
-import { BillFromField, FirstBillBanner } from './BillFromField';
+import { BillFromField, SlotsFirstBill } from './BillFromField';
 import { ContactCards } from './ContactCards';
 import { getNewValues } from './formValues';
 import { ProfileCard } from './ProfileCard';
@@ -76,15 +76,15 @@ export function NewStudentForm({
         <Banner
           tone="amber"
           icon="lock"
-          message={`The free plan’s ${FREE_STUDENT_LIMIT} places are taken.`}
+          message={`The free plan is full at ${FREE_STUDENT_LIMIT} students.`}
           action={{ label: 'Upgrade', onPress: () => navigate('Subscription') }}
         />
       )}
       <ProfileCard form={form}>
         <BillFromField control={form.control} />
       </ProfileCard>
-      <SlotsCard control={form.control} records={savedRecords}>
-        <FirstBillBanner control={form.control} />
+      <SlotsCard form={form} records={savedRecords}>
+        <SlotsFirstBill control={form.control} />
       </SlotsCard>
       <ContactCards form={form} />
     </FormScreen>

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { parseAmount } from '../../../../domain/money/amount';
 import type { Student } from '../../../../domain/records/student';
+import { getRateOn } from '../../../../domain/schedule/rates';
+import { listFutureRates } from '../../../../domain/students/upcoming';
 import { FormDateField, FormSegmentedField } from '../../../components/form';
-import { useFormatters } from '../../../store/environmentHooks';
+import { Text } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
 import type { StudentControl } from './formSchema';
 
 const SCOPE_OPTIONS = [
@@ -16,11 +19,13 @@ interface RateChangeFieldsProps {
   student: Student;
 }
 
-/** Renders only while the typed rate differs from the rate of `student`. */
-export function RateChangeFields({ control, student }: RateChangeFieldsProps): ReactElement | null {
+/** Asks when the typed rate applies, if it differs from the latest rate of `student`. */
+export function RateChangeFields({ control, student }: RateChangeFieldsProps): ReactElement {
   const [rateText, rateScope] = useWatch({ control, name: ['ratePerLesson', 'rateScope'] });
   const rate = parseAmount(rateText, useFormatters().getSeparators());
-  if (!rate.isValid || rate.value === student.ratePerLesson) return null;
+  if (!rate.isValid || rate.value === student.ratePerLesson) {
+    return <FutureRateNote student={student} />;
+  }
   const isFromStart = rateScope === 'fromStart';
   return (
     <>
@@ -40,5 +45,19 @@ export function RateChangeFields({ control, student }: RateChangeFieldsProps): R
         />
       )}
     </>
+  );
+}
+
+/** The form shows the latest rate, which may not apply yet. */
+function FutureRateNote({ student }: { student: Student }): ReactElement | null {
+  const today = useToday();
+  const { formatAmount, formatShortDate } = useFormatters();
+  const latestRate = listFutureRates(student, today).pop();
+  if (!latestRate) return null;
+  return (
+    <Text variant="caption" tone="secondary">
+      {formatAmount(latestRate.ratePerLesson)} applies from {formatShortDate(latestRate.fromDate)}.
+      Today’s rate is {formatAmount(getRateOn(student, today))}.
+    </Text>
   );
 }

@@ -8,27 +8,29 @@ import { useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { useStudioActions } from '../../../store/studioHooks';
 import { spacing } from '../../../theme';
-import type { StudentControl } from './formSchema';
-import { getNewSlotValues } from './formValues';
+import { getAddedSlotValues } from './formValues';
 import { SlotFields } from './SlotFields';
 import { SlotNotices } from './SlotNotices';
+import type { StudentForm } from './useStudentForm';
 
 interface SlotsCardProps {
-  control: StudentControl;
+  form: StudentForm;
   /** Absent for a new student. */
   records?: StudentRecords;
   /** Follows the last slot. */
   children: ReactNode;
 }
 
-export function SlotsCard({ control, records, children }: SlotsCardProps): ReactElement {
+export function SlotsCard({ form, records, children }: SlotsCardProps): ReactElement {
+  const { control, getValues } = form;
   const { createId } = useServices();
   const { getStudio } = useStudioActions();
   const today = useToday();
   const { fields, append, remove } = useFieldArray({ control, name: 'slots' });
 
   function addSlot(): void {
-    append(getNewSlotValues(getStudio(), createId(), today), { shouldFocus: false });
+    const values = getAddedSlotValues(getStudio(), getValues('slots'), createId(), today);
+    append(values, { shouldFocus: false });
   }
 
   return (

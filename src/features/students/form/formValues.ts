@@ -1,4 +1,4 @@
-import { addMonths, getMonth, getMonthStart, getWeekday } from '../../../../domain/dates/calendar';
+import { addMonths, getMonth, getMonthStart, WEEKDAYS } from '../../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
 import { toAmountText } from '../../../../domain/money/amount';
 import type { Amount } from '../../../../domain/money/amount';
@@ -6,11 +6,9 @@ import type { SlotPattern } from '../../../../domain/records/slot';
 import type { StudentProfile } from '../../../../domain/records/student';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
 import type { StudentPrefill } from '../../../../domain/students/prefill';
-import { getUsualLesson } from '../../../../domain/students/suggestions';
+import { getUsualLesson, suggestSlot } from '../../../../domain/students/suggestions';
 import type { StudentRecords, Studio } from '../../../../domain/studio/studio';
 import type { SlotValues, StudentValues } from './formSchema';
-
-const DEFAULT_START_TIME = '16:00';
 
 export interface ValueContext {
   today: CalendarDate;
@@ -66,20 +64,21 @@ export function getNewValues(
   context: ValueContext,
 ): StudentValues {
   const { ratePerLesson } = getUsualLesson(studio);
-  const slot = getNewSlotValues(studio, slotId, context.today, prefill.slot);
+  const slot = toSlotValues(slotId, { ...suggestSlot(studio, context.today), ...prefill.slot });
   return toStudentValues({ ...prefill.profile, ratePerLesson }, [slot], context);
 }
 
-export function getNewSlotValues(
+/** Copies the last of `slots` to the next weekday that has no lesson. */
+export function getAddedSlotValues(
   studio: Studio,
+  slots: readonly SlotValues[],
   slotId: string,
   today: CalendarDate,
-  overrides: Partial<SlotPattern> = {},
 ): SlotValues {
-  return toSlotValues(slotId, {
-    ...getUsualLesson(studio),
-    weekday: getWeekday(today),
-    startTime: DEFAULT_START_TIME,
-    ...overrides,
-  });
+  const lastSlot = slots.at(-1);
+  if (!lastSlot) return toSlotValues(slotId, suggestSlot(studio, today));
+  const freeWeekdays = WEEKDAYS.filter((day) => slots.every(({ weekday }) => weekday !== day));
+  const weekday =
+    freeWeekdays.find((day) => day > lastSlot.weekday) ?? freeWeekdays[0] ?? lastSlot.weekday;
+  return { ...lastSlot, slotId, weekday, fromWeek: null };
 }

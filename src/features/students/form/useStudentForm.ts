@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import type { FieldErrors, UseFormSetFocus } from 'react-hook-form';
+import type { FieldErrors, UseFormGetValues, UseFormSetFocus } from 'react-hook-form';
 import type { StudentEntry, TuitionEntry } from '../../../../domain/students/studentEntry';
 import type { Studio } from '../../../../domain/studio/studio';
 import { useDiscardGuard, useToast } from '../../../components/ui';
@@ -13,6 +13,7 @@ import type { ValueContext } from './formValues';
 
 export interface StudentForm {
   control: StudentControl;
+  getValues: UseFormGetValues<StudentValues>;
   setFocus: UseFormSetFocus<StudentValues>;
   isDirty: boolean;
   isSaving: boolean;
@@ -31,7 +32,7 @@ export function useStudentForm(
 ): StudentForm {
   const context = { today: useToday(), ...useFormatters().getSeparators() };
   const showToast = useToast();
-  const { control, setFocus, handleSubmit, formState } = useForm({
+  const { control, getValues, setFocus, handleSubmit, formState } = useForm({
     resolver: zodResolver(useFormSchemas().studentSchema),
     defaultValues: useInitialRecord((studio) => getDefaultValues(studio, context)),
   });
@@ -45,6 +46,7 @@ export function useStudentForm(
 
   return {
     control,
+    getValues,
     setFocus,
     isDirty: formState.isDirty,
     isSaving: formState.isSubmitting,

@@ -10,6 +10,8 @@ import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { formatShortSlot, joinDetails } from '../slotText';
 
 const MAX_LISTED_SLOT_COUNT = 2;
+/** The longest name and amount due, in characters together, that fit side by side at 360 points. */
+const MAX_INLINE_LENGTH = 26;
 
 /** Computes the balance itself, so that only mounted rows pay for a ledger. */
 export const StudentRow = memo(function StudentRow({
@@ -37,6 +39,7 @@ export const StudentRow = memo(function StudentRow({
       subtitle={subtitle}
       leading={<Avatar name={name} tone={student.status === 'archived' ? 'neutral' : undefined} />}
       trailing={dueText && <Chip label={dueText} tone="amber" />}
+      isStacked={dueText !== false && name.length + dueText.length > MAX_INLINE_LENGTH}
       accessibilityLabel={[name, subtitle, dueText].filter(Boolean).join(', ')}
       onPress={() => navigate('StudentCard', { studentId: student.id })}
     />

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { getYear } from '../../../../domain/dates/calendar';
 import { listLessonNotes } from '../../../../domain/schedule/history';
 import type { Occurrence } from '../../../../domain/schedule/occurrence';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Card, Chip, EmptyState, NoteBox, Text, useContentPadding } from '../../../components/ui';
-import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { useFormatters } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
 import { getLessonAppearance } from '../../lessons/lessonAppearance';
 
@@ -31,10 +30,9 @@ export function NotesList({ records }: { records: StudentRecords }): ReactElemen
 
 function NotesCard({ lesson }: { lesson: Occurrence }): ReactElement {
   const { navigate } = useNavigation();
-  const { formatDate, formatDayHeading } = useFormatters();
+  const { formatDate } = useFormatters();
   const { actualDate, covered, homework } = lesson;
-  const isCurrentYear = getYear(actualDate) === getYear(useToday());
-  const dateText = isCurrentYear ? formatDayHeading(actualDate) : formatDate(actualDate);
+  const dateText = formatDate(actualDate);
   const appearance = getLessonAppearance(lesson);
   const notes = [
     { label: 'Covered', text: covered },
