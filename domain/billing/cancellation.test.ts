@@ -70,5 +70,5 @@ it('covers a lesson that is more than a year ahead', () => {
 
 it('warns of a reissue although the invoiced total stays the same', () => {
   studio.issueInvoice('2027-03');
-  expect(describeOutcome('2027-03-16', 'rollover')).toContain('will need a reissue');
+  expect(describeOutcome('2027-03-16', 'rollover')).toContain('Invoice needs a reissue.');
 });

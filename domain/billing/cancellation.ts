@@ -10,7 +10,7 @@ import type { Lesson } from '../schedule/lessons';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
 import { listMonthEffects } from './effects';
-import { formatMonthEffects, REISSUE_SENTENCE } from './effectsText';
+import { formatMonthEffects } from './effectsText';
 import { getLedger, getLedgerMonth } from './ledger';
 
 /** Lists sentences that state, in amounts, what cancelling `lesson` with `outcome` would change. */
@@ -46,7 +46,7 @@ export function describeCancellation(
     (month) =>
       getInvoiceStatus(getLedgerMonth(editedRecords, month, ledgerDate)) === 'needsReissue',
   );
-  if (needsReissue) sentences.push(REISSUE_SENTENCE);
+  if (needsReissue) sentences.push('Invoice needs a reissue.');
   return sentences;
 }
 

@@ -4,8 +4,6 @@ import type { MonthEffect } from './effects';
 /** A large credit lowers many months; the first ones are enough to show that it carries over. */
 const MAX_MONTH_COUNT = 3;
 
-export const REISSUE_SENTENCE = 'The invoice you sent will need a reissue.';
-
 /** Lists sentences such as "April drops from $160 to $120." */
 export function formatMonthEffects(
   effects: readonly MonthEffect[],

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { archiveStudent } from '../../../domain/edits/archiveCommands';
 import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
 import { openRoute, press } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
@@ -87,6 +88,16 @@ describe('moving', () => {
     expect(screen.getByText(/^Overlaps Mia Chen, 4:00 – 4:30 PM\./)).toBeOnTheScreen();
     await press('Save');
     expect(screen.getByText(/^Mia moved to Mar 23 at 4:15 PM\. Overlaps/)).toBeOnTheScreen();
+  });
+
+  it('refuses a day after the weekly lessons end', async () => {
+    const studio = new TestStudio().addStudent();
+    studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-31', studio.today));
+    const app = await renderDetail(studio);
+    await press('Move');
+    await app.pickDate('Date', '2027-04-01');
+    expect(screen.getByText(/^Mia’s weekly lessons end before that day/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 
   it('moves back to the regular time', async () => {

@@ -9,6 +9,7 @@ import { ConversionCard } from '../trials/ConversionCard';
 import { DeleteLessonButton } from './detail/DeleteLessonButton';
 import { MovedBanner } from './detail/MovedBanner';
 import { NotesCard } from './detail/NotesCard';
+import { OutcomeSwitchCard } from './detail/OutcomeSwitchCard';
 import { OverviewCard } from './detail/OverviewCard';
 import { StudentLink } from './detail/StudentLink';
 import { useLesson } from './useLesson';
@@ -34,6 +35,7 @@ export function LessonDetailScreen({
       }
     >
       <OverviewCard lesson={lesson} />
+      <OutcomeSwitchCard lesson={lesson} />
       <MovedBanner lesson={lesson} />
       {unconvertedTrial && <ConversionCard trial={unconvertedTrial.trial} />}
       <NotesCard lesson={lesson} />

@@ -3,17 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { Avatar, Text } from '../../components/ui';
 import { sizes, spacing, useIsLargeText } from '../../theme';
+import { hasLongName } from './lessonAppearance';
 
 interface LessonIdentityProps {
   lesson: Lesson;
   subtitle: string;
-  /** Lies at the right, or below `subtitle` at large text sizes. */
+  /** Lies at the right, or below `subtitle` with large text or a long name. */
   trailing?: ReactNode;
 }
 
 /** The avatar and name of whoever takes `lesson`. */
 export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() || hasLongName(lesson);
   return (
     <View style={styles.row}>
       <Avatar
@@ -26,9 +27,9 @@ export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityPro
         <Text variant="small" tone="secondary">
           {subtitle}
         </Text>
-        {isLargeText && <View style={styles.row}>{trailing}</View>}
+        {isStacked && !!trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {!isLargeText && trailing}
+      {!isStacked && trailing}
     </View>
   );
 }
@@ -36,4 +37,5 @@ export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  stackedTrailing: { flexDirection: 'row', marginTop: spacing.xs },
 });

@@ -6,20 +6,25 @@ import type { Lesson } from '../../../domain/schedule/lessons';
 import { Chip, IconButton, ListRow, Text } from '../../components/ui';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStartTimer } from '../timer/useStartTimer';
-import { getLessonAppearance } from './lessonAppearance';
+import { getLessonAppearance, hasLongName, LESSON_APPEARANCES } from './lessonAppearance';
 
 const TIME_COLUMN_WIDTH = 50;
+/** Below this width, the name has no room beside both the Start button and the default chip. */
+const MIN_WINDOW_WIDTH = 375;
 
 /** A lesson in a day's list. It has a Start button while it is scheduled for today. */
 export const LessonRow = memo(function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
   const { navigate } = useNavigation();
   const { formatCompactTime, formatTime } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const startTimer = useStartTimer();
   const { fullName, instrument, startTime, lengthMin, status } = lesson;
   const appearance = getLessonAppearance(lesson);
   const subtitle = lesson.trialId && status !== 'scheduled' ? `${instrument} trial` : instrument;
+  const canStart = status === 'scheduled' && lesson.actualDate === today;
+  const isNarrow = width < MIN_WINDOW_WIDTH || hasLongName(lesson);
+  const isChipHidden = canStart && isNarrow && appearance === LESSON_APPEARANCES.scheduled;
 
   return (
     <ListRow
@@ -37,10 +42,9 @@ export const LessonRow = memo(function LessonRow({ lesson }: { lesson: Lesson })
           </Text>
         </View>
       }
-      trailing={<Chip {...appearance} />}
+      trailing={!isChipHidden && <Chip {...appearance} />}
       controls={
-        status === 'scheduled' &&
-        lesson.actualDate === today && (
+        canStart && (
           <IconButton
             variant="tonal"
             icon="play-arrow"

@@ -1,8 +1,11 @@
 import { isRolledOver } from '../../../domain/billing/charges';
+import type { Lesson } from '../../../domain/schedule/lessons';
 import { isExtraLesson } from '../../../domain/schedule/occurrence';
 import type { Occurrence } from '../../../domain/schedule/occurrence';
 import type { IconName } from '../../components/ui';
 import type { Tone } from '../../theme';
+
+const MAX_SHORT_NAME_LENGTH = 20;
 
 export interface LessonAppearance {
   label: string;
@@ -34,7 +37,7 @@ export function getLessonAppearance(lesson: Occurrence): LessonAppearance {
 }
 
 /** Returns "Piano · Home studio", and names the kind of a trial or extra lesson. */
-export function formatLessonSubject(lesson: Occurrence & { instrument: string }): string {
+export function formatLessonSubject(lesson: Lesson): string {
   if (lesson.trialId !== null) return `${lesson.instrument} trial`;
   if (isExtraLesson(lesson)) return `${lesson.instrument} · Extra lesson`;
   return [lesson.instrument, lesson.location].filter(Boolean).join(' · ');
@@ -42,4 +45,9 @@ export function formatLessonSubject(lesson: Occurrence & { instrument: string })
 
 export function getLessonNoun({ trialId }: Occurrence): 'lesson' | 'trial' {
   return trialId === null ? 'lesson' : 'trial';
+}
+
+/** Returns whether the name is too long to share its line with a chip. */
+export function hasLongName({ fullName }: Lesson): boolean {
+  return fullName.length > MAX_SHORT_NAME_LENGTH;
 }

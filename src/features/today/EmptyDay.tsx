@@ -44,7 +44,7 @@ export function EmptyDay(): ReactElement {
     <EmptyState
       icon="music-note"
       title={TITLE}
-      hint="Add a student with a weekly time and your calendar and invoices fill themselves in."
+      hint="Add a student with a weekly time, and your calendar and invoices fill in by themselves."
       action={{ label: 'Add a student', icon: 'add', onPress: () => navigate('StudentForm') }}
       secondaryAction={{ label: 'Import a spreadsheet', onPress: () => navigate('ImportStudents') }}
     />

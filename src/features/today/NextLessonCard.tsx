@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getLedger } from '../../../domain/billing/ledger';
 import type { Lesson } from '../../../domain/schedule/lessons';
-import { Button, Card, Chip, Text, Touchable } from '../../components/ui';
+import { Card, Chip, Text, Touchable } from '../../components/ui';
 import { useFormatters, useNow } from '../../store/environmentHooks';
 import { useStudentRecords } from '../../store/studioHooks';
 import { spacing } from '../../theme';
 import { formatLessonSubject, LESSON_APPEARANCES } from '../lessons/lessonAppearance';
 import { LessonIdentity } from '../lessons/LessonIdentity';
 import { PreviousHomework } from '../lessons/PreviousHomework';
-import { useStartTimer } from '../timer/useStartTimer';
+import { StartTimerButton } from '../lessons/StartTimerButton';
 import { formatCountdown } from './todayText';
 
 const HOMEWORK_LINE_COUNT = 4;
@@ -20,7 +20,6 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactElement {
   const now = useNow();
   const { formatAmount, formatTimeRange } = useFormatters();
   const records = useStudentRecords(lesson.studentId);
-  const startTimer = useStartTimer();
   const balance = records ? getLedger(records, now.date).balance : 0;
   const subtitle = `${formatTimeRange(lesson.startTime, lesson.lengthMin)} · ${formatLessonSubject(lesson)}`;
 
@@ -40,7 +39,7 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactElement {
         <LessonIdentity lesson={lesson} subtitle={subtitle} />
       </Touchable>
       <PreviousHomework lesson={lesson} maxLineCount={HOMEWORK_LINE_COUNT} />
-      <Button label="Start lesson" icon="play-arrow" onPress={() => startTimer(lesson)} />
+      <StartTimerButton lesson={lesson} label="Start lesson" />
     </Card>
   );
 }

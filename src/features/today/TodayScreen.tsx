@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { buildAgenda } from '../../../domain/schedule/agenda';
-import { HomeScreen, ListCard } from '../../components/ui';
+import type { Lesson } from '../../../domain/schedule/lessons';
+import { HomeScreen, ListCard, SectionTitle } from '../../components/ui';
 import type { TeacherTabProps } from '../../navigation/types';
 import { useFormatters, useNow } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
@@ -22,7 +23,38 @@ export function TodayScreen({ navigation }: TeacherTabProps<'Today'>): ReactElem
     () => buildAgenda(studio, now),
     [studio, now],
   );
-  const otherLessons = lessons.filter((lesson) => lesson !== nextLesson);
+  const attendanceSection = unmarkedLessons.length > 0 && (
+    <UnmarkedLessons lessons={unmarkedLessons} />
+  );
+
+  function renderContent(): ReactElement {
+    if (nextLesson) {
+      return (
+        <>
+          <NextLessonCard lesson={nextLesson} />
+          <LessonList lessons={lessons.filter((lesson) => lesson !== nextLesson)} />
+          {attendanceSection}
+        </>
+      );
+    }
+    if (lessons.length === 0) {
+      return (
+        <>
+          <EmptyDay />
+          {attendanceSection}
+        </>
+      );
+    }
+    // After the last lesson, attendance is the remaining task, so it precedes the day's list.
+    return (
+      <>
+        <NextDayCard />
+        {attendanceSection}
+        <SectionTitle variant="group" title="Today’s lessons" />
+        <LessonList lessons={lessons} />
+      </>
+    );
+  }
 
   return (
     <HomeScreen
@@ -32,17 +64,18 @@ export function TodayScreen({ navigation }: TeacherTabProps<'Today'>): ReactElem
       onOpenSettings={() => navigation.navigate('Settings')}
     >
       <SyncBanner />
-      {nextLesson && <NextLessonCard lesson={nextLesson} />}
-      {!nextLesson && (lessons.length === 0 ? <EmptyDay /> : <NextDayCard />)}
-      {otherLessons.length > 0 && (
-        <ListCard>
-          {otherLessons.map((lesson) => (
-            <LessonRow key={lesson.id} lesson={lesson} />
-          ))}
-        </ListCard>
-      )}
-      {unmarkedLessons.length > 0 && <UnmarkedLessons lessons={unmarkedLessons} />}
-      <ReminderPrompt />
+      {renderContent()}
     </HomeScreen>
+  );
+}
+
+function LessonList({ lessons }: { lessons: readonly Lesson[] }): ReactElement | null {
+  if (lessons.length === 0) return null;
+  return (
+    <ListCard>
+      {lessons.map((lesson) => (
+        <LessonRow key={lesson.id} lesson={lesson} />
+      ))}
+    </ListCard>
   );
 }

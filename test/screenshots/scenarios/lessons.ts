@@ -26,6 +26,12 @@ export const scenarios: Scenario[] = [
       await pressButton(page, /^Roll fee over/);
       await page.getByText('Restore lesson').waitFor();
       await capture('rolled-over');
+      await pressButton(page, /^Waive instead/);
+      await page.getByText('The $40 fee is waived.').click();
+      await capture('waived');
+      await pressButton(page, 'Add notes');
+      await page.getByText(/^This lesson is cancelled/).waitFor();
+      await capture('notes-cancelled');
     },
   },
   {

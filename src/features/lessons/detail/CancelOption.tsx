@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { describeCancellation } from '../../../../domain/billing/cancellation';
 import type { CancelOutcome } from '../../../../domain/records/occurrence';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import { IconBadge, ListRow } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useStudentRecords } from '../../../store/studioHooks';
-import { createStyles, radii } from '../../../theme';
 import { LESSON_APPEARANCES } from '../lessonAppearance';
 
 const OPTIONS = {
@@ -23,7 +21,6 @@ interface CancelOptionProps {
 
 /** Offers one outcome for the fee, with its effect on the monthly totals. */
 export function CancelOption({ lesson, outcome, onSelect }: CancelOptionProps): ReactElement {
-  const styles = useStyles();
   const records = useStudentRecords(lesson.studentId);
   const today = useToday();
   const formatters = useFormatters();
@@ -35,23 +32,12 @@ export function CancelOption({ lesson, outcome, onSelect }: CancelOptionProps): 
   const title = lesson.status === 'cancelled' ? `${option.title} instead` : option.title;
 
   return (
-    <View style={styles.frame}>
-      <ListRow
-        title={title}
-        subtitle={sentences.join('\n')}
-        accessibilityLabel={`${title}, ${sentences.join(' ')}`}
-        leading={<IconBadge icon={LESSON_APPEARANCES[outcome].icon} tone={option.tone} />}
-        onPress={() => onSelect(outcome)}
-      />
-    </View>
+    <ListRow
+      title={title}
+      subtitle={sentences.join('\n')}
+      accessibilityLabel={`${title}, ${sentences.join(' ')}`}
+      leading={<IconBadge icon={LESSON_APPEARANCES[outcome].icon} tone={option.tone} />}
+      onPress={() => onSelect(outcome)}
+    />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  frame: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radii.card,
-  },
-}));

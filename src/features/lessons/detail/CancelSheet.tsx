@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { CancelOutcome } from '../../../../domain/records/occurrence';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import { Button, Sheet } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
-import { spacing } from '../../../theme';
+import { createStyles, radii, spacing } from '../../../theme';
 import { getLessonNoun } from '../lessonAppearance';
 import { CancelOption } from './CancelOption';
 import { useCancelLesson } from './useCancelLesson';
+
+const OUTCOMES: readonly CancelOutcome[] = ['rollover', 'waived'];
 
 interface CancelSheetProps {
   lesson: Lesson;
@@ -17,6 +19,7 @@ interface CancelSheetProps {
 
 /** Cancels `lesson` only once an outcome is chosen. A free lesson has no outcome to choose. */
 export function CancelSheet({ lesson, onMove, onClose }: CancelSheetProps): ReactElement {
+  const styles = useStyles();
   const { formatAmount } = useFormatters();
   const cancelLesson = useCancelLesson(lesson);
   const noun = getLessonNoun(lesson);
@@ -43,10 +46,11 @@ export function CancelSheet({ lesson, onMove, onClose }: CancelSheetProps): Reac
       onClose={onClose}
     >
       {hasFee ? (
-        <>
-          <CancelOption lesson={lesson} outcome="rollover" onSelect={selectOutcome} />
-          <CancelOption lesson={lesson} outcome="waived" onSelect={selectOutcome} />
-        </>
+        OUTCOMES.map((outcome) => (
+          <View key={outcome} style={styles.option}>
+            <CancelOption lesson={lesson} outcome={outcome} onSelect={selectOutcome} />
+          </View>
+        ))
       ) : (
         <Button
           label={`Cancel this ${noun}`}
@@ -62,11 +66,17 @@ export function CancelSheet({ lesson, onMove, onClose }: CancelSheetProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  option: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.card,
+  },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: spacing.lg,
   },
-});
+}));

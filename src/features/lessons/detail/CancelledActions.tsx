@@ -5,14 +5,11 @@ import { Banner, Button } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters } from '../../../store/environmentHooks';
 import { getLessonAppearance, getLessonNoun } from '../lessonAppearance';
-import { CancelOption } from './CancelOption';
-import { useCancelLesson } from './useCancelLesson';
 
-/** Explains a cancellation, and offers to undo it or switch its outcome. */
+/** Explains a cancellation, and offers to undo it. */
 export function CancelledActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { formatAmount } = useFormatters();
   const saveEdits = useSaveEdits();
-  const cancelLesson = useCancelLesson(lesson);
   const noun = getLessonNoun(lesson);
   const hasFee = lesson.originalFee > 0;
   const isRollover = lesson.cancelOutcome === 'rollover';
@@ -35,13 +32,6 @@ export function CancelledActions({ lesson }: { lesson: Lesson }): ReactElement {
         />
       )}
       <Button label={`Restore ${noun}`} icon="undo" variant="tonal" onPress={restoreLesson} />
-      {hasFee && (
-        <CancelOption
-          lesson={lesson}
-          outcome={isRollover ? 'waived' : 'rollover'}
-          onSelect={cancelLesson}
-        />
-      )}
     </>
   );
 }

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Lesson } from '../../../../domain/schedule/lessons';
-import { Button } from '../../../components/ui';
 import { useToday } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
-import { useStartTimer } from '../../timer/useStartTimer';
 import { getLessonNoun, LESSON_APPEARANCES } from '../lessonAppearance';
+import { StartTimerButton } from '../StartTimerButton';
 import { useMarkAttendance } from '../useMarkAttendance';
 import { ActionButton } from './ActionButton';
 import { CancelSheet } from './CancelSheet';
@@ -16,7 +15,6 @@ import { CancelSheet } from './CancelSheet';
 export function LessonActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { navigate } = useNavigation();
   const today = useToday();
-  const startTimer = useStartTimer();
   const markAttendance = useMarkAttendance();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const params = { occurrenceId: lesson.id };
@@ -30,9 +28,7 @@ export function LessonActions({ lesson }: { lesson: Lesson }): ReactElement {
 
   return (
     <>
-      {canStart && (
-        <Button label="Start timer" icon="play-arrow" onPress={() => startTimer(lesson)} />
-      )}
+      {canStart && <StartTimerButton lesson={lesson} label="Start timer" />}
       <View style={styles.actions}>
         {(['attended', 'absent'] as const).map((status) => (
           <ActionButton

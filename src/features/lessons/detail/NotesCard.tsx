@@ -30,7 +30,7 @@ export function NotesCard({ lesson }: { lesson: Lesson }): ReactElement {
       {previousHomework && <NoteBox notes={[previousHomework]} />}
       {!hasNotes && !previousHomework && (
         <Text variant="small" tone="secondary">
-          Write down what you covered and what to practise.
+          Write down what you covered and what to practice next.
         </Text>
       )}
     </Card>

@@ -74,7 +74,7 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
         <TextField
           multiline
           label="Homework"
-          placeholder="What to practise before the next lesson"
+          placeholder="What to practice next"
           maxLength={MAX_LENGTH.lessonNotes}
           value={editor.homework}
           onChangeText={(homework) => editor.changeText({ homework })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { listMonthEffects } from '../../../../domain/billing/effects';
-import { formatMonthEffects, REISSUE_SENTENCE } from '../../../../domain/billing/effectsText';
+import { formatMonthEffects } from '../../../../domain/billing/effectsText';
 import type { Edit } from '../../../../domain/edits/edit';
 import { Banner } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
@@ -22,7 +22,7 @@ export function EffectsBanner({
   const effects = records ? listMonthEffects(records, [edit], today) : [];
   const sentences = formatMonthEffects(effects, formatters, maxMonthCount);
   if (records?.invoices.some(({ billMonth }) => effects.some(({ month }) => month === billMonth))) {
-    sentences.push(REISSUE_SENTENCE);
+    sentences.push('The invoice you sent will need a reissue.');
   }
   return <Banner message={sentences.join(' ')} />;
 }
