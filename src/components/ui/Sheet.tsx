@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, motion, radii, spacing, ThemeProvider, useTheme } from '../../theme';
 import { Portal } from './Portal';
 import { Text } from './Text';
+import { useToast } from './ToastProvider';
 
 interface SheetProps {
   title: string;
@@ -35,8 +36,11 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet(props: SheetProps): ReactElement {
   const { scheme } = useTheme();
+  const showToast = useToast();
   // The portal mounts the panel in a later commit, so an `autoFocus` input in it keeps the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would cover the sheet's buttons.
+  useLayoutEffect(() => showToast(null), [showToast]);
   return (
     <Portal>
       <ThemeProvider scheme={scheme}>

@@ -15,8 +15,8 @@ export interface Toast {
   isError?: boolean;
 }
 
-/** Replaces the visible toast, if any. */
-export type ShowToast = (toast: Toast) => void;
+/** Replaces the visible toast, if any. Null only hides it. */
+export type ShowToast = (toast: Toast | null) => void;
 
 export const TOAST_DURATION_MS = { brief: 4000, extended: 8000 } as const;
 
