@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { UnreadMessagesContext } from '../features/chat/unreadMessages';
 import { FamiliesScreen } from '../features/families/FamiliesScreen';
+import { useFamilyActivity } from '../features/families/tab/useFamilyActivity';
 import { PaymentsScreen } from '../features/payments/PaymentsScreen';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { StudentsScreen } from '../features/students/StudentsScreen';
@@ -25,8 +27,9 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 /** The teacher's shell. It stays mounted below every teacher screen while the studio is loaded. */
 export function TeacherTabs(): ReactElement {
+  const { unreadMessages, badgeCount } = useFamilyActivity();
   return (
-    <>
+    <UnreadMessagesContext value={unreadMessages}>
       <TimerController />
       <ReminderScheduler />
       <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={renderTabBar}>
@@ -53,9 +56,9 @@ export function TeacherTabs(): ReactElement {
         <Tabs.Screen
           name="Families"
           component={FamiliesScreen}
-          options={createTabOptions('Families', 'forum')}
+          options={createTabOptions('Families', 'forum', badgeCount)}
         />
       </Tabs.Navigator>
-    </>
+    </UnreadMessagesContext>
   );
 }

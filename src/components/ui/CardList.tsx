@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 import { spacing } from '../../theme';
 import { ListCardItem } from './ListCard';
 import { useContentPadding } from './Screen';
@@ -13,6 +14,7 @@ interface CardListProps<Item> {
   footer?: ReactNode;
   /** Replaces the card when `items` is empty. */
   emptyState?: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
 }
 
 /** A virtualized list that looks like one card. Its screen needs `isScrollable={false}`. */
@@ -23,6 +25,7 @@ export function CardList<Item>({
   header,
   footer,
   emptyState,
+  refreshControl,
 }: CardListProps<Item>): ReactElement {
   const contentPadding = useContentPadding();
   return (
@@ -38,6 +41,7 @@ export function CardList<Item>({
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentPadding}
+      refreshControl={refreshControl}
       initialNumToRender={12}
       windowSize={7}
       keyboardDismissMode="on-drag"
