@@ -33,6 +33,7 @@ const CURRENCY_SIGN_NAMES = {
 
 const KANA_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const HANGUL_PATTERN = /\p{Script=Hangul}/u;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 
 /** A CJK font is up to 10 MB, so a file is opened only when a character needs it. */
@@ -40,10 +41,7 @@ const openFont = memoizeByKey(
   (modulePath: string) => create(readFileSync(require.resolve(modulePath))) as Font,
 );
 
-/**
- * Splits `text` by the first font that has each character. A character that no font has is
- * transliterated to ASCII, or omitted if it has no transliteration, so no box is ever drawn.
- */
+/** Splits `text` by the first font that has each character, and substitutes the other characters. */
 export function splitIntoRuns(text: string, weight: FontWeight, locale: string): TextRun[] {
   const visibleText = normalizeCharacters(text);
   const families = listFontFamilies(visibleText, locale);
@@ -51,9 +49,7 @@ export function splitIntoRuns(text: string, weight: FontWeight, locale: string):
   for (const character of visibleText) {
     const family = findFontFamily(character, families, weight);
     const font = getFont(family ?? 'latin', weight);
-    const drawnText = family
-      ? character
-      : transliterate(character, { unknown: '', replace: CURRENCY_SIGN_NAMES });
+    const drawnText = family ? character : getAsciiSubstitute(character);
     const lastRun = runs.at(-1);
     if (lastRun?.font === font) lastRun.text += drawnText;
     else runs.push({ text: drawnText, font });
@@ -67,6 +63,18 @@ export function isTextCovered(text: string): boolean {
   return [...normalizeCharacters(text)].every((character) =>
     findFontFamily(character, families, '400Regular'),
   );
+}
+
+/**
+ * Transliterates a character that no font has, so that no box is drawn. Without a transliteration,
+ * a letter or digit becomes "?", which keeps the loss visible, and a symbol is omitted.
+ */
+function getAsciiSubstitute(character: string): string {
+  const substitute = transliterate(character.normalize('NFKC'), {
+    unknown: '',
+    replace: CURRENCY_SIGN_NAMES,
+  });
+  return substitute || (ALPHANUMERIC_PATTERN.test(character) ? '?' : '');
 }
 
 function normalizeCharacters(text: string): string {

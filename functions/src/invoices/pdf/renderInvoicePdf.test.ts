@@ -72,6 +72,7 @@ test.each([
 test.each([
   'Zoë Nguyễn',
   'Ольга',
+  'Әлия Ғаниқызы',
   'Σοφία',
   '陈伟',
   '陳偉',
@@ -101,6 +102,14 @@ test('transliterates or omits characters that no font has', async () => {
 
   expect(await renderText(buildMarchDocument({ parentName }))).toContain('Ani Ani Tk');
   expect(countMissingGlyphs(parentName)).toBe(0);
+});
+
+test('marks a letter that has neither a glyph nor a transliteration', async () => {
+  expect(await renderText(buildMarchDocument({ parentName: '山𫠠田' }))).toContain('山?田');
+});
+
+test('draws styled letters as plain letters', async () => {
+  expect(await renderText(buildMarchDocument({ parentName: '𝓦𝓮𝓲 Chen' }))).toContain('Wei Chen');
 });
 
 test('draws the sign of every currency', () => {
