@@ -4,7 +4,7 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { SEND_INVOICES_TIMEOUT_SECONDS } from '../../../domain/api/invoices';
 import type { DeliveryOutcome } from '../../../domain/api/invoices';
 import { toLocalDateTime } from '../../../domain/dates/timeZone';
-import { serializeCharges } from '../../../domain/invoices/status';
+import { areChargesEqual, serializeCharges } from '../../../domain/invoices/status';
 import type { Invoice } from '../../../domain/records/invoice';
 import { requireTeacher } from '../shared/callerChecks';
 import { readRecord } from '../shared/readRecords';
@@ -115,15 +115,27 @@ function createClaim(
   previousClaim: Claim | undefined,
   timestamp: number,
 ): Claim {
-  const messageId = createMessageId(teacherId, invoice);
-  // The parent may hold the crashed attempt's PDF, so its dates must be the stored ones.
-  const isResend = previousClaim?.messageId === messageId && previousClaim.leaseExpiresAt !== null;
+  const hasCrashedEmail = previousClaim?.leaseExpiresAt && previousClaim.invoice.sentTo;
+  const claimedInvoice = hasCrashedEmail
+    ? reconcileInvoice(invoice, previousClaim.invoice)
+    : invoice;
   return {
-    invoice: isResend ? previousClaim.invoice : invoice,
-    messageId,
+    invoice: claimedInvoice,
+    messageId: createMessageId(teacherId, claimedInvoice),
     leaseId: randomUUID(),
     leaseExpiresAt: timestamp + LEASE_DURATION_MS,
   };
+}
+
+/**
+ * The parent may hold the PDF of `crashedInvoice`. Equal charges therefore repeat its revision and
+ * dates, and changed charges take the next revision.
+ */
+function reconcileInvoice(invoice: Invoice, crashedInvoice: Invoice): Invoice {
+  const { revision, issuedOn, dueOn } = crashedInvoice;
+  return areChargesEqual(invoice, crashedInvoice)
+    ? { ...invoice, revision, issuedOn, dueOn }
+    : { ...invoice, revision: revision + 1 };
 }
 
 /** Equal for a resend. It covers the charges, so a corrected invoice is never discarded as a duplicate. */

@@ -174,6 +174,20 @@ describe('after a crash that follows SMTP acceptance', () => {
     expect(new Set(messages.map(({ mail }) => mail.messageId)).size).toBe(2);
   });
 
+  test('a retry with changed charges is the next revision', async () => {
+    await waiveLesson();
+
+    await sendMarch({ timestamp: NOW + LEASE_DURATION_MS });
+
+    expect(await listInvoices()).toMatchObject([{ number: 1, revision: 2 }]);
+  });
+
+  test('marking as sent keeps the dates that the email printed', async () => {
+    await sendMarch({ timestamp: NOW + MILLISECONDS_PER_DAY, method: 'manual' });
+
+    expect(await listInvoices()).toMatchObject([{ issuedOn: '2027-03-01', sentTo: null }]);
+  });
+
   test('the first call cannot overwrite the snapshot of the retry', async () => {
     await waiveLesson();
     await sendMarch({ timestamp: NOW + LEASE_DURATION_MS });
