@@ -41,6 +41,15 @@ test('the rows sum to the total when a discount exceeds the lessons', () => {
   expect(listRows(studio, '2027-04')).toContainEqual(['', 'Credit from March', '-$30.00']);
 });
 
+test('an invoice that dropped to nothing says so', () => {
+  const studio = new TestStudio().addStudent({ billFrom: '2027-03-29' });
+  studio.issueInvoice('2027-03');
+
+  studio.applyEdits(cancelOccurrence(studio.getLesson('2027-03-30'), 'waived'));
+
+  expect(listRows(studio, '2027-03')).toEqual([['', 'No lessons or charges this month', '$0.00']]);
+});
+
 test('an unissued invoice is titled Draft and has no number', () => {
   const text = formatInvoiceDocument(getCurrentDocument(new TestStudio().addStudent()));
 

@@ -115,6 +115,7 @@ function listRows(document: InvoiceDocument, formatters: Formatters): InvoiceTex
     };
   }
 
+  if (document.lines.length === 0) return [createRow('', 'No lessons or charges this month', 0)];
   const excessDiscount = -sumBy(document.lines, ({ fee }) => fee);
   return [
     ...document.lines.map((line) =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { DeliveryResult } from '../../../domain/api/invoices';
 import { formatCount } from '../../../domain/formatters';
 import { classifyOutcome } from '../../../domain/invoices/delivery';
@@ -8,7 +8,7 @@ import { getFullName } from '../../../domain/students/names';
 import { Banner, Button, IconBadge, ListRow, ProgressBar, Sheet } from '../../components/ui';
 import { useIsOnline } from '../../store/environmentHooks';
 import { useStudentRecords } from '../../store/studioHooks';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { formatReportTitle, OUTCOME_MESSAGES } from './deliveryWording';
 import { OfflineNote } from './OfflineNote';
 import type { DeliveryReport, InvoiceDelivery } from './useInvoiceDelivery';
@@ -24,6 +24,7 @@ const CATEGORY_BADGES = {
 
 /** Shows the progress of a delivery and then its results. */
 export function DeliverySheet({ delivery }: { delivery: InvoiceDelivery }): ReactElement | null {
+  const { colors } = useTheme();
   const { report, isPending, isReportVisible, hideReport } = delivery;
   if (!report || !isReportVisible) return null;
   if (!isPending) {
@@ -40,10 +41,15 @@ export function DeliverySheet({ delivery }: { delivery: InvoiceDelivery }): Reac
       message={`${results.length} of ${formatCount(request.studentIds.length, 'student')} done`}
       onClose={hideReport}
     >
-      <ProgressBar
-        fraction={results.length / request.studentIds.length}
-        accessibilityLabel="Invoices done"
-      />
+      <View style={styles.progress}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <View style={styles.progressBar}>
+          <ProgressBar
+            fraction={results.length / request.studentIds.length}
+            accessibilityLabel="Invoices done"
+          />
+        </View>
+      </View>
       <Button label="Hide" variant="plain" onPress={hideReport} />
     </Sheet>
   );
@@ -126,5 +132,7 @@ function ResultRow({
 }
 
 const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progressBar: { flex: 1 },
   rows: { marginHorizontal: -spacing.lg },
 });

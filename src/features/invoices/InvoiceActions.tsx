@@ -30,26 +30,29 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
   const confirm = useConfirm();
   const output = useInvoiceOutput(() => buildCurrentDocuments(getStudio(), invoices, today));
 
-  function listApplicable(method: DeliveryMethod): StudentInvoice[] {
+  function listApplicableInvoices(method: DeliveryMethod): StudentInvoice[] {
     return invoices.filter((invoice) => findSkipReason(invoice, method) === null);
   }
 
   async function deliverInvoices(method: DeliveryMethod): Promise<void> {
-    if (!(await confirm(buildConfirmation(method, listApplicable(method), formatters)))) return;
+    const applicableInvoices = listApplicableInvoices(method);
+    const documents = buildCurrentDocuments(getStudio(), applicableInvoices, today);
+    const confirmation = buildConfirmation(method, applicableInvoices, documents, formatters);
+    if (!(await confirm(confirmation))) return;
     // Students without an address are included, so that the results name them.
-    const requested = invoices.filter(
+    const requestedInvoices = invoices.filter(
       (invoice) => findSkipReason(invoice, method) !== 'alreadySent',
     );
     await delivery.startDelivery({
       month,
       method,
-      studentIds: requested.map(({ student }) => student.id),
+      studentIds: requestedInvoices.map(({ student }) => student.id),
     });
   }
 
   const methods: DeliveryMethod[] =
     invoices.length === 1 ? ['email', 'manual', 'copy'] : ['email', 'manual'];
-  const primaryMethod = methods.find((method) => listApplicable(method).length > 0);
+  const primaryMethod = methods.find((method) => listApplicableInvoices(method).length > 0);
   const outputButtonProps = {
     variant: 'tonal',
     isSquare: true,
@@ -61,7 +64,7 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
       <OfflineNote />
       {output.hasOpenedDialog && primaryMethod === 'email' && (
         <Button
-          label={formatActionLabel('manual', listApplicable('manual'))}
+          label={formatActionLabel('manual', listApplicableInvoices('manual'))}
           icon="done"
           variant="tonal"
           isDisabled={!isOnline || delivery.isPending}
@@ -84,7 +87,7 @@ export function InvoiceActions({ month, invoices, delivery }: InvoiceActionsProp
         <Button
           label={
             primaryMethod
-              ? formatActionLabel(primaryMethod, listApplicable(primaryMethod))
+              ? formatActionLabel(primaryMethod, listApplicableInvoices(primaryMethod))
               : formatSentLabel(invoices)
           }
           icon={primaryMethod === 'email' || primaryMethod === 'copy' ? 'send' : 'done'}

@@ -44,7 +44,10 @@ export function InvoiceList({
           <SectionTitle
             variant="group"
             title={`${formatCount(invoices.length, 'invoice')} · ${total}`}
-            action={{ label: 'Preview all', onPress: () => onPreview(invoices) }}
+            action={{
+              label: invoices.length > 1 ? 'Preview all' : 'Preview',
+              onPress: () => onPreview(invoices),
+            }}
           />
         </>
       }

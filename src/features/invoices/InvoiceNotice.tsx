@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { formatReference } from '../../../domain/invoices/documentText';
 import type { StudentInvoice } from '../../../domain/invoices/summary';
 import { Banner } from '../../components/ui';
-import { useFormatters } from '../../store/environmentHooks';
+import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useInvoiceChanges } from './useInvoiceChanges';
 
 /** States what changed since the invoice was sent, how it was sent, or where it will go. */
 export function InvoiceNotice({ invoice }: { invoice: StudentInvoice }): ReactElement {
   const navigation = useNavigation();
   const { formatAmount, formatShortDate } = useFormatters();
+  const today = useToday();
   const changes = useInvoiceChanges(invoice);
   const { student, ledgerMonth } = invoice;
   const snapshot = ledgerMonth.invoice;
@@ -23,8 +24,17 @@ export function InvoiceNotice({ invoice }: { invoice: StudentInvoice }): ReactEl
   }
   if (snapshot) {
     const delivery = snapshot.sentTo ? `emailed to ${snapshot.sentTo}` : 'marked as sent';
-    const message = `${formatReference(snapshot)} was ${delivery}. Due ${formatShortDate(snapshot.dueOn)}.`;
-    return <Banner tone="green" message={message} />;
+    const sentText = `${formatReference(snapshot)} was ${delivery}.`;
+    if (ledgerMonth.pendingAmount === 0) return <Banner tone="green" message={sentText} />;
+    const isOverdue = today > snapshot.dueOn;
+    const dueText = `${formatAmount(ledgerMonth.pendingAmount)} ${isOverdue ? 'was' : 'is'} due ${formatShortDate(snapshot.dueOn)}.`;
+    return (
+      <Banner
+        tone={isOverdue ? 'amber' : 'blue'}
+        icon="schedule"
+        message={`${sentText} ${dueText}`}
+      />
+    );
   }
   if (student.parentEmail) {
     return <Banner icon="mail" message={`Will be emailed to ${student.parentEmail}`} />;

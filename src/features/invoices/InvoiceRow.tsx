@@ -57,7 +57,10 @@ function describeInvoice(
   const kinds = buildInvoiceCharges(ledgerMonth).lines.map(({ kind }) => kind);
   const lessonText = formatCount(kinds.filter((kind) => kind === 'lesson').length, 'lesson');
   const rolloverCount = kinds.filter((kind) => kind === 'rollover').length;
-  if (invoice) return `${lessonText} · sent ${formatShortDate(invoice.issuedOn)}`;
+  if (invoice) {
+    const summary = invoice.total === 0 ? 'Nothing to pay' : lessonText;
+    return `${summary} · sent ${formatShortDate(invoice.issuedOn)}`;
+  }
   if (rolloverCount > 0) return `${lessonText}, ${rolloverCount} rolled over`;
   return creditsApplied > 0 ? `${lessonText}, ${formatAmount(creditsApplied)} credit` : lessonText;
 }

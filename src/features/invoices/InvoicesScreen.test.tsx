@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sendInvoicesCallable } from '../../../domain/api/invoices';
 import type { DeliveryOutcome } from '../../../domain/api/invoices';
-import { moveOccurrence } from '../../../domain/edits/lessonCommands';
+import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
 import { actAsync, openRoute, press, selectOption, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -55,6 +55,32 @@ test('shows each status and what changed', async () => {
   ]);
 });
 
+test('an invoice that was reissued for nothing has nothing to pay', async () => {
+  const studio = new TestStudio().addStudent({ billFrom: '2027-03-29' });
+  studio.applyEdits(cancelOccurrence(studio.getLesson('2027-03-30'), 'waived'));
+  studio.issueInvoice('2027-03');
+
+  await openInvoices(studio);
+
+  expect(screen.getByText('Nothing to pay · sent Mar 31')).toBeOnTheScreen();
+});
+
+test.each([
+  [4000, 'No. 0001 was marked as sent. $160 was due Mar 1.'],
+  [20000, 'No. 0001 was marked as sent.'],
+])('after a payment of %i, an invoice past its due date says "%s"', async (amount, expected) => {
+  const studio = createStudio();
+  studio.today = '2027-03-01';
+  studio.issueInvoice('2027-03');
+  studio.today = '2027-03-31';
+  studio.recordPayment(amount);
+  await openInvoices(studio);
+
+  await press(/^Mia Chen, 5 lessons/);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('a month before the first lesson has nothing to bill', async () => {
   await openInvoices();
 
@@ -83,6 +109,28 @@ test('sends nothing when the confirmation is cancelled', async () => {
   await press('Cancel');
 
   expect(app.listRequests()).toEqual([]);
+});
+
+test('the confirmation states the amount due when an earlier month is unpaid', async () => {
+  await openInvoices();
+  await press('Next month');
+
+  await press('Send 2 invoices');
+
+  expect(screen.getByText(/total \$320\. .*earlier months, \$720 is due\./)).toBeOnTheScreen();
+});
+
+test('reports a failure that arrives after the teacher has left the screen', async () => {
+  const studio = new TestStudio().addStudent({ parentEmail: 'wei@example.com' });
+  let finishDelivery = (_outcome: DeliveryOutcome) => {};
+  await openInvoices(studio, () => new Promise((resolve) => (finishDelivery = resolve)));
+  await sendInvoices(/^Send invoice$/);
+  await press('Hide');
+  await press('Back');
+
+  await actAsync(() => finishDelivery('mailUnavailable'));
+
+  expect(await screen.findByText('1 invoice not sent')).toBeOnTheScreen();
 });
 
 test('names a student without an email in the results', async () => {

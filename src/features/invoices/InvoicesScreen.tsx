@@ -40,10 +40,10 @@ export function InvoicesScreen({ navigation, route }: ScreenProps<'Invoices'>): 
   const studentOptions = listStudentOptions(studio, monthInvoices, studentId);
   const firstStudentId = monthInvoices[0]?.student.id ?? studentOptions[0]?.value;
 
-  function openPreview(previewed: readonly StudentInvoice[]): void {
+  function openPreview(previewedInvoices: readonly StudentInvoice[]): void {
     navigation.navigate('InvoicePreview', {
       month,
-      studentIds: previewed.map(({ student }) => student.id),
+      studentIds: previewedInvoices.map(({ student }) => student.id),
     });
   }
 

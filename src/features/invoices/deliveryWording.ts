@@ -2,6 +2,7 @@ import type { DeliveryMethod, DeliveryOutcome } from '../../../domain/api/invoic
 import { formatCount } from '../../../domain/formatters';
 import type { Formatters } from '../../../domain/formatters';
 import { classifyOutcome } from '../../../domain/invoices/delivery';
+import type { InvoiceDocument } from '../../../domain/invoices/document';
 import type { StudentInvoice } from '../../../domain/invoices/summary';
 import { sumBy } from '../../../domain/lists';
 import { getFullName } from '../../../domain/students/names';
@@ -36,16 +37,16 @@ export function formatActionLabel(
 export function buildConfirmation(
   method: DeliveryMethod,
   invoices: readonly StudentInvoice[],
-  { formatAmount }: Formatters,
+  documents: readonly InvoiceDocument[],
+  formatters: Formatters,
 ): ConfirmOptions {
   const student = invoices.length === 1 ? invoices[0]?.student : undefined;
   const subject = student ? `${getFullName(student)}’s invoice` : `${invoices.length} invoices`;
-  const total = formatAmount(sumBy(invoices, ({ ledgerMonth }) => ledgerMonth.totalAmount));
-  const amountText = student ? `The total is ${total}.` : `Together they total ${total}.`;
+  const amountText = describeAmounts(documents, formatters);
   if (method === 'manual') {
     return {
       title: `Mark ${subject} as sent?`,
-      message: `${amountText} ${student ? 'It gets' : 'Each gets'} a number and a due date. No email goes out.`,
+      message: `${amountText} ${student ? 'It is' : 'Each is'} issued with today’s date. No email goes out.`,
       confirmLabel: 'Yes, mark as sent',
     };
   }
@@ -57,6 +58,19 @@ export function buildConfirmation(
     message: `${amountText} ${recipientText}`,
     confirmLabel: 'Send now',
   };
+}
+
+/** States the amount due too when it differs, because the email leads with that figure. */
+function describeAmounts(
+  documents: readonly InvoiceDocument[],
+  { formatAmount }: Formatters,
+): string {
+  const total = sumBy(documents, (document) => document.total);
+  const amountDue = sumBy(documents, (document) => document.amountDue);
+  const totalText = `${documents.length === 1 ? 'The total is' : 'Together they total'} ${formatAmount(total)}.`;
+  return amountDue === total
+    ? totalText
+    : `${totalText} With payments and earlier months, ${formatAmount(amountDue)} is due.`;
 }
 
 /** Returns "3 invoices sent" or "2 sent, 1 not sent". */

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { sendInvoicesCallable } from '../../../domain/api/invoices';
 import type { DeliveryResult, SendInvoicesRequest } from '../../../domain/api/invoices';
 import { classifyOutcome, splitIntoBatches } from '../../../domain/invoices/delivery';
+import { useToast } from '../../components/ui';
 import { useServerAction } from '../../components/useServerAction';
 import { useServices } from '../../store/StoresProvider';
 import { useStudioActions } from '../../store/studioHooks';
+import { formatReportTitle } from './deliveryWording';
 
 export interface DeliveryReport {
   request: SendInvoicesRequest;
@@ -26,6 +29,8 @@ export interface InvoiceDelivery {
 }
 
 export function useInvoiceDelivery(): InvoiceDelivery {
+  const navigation = useNavigation();
+  const showToast = useToast();
   const { functions } = useServices();
   const { flushEdits } = useStudioActions();
   const { runAction, isPending, errorMessage } = useServerAction();
@@ -58,9 +63,18 @@ export function useInvoiceDelivery(): InvoiceDelivery {
         }
       } finally {
         addResults(listRemainingIds().map((studentId) => ({ studentId, outcome: 'interrupted' })));
-        setIsReportVisible(true);
+        showResults({ request, results });
       }
     });
+  }
+
+  /** The teacher may have hidden the progress and left the screen, which cannot show its sheet then. */
+  function showResults(finalReport: DeliveryReport): void {
+    const isError = finalReport.results.some(
+      ({ outcome }) => classifyOutcome(outcome) === 'failed',
+    );
+    setIsReportVisible(navigation.isFocused());
+    if (!navigation.isFocused()) showToast({ message: formatReportTitle(finalReport), isError });
   }
 
   return {
