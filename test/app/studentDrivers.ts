@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import type { Teacher } from '../../domain/records/teacher';
 import { FREE_STUDENT_LIMIT } from '../../domain/studio/plan';
 import type { Studio } from '../../domain/studio/studio';
 import { buildStudio } from '../../domain/studio/studioIndex';
@@ -7,8 +6,6 @@ import { TestStudio } from '../builders/testStudio';
 import type { MemoryBackend } from '../fakes/memoryBackend';
 import { typeText } from './drivers';
 
-export const PAID_PLAN: Partial<Teacher> = { plan: 'pro', planExpiresAt: Date.UTC(2099, 0) };
-export const EXPIRED_PLAN: Partial<Teacher> = { plan: 'pro', planExpiresAt: Date.UTC(2020, 0) };
 export const UPGRADE_PROMPT = 'Upgrade to add more students';
 
 /** A free studio with "Student1 Chen" to "Student5 Chen", whose lessons are on Mondays. */

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { chooseMenuItem, openTab, press, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
-import {
-  createFullStudio,
-  EXPIRED_PLAN,
-  PAID_PLAN,
-  UPGRADE_PROMPT,
-} from '../../../test/app/studentDrivers';
+import { createFullStudio, UPGRADE_PROMPT } from '../../../test/app/studentDrivers';
+import { EXPIRED_PLAN, PAID_PLAN } from '../../../test/builders/plans';
 import { TestStudio } from '../../../test/builders/testStudio';
 
 async function openRoster(studio = createRosterStudio()) {

@@ -4,7 +4,7 @@ import type { Family } from '../../../../domain/records/family';
 import type { Teacher } from '../../../../domain/records/teacher';
 import { actAsync, openRoute, press } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
-import { EXPIRED_PLAN, PAID_PLAN } from '../../../../test/app/studentDrivers';
+import { EXPIRED_PLAN, PAID_PLAN } from '../../../../test/builders/plans';
 import { TestStudio } from '../../../../test/builders/testStudio';
 import { ServiceError } from '../../../services/serviceError';
 

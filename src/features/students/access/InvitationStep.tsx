@@ -41,8 +41,8 @@ export function InvitationStep({
           title={`${firstName} is enrolled`}
           hint={
             isEmailSent
-              ? `This code is on its way to ${parentEmail}. It needs no second approval.`
-              : `The email to ${parentEmail} couldn’t be sent. Please share this code yourself.`
+              ? `The code below is on its way to ${parentEmail}. It needs no second approval.`
+              : `The email to ${parentEmail} couldn’t be sent. Please share the code below yourself.`
           }
         />
         <Card>

@@ -6,10 +6,10 @@ import {
   createFullStudio,
   fillStudentForm,
   getServerStudio,
-  PAID_PLAN,
   UPGRADE_PROMPT,
   waitForServer,
 } from '../../../../test/app/studentDrivers';
+import { PAID_PLAN } from '../../../../test/builders/plans';
 import { buildTeacher, TestStudio } from '../../../../test/builders/testStudio';
 import { SAVE_FAILURE_MESSAGE } from '../../../components/useSaveEdits';
 import type { RootStackParams } from '../../../navigation/types';
