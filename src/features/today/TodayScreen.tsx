@@ -65,6 +65,7 @@ export function TodayScreen({ navigation }: TeacherTabProps<'Today'>): ReactElem
     >
       <SyncBanner />
       {renderContent()}
+      <ReminderPrompt />
     </HomeScreen>
   );
 }
