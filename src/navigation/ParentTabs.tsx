@@ -1,5 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { UnreadMessagesContext, useUnreadMessages } from '../features/chat/unreadMessages';
+import { useApprovedMemberships } from '../features/parent/overview/overviewHooks';
+import {
+  OverviewLoaderContext,
+  useOverviewLoader,
+} from '../features/parent/overview/useOverviewLoader';
 import { ParentChatScreen } from '../features/parent/ParentChatScreen';
 import { ParentHomeScreen } from '../features/parent/ParentHomeScreen';
 import { ParentInvoicesScreen } from '../features/parent/ParentInvoicesScreen';
@@ -8,24 +14,35 @@ import type { ParentTabParams } from './types';
 
 const Tabs = createBottomTabNavigator<ParentTabParams>();
 
+/** The parent's shell. It keeps the overview and the unread messages current for every screen. */
 export function ParentTabs(): ReactElement {
+  const memberships = useApprovedMemberships();
+  const overviewLoader = useOverviewLoader(memberships);
+  const unreadMessages = useUnreadMessages(memberships, 'parent');
   return (
-    <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen
-        name="ParentHome"
-        component={ParentHomeScreen}
-        options={createTabOptions('Home', 'home')}
-      />
-      <Tabs.Screen
-        name="ParentInvoices"
-        component={ParentInvoicesScreen}
-        options={createTabOptions('Invoices', 'receipt-long')}
-      />
-      <Tabs.Screen
-        name="ParentChat"
-        component={ParentChatScreen}
-        options={createTabOptions('Chat', 'forum')}
-      />
-    </Tabs.Navigator>
+    <OverviewLoaderContext value={overviewLoader}>
+      <UnreadMessagesContext value={unreadMessages}>
+        <Tabs.Navigator
+          screenOptions={TAB_SCREEN_OPTIONS}
+          tabBar={(props) => <TabBar {...props} />}
+        >
+          <Tabs.Screen
+            name="ParentHome"
+            component={ParentHomeScreen}
+            options={createTabOptions('Home', 'home')}
+          />
+          <Tabs.Screen
+            name="ParentInvoices"
+            component={ParentInvoicesScreen}
+            options={createTabOptions('Invoices', 'receipt-long')}
+          />
+          <Tabs.Screen
+            name="ParentChat"
+            component={ParentChatScreen}
+            options={createTabOptions('Chat', 'forum', unreadMessages.length)}
+          />
+        </Tabs.Navigator>
+      </UnreadMessagesContext>
+    </OverviewLoaderContext>
   );
 }

@@ -1,11 +1,98 @@
+import { useContext, useState } from 'react';
 import type { ReactElement } from 'react';
-import { TabScreen } from '../../components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { StudioOverview } from '../../../domain/families/overview';
+import { Banner, Chip, HeaderBar, TabScreen } from '../../components/ui';
+import { spacing } from '../../theme';
+import { ThreadScreen } from '../chat/ThreadScreen';
+import { UnreadMessagesContext } from '../chat/unreadMessages';
 import { SyncBanner } from '../sync/SyncBanner';
+import { NoStudioState } from './overview/NoStudioState';
+import { useStudioOverviews } from './overview/overviewHooks';
 
 export function ParentChatScreen(): ReactElement {
+  const studios = useStudioOverviews();
+  const [selectedTeacherId, setSelectedTeacherId] = useState<string | null>(null);
+  const studio = studios.find(({ teacherId }) => teacherId === selectedTeacherId) ?? studios[0];
+
+  if (!studio) {
+    return (
+      <TabScreen title="Chat">
+        <SyncBanner />
+        <NoStudioState />
+      </TabScreen>
+    );
+  }
+
+  const { teacherId, familyId, studioName, timeZone, isPlanPaid } = studio;
+  const header = (
+    <>
+      <HeaderBar title={studioName} />
+      {studios.length > 1 && (
+        <StudioSwitcher studios={studios} selectedStudio={studio} onSelect={setSelectedTeacherId} />
+      )}
+    </>
+  );
   return (
-    <TabScreen title="ParentChat">
-      <SyncBanner />
-    </TabScreen>
+    <ThreadScreen
+      key={`${teacherId}/${familyId}`}
+      thread={{ teacherId, familyId }}
+      role="parent"
+      partnerName={studioName}
+      timeZone={timeZone}
+      header={header}
+      readOnlyNotice={
+        isPlanPaid ? null : (
+          <Banner tone="neutral" icon="lock" message={describePausedChat(studio)} />
+        )
+      }
+    />
   );
 }
+
+function describePausedChat({ contactEmail, contactPhone }: StudioOverview): string {
+  const contact = contactEmail ?? contactPhone;
+  const advice = contact
+    ? `Reach your teacher at ${contact}.`
+    : 'You can still read your messages.';
+  return `Chat is paused for this studio. ${advice}`;
+}
+
+interface StudioSwitcherProps {
+  studios: readonly StudioOverview[];
+  selectedStudio: StudioOverview;
+  onSelect(teacherId: string): void;
+}
+
+function StudioSwitcher({ studios, selectedStudio, onSelect }: StudioSwitcherProps): ReactElement {
+  const unreadMessages = useContext(UnreadMessagesContext);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.switcher}
+      contentContainerStyle={styles.chips}
+    >
+      {studios.map((studio) => {
+        const unreadCount = unreadMessages.filter(
+          ({ familyId }) => familyId === studio.familyId,
+        ).length;
+        return (
+          <Chip
+            key={studio.teacherId}
+            label={
+              unreadCount > 0 ? `${unreadCount} new · ${studio.studioName}` : studio.studioName
+            }
+            isSelected={studio === selectedStudio}
+            onPress={() => onSelect(studio.teacherId)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

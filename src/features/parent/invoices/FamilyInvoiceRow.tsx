@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { getFamilyInvoiceStatus } from '../../../../domain/families/overviewQueries';
+import type {
+  FamilyInvoice,
+  FamilyInvoiceStatus,
+} from '../../../../domain/families/overviewQueries';
+import { getFullName } from '../../../../domain/students/names';
+import { Avatar, Chip, ListRow } from '../../../components/ui';
+import { useZonedNow } from '../../../store/useZonedNow';
+import type { Tone } from '../../../theme';
+import { INVOICE_STATUS_CHIPS } from '../../invoices/InvoiceStatusChip';
+import { useStudioFormatters } from '../overview/overviewHooks';
+
+const STATUS_CHIPS: Record<FamilyInvoiceStatus, { label: string; tone: Tone }> = {
+  due: { label: 'Due', tone: 'amber' },
+  overdue: { label: 'Overdue', tone: 'red' },
+  partial: INVOICE_STATUS_CHIPS.partial,
+  paid: INVOICE_STATUS_CHIPS.paid,
+  changed: { label: 'Changed', tone: 'violet' },
+};
+
+interface FamilyInvoiceRowProps extends FamilyInvoice {
+  showsStudioName: boolean;
+}
+
+export function FamilyInvoiceRow(props: FamilyInvoiceRowProps): ReactElement {
+  const { studio, child, invoice, showsStudioName } = props;
+  const { navigate } = useNavigation();
+  const { formatAmount, formatMonth, formatShortDate } = useStudioFormatters(studio);
+  const chip = STATUS_CHIPS[getFamilyInvoiceStatus(invoice, useZonedNow(studio.timeZone).date)];
+  const { id, billMonth, dueOn, pendingAmount, document } = invoice;
+  const title = formatMonth(billMonth);
+  const amountText = formatAmount(document.total);
+  const pendingText = pendingAmount === document.total ? '' : `${formatAmount(pendingAmount)} `;
+  const subtitle = [
+    child.firstName,
+    showsStudioName && studio.studioName,
+    pendingAmount > 0 && `${pendingText}due ${formatShortDate(dueOn)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<Avatar name={getFullName(child)} />}
+      value={amountText}
+      trailing={<Chip {...chip} />}
+      hasChevron={false}
+      accessibilityLabel={[title, subtitle, amountText, chip.label].join(', ')}
+      onPress={() => navigate('ParentInvoice', { teacherId: studio.teacherId, invoiceId: id })}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { getFamilyOverviewCallable } from '../../../../domain/api/families';
+import { limitOverviewSize } from '../../../../domain/families/visibleOverview';
+import { getErrorMessage } from '../../../components/useServerAction';
+import { useIsOnline, useToday } from '../../../store/environmentHooks';
+import { startSubscriptions } from '../../../store/startSubscriptions';
+import { useServices } from '../../../store/StoresProvider';
+import { useIsForeground } from '../../../store/useIsForeground';
+import { useStoredOverview } from './overviewHooks';
+import type { ApprovedMembership } from './overviewHooks';
+
+/** A teacher's edits come in bursts, and each load reads all of the children's records. */
+const CHANGE_DEBOUNCE_MS = 1000;
+
+export interface OverviewLoader {
+  /** Never rejects; a failure sets `errorMessage`. */
+  loadOverview(): Promise<void>;
+  /** True until a load has finished for the current memberships. */
+  isLoading: boolean;
+  errorMessage: string | null;
+}
+
+interface LoadResult {
+  memberships: readonly ApprovedMembership[];
+  errorMessage: string | null;
+}
+
+export const OverviewLoaderContext = createContext<OverviewLoader | null>(null);
+
+export function useOverviewStatus(): OverviewLoader {
+  const loader = useContext(OverviewLoaderContext);
+  if (!loader) throw new Error('useOverviewStatus was called outside ParentTabs.');
+  return loader;
+}
+
+/** Keeps the stored overview current. `ParentTabs` runs the one instance. */
+export function useOverviewLoader(memberships: readonly ApprovedMembership[]): OverviewLoader {
+  const { functions, database, clock } = useServices();
+  const [, storeOverview] = useStoredOverview();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const today = useToday();
+  const [result, setResult] = useState<LoadResult | null>(null);
+  // Only the newest request may store its response: an older one may even be another account's.
+  const currentRequest = useRef<object | null>(null);
+
+  const loadOverview = useCallback(async () => {
+    if (memberships.length === 0) return storeOverview(null);
+    const request = {};
+    currentRequest.current = request;
+    const errorMessage = await functions
+      .callFunction(getFamilyOverviewCallable, null)
+      .then(({ studios }) => {
+        if (currentRequest.current === request) {
+          storeOverview({ studios: limitOverviewSize(studios), loadedAt: clock.getTimestamp() });
+        }
+        return null;
+      }, getErrorMessage);
+    if (currentRequest.current === request) setResult({ memberships, errorMessage });
+  }, [functions, clock, memberships, storeOverview]);
+
+  // `today` is a dependency because a new day changes the upcoming lessons and the balance.
+  useEffect(() => {
+    if (!isOnline || !isForeground) return;
+    void loadOverview();
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const students = memberships.flatMap(({ teacherId, studentIds }) =>
+      studentIds.map((studentId) => ({ teacherId, studentId })),
+    );
+    const stopSubscriptions = startSubscriptions<(typeof students)[number], void>(
+      students,
+      ({ teacherId, studentId }, observer) =>
+        database.watchStudentChanges(teacherId, studentId, observer),
+      () => {
+        clearTimeout(timeout);
+        timeout = setTimeout(loadOverview, CHANGE_DEBOUNCE_MS);
+      },
+    );
+    return () => {
+      stopSubscriptions();
+      clearTimeout(timeout);
+    };
+  }, [database, memberships, loadOverview, isOnline, isForeground, today]);
+
+  useEffect(
+    () => () => {
+      currentRequest.current = null;
+    },
+    [memberships],
+  );
+
+  return useMemo(() => {
+    const isLoading = result?.memberships !== memberships;
+    return { loadOverview, isLoading, errorMessage: isLoading ? null : result.errorMessage };
+  }, [loadOverview, result, memberships]);
+}
