@@ -1,6 +1,8 @@
 import { getCurrentDocument } from '../../test/builders/invoiceDocuments';
 import { TestStudio } from '../../test/builders/testStudio';
+import { archiveStudent } from '../edits/archiveCommands';
 import { cancelOccurrence } from '../edits/lessonCommands';
+import { refundPayment } from '../edits/paymentCommands';
 import { buildIssuedDocument, invoiceDocumentSchema } from './document';
 
 let studio: TestStudio;
@@ -71,6 +73,27 @@ test('an overpayment of every open month is reported as paid ahead', () => {
     paidAmount: 20000,
     amountDue: 0,
     prepaidAmount: 5000,
+  });
+});
+
+test('a refund is due again', () => {
+  const payment = studio.recordPayment(20000);
+  const details = { amount: 4000, paidOn: studio.today, method: 'cash', note: null } as const;
+
+  studio.applyEdits(refundPayment('refund', studio.getRecords(), payment, details));
+
+  expect(getCurrentDocument(studio)).toMatchObject({ paidAmount: 16000, amountDue: 4000 });
+});
+
+test('a month invoiced before the student was archived asks only for the earlier balance', () => {
+  studio.issueInvoice('2027-04');
+
+  studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-31', studio.today));
+
+  expect(getCurrentDocument(studio, '2027-04')).toMatchObject({
+    total: 0,
+    previousBalance: 20000,
+    amountDue: 20000,
   });
 });
 
