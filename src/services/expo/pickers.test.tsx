@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PortalProvider } from '../../components/ui/Portal';
+import { ToastProvider } from '../../components/ui/ToastProvider';
 import { ThemeProvider } from '../../theme';
 import { pickers } from './pickers';
 
@@ -25,7 +26,9 @@ function Providers({ children }: { children: ReactNode }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <ThemeProvider scheme="dark">
-        <PortalProvider>{children}</PortalProvider>
+        <ToastProvider>
+          <PortalProvider>{children}</PortalProvider>
+        </ToastProvider>
       </ThemeProvider>
     </SafeAreaInsetsContext>
   );
