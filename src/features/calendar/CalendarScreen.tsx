@@ -9,7 +9,7 @@ import { Banner, Chip, IconButton, Screen, Stepper, TopInset } from '../../compo
 import type { TeacherTabProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { useVisibleStudio } from '../payments/useVisibleStudio';
 import { SyncBanner } from '../sync/SyncBanner';
 import type { MonthPaging } from './gestures/useMonthSwipe';
@@ -17,11 +17,14 @@ import { WeekdayHeader } from './grid/WeekdayHeader';
 import { MonthView } from './MonthView';
 import { ADD_MENU_LABEL, useAddMenu } from './useAddMenu';
 
+const TODAY_LABEL = 'Go to today';
+
 export function CalendarScreen({ navigation }: TeacherTabProps<'Calendar'>): ReactElement {
   const studio = useVisibleStudio();
   const today = useToday();
   const { formatMonth } = useFormatters();
   const { firstWeekday } = useServices().region;
+  const isLargeText = useIsLargeText();
   // Null follows today into each new month.
   const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
   const [scrollResetCount, setScrollResetCount] = useState(0);
@@ -52,7 +55,16 @@ export function CalendarScreen({ navigation }: TeacherTabProps<'Calendar'>): Rea
     <TopInset>
       <View style={styles.header}>
         <Stepper {...paging} title={formatMonth(month)} unit="month" style={styles.stepper} />
-        <Chip label="Today" accessibilityLabel="Go to today" onPress={showToday} />
+        {isLargeText ? (
+          <IconButton
+            variant="tonal"
+            icon="today"
+            accessibilityLabel={TODAY_LABEL}
+            onPress={showToday}
+          />
+        ) : (
+          <Chip label="Today" accessibilityLabel={TODAY_LABEL} onPress={showToday} />
+        )}
         <IconButton
           variant="primary"
           icon="add"

@@ -19,7 +19,7 @@ export function listExceptionNotes(
     (lesson) => outcome === 'rollover' && lesson.fee > 0 && isArchivedStudentLesson(studio, lesson),
   );
   const notes: [count: number, singular: string, plural: string][] = [
-    [trials.length, 'of them is a free trial.', 'of them are free trials.'],
+    [trials.length, 'free trial is included.', 'free trials are included.'],
     [
       waived.length,
       'lesson is waived instead, because its student is archived.',

@@ -1,0 +1,99 @@
+import type { Page } from 'playwright-core';
+import { generateStudio } from '../../../dev/demo/generateStudio';
+import {
+  addDays,
+  getMonth,
+  getMonthEnd,
+  getWeekday,
+  getWeekStart,
+} from '../../../domain/dates/calendar';
+import { getDayCell, holdEntry, movePointerTo, openCalendar } from '../../browser/harness/calendar';
+import type { Scenario } from '../scenario';
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'month and drag',
+    async run({ page, capture, today }) {
+      await openCalendar(page);
+      await capture('month');
+
+      // The demo studio has Mia’s lesson on today’s weekday.
+      const monthEnd = getMonthEnd(getMonth(today));
+      const lastLessonDate = getWeekStart(monthEnd, getWeekday(today));
+      const target = getDayCell(page, addDays(monthEnd, 4));
+      await page.getByText('Hold a lesson').evaluate((legend) => legend.scrollIntoView());
+      await holdEntry(page, getDayCell(page, lastLessonDate).getByText('Mia'));
+      await movePointerTo(page, target);
+      await capture('dragging');
+      await page.mouse.up();
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
+      await capture('dropped');
+
+      await page.context().setOffline(true);
+      await clickButton(page, 'Previous month');
+      await page.getByText('You’re offline').first().waitFor({ state: 'attached' });
+      await capture('offline');
+    },
+  },
+  {
+    name: 'day list and days off',
+    async run({ page, capture, today }) {
+      await openCalendar(page);
+      await getDayCell(page, today).click();
+      await page.getByRole('button', { name: 'Next day' }).waitFor();
+      await capture('day');
+
+      await clickButton(page, 'Add to the calendar');
+      await page.getByText('Days off').waitFor();
+      await capture('add-menu');
+      await clickButton(page, 'Days off');
+      await clickButton(page, 'Save');
+      await page.getByText('Choose what happens to the fees.').waitFor();
+      await capture('days-off-unanswered');
+
+      await page.getByRole('radio', { name: 'Roll over' }).click();
+      await page.getByText(/^Billed stays/).waitFor();
+      await capture('days-off-rollover');
+
+      await page.getByRole('radio', { name: 'One student' }).click();
+      await clickButton(page, 'Student');
+      await page.getByRole('button', { name: /^Mia Chen(?!, \d)/ }).click();
+      await page.getByRole('radio', { name: 'Waive' }).click();
+      await capture('days-off-student');
+
+      await page.getByRole('radio', { name: 'Whole studio' }).click();
+      await clickButton(page, 'Save');
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
+      await capture('days-off-saved');
+      await clickButton(page, 'Back');
+      await capture('days-off-month');
+    },
+  },
+  {
+    name: 'empty studio',
+    studio: 'empty',
+    async run({ page, capture, today }) {
+      await openCalendar(page);
+      await capture('empty');
+      await getDayCell(page, today).click();
+      await page.getByText('No lessons this day').waitFor();
+      await capture('day-empty');
+      await clickButton(page, 'Add a lesson');
+      await clickButton(page, 'Days off');
+      await page.getByText('No lessons to cancel').waitFor();
+      await capture('days-off-empty');
+    },
+  },
+  {
+    name: 'large studio',
+    studio: (today) => generateStudio({ today, studentCount: 100, monthCount: 0 }),
+    async run({ page, capture }) {
+      await openCalendar(page);
+      await capture('large');
+    },
+  },
+];
