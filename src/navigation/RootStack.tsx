@@ -13,6 +13,7 @@ import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { FirstSyncScreen } from '../features/sync/FirstSyncScreen';
 import type { Session } from '../store/session';
+import { useSession } from '../store/sessionHooks';
 import { useStudioLoadState } from '../store/studioHooks';
 import { ParentTabs } from './ParentTabs';
 import { Stack } from './Stack';
@@ -25,7 +26,11 @@ interface RootStackProps {
 /** Registers the routes that `status` allows. The first registered route is the home screen. */
 export function RootStack({ status }: RootStackProps): ReactElement {
   const isStudioLoaded = useStudioLoadState() === 'ready';
+  const session = useSession();
   const role = status === 'teacher' || status === 'parent' ? status : null;
+  // A partly deleted account has only the screen that finishes the deletion.
+  const isDeleting = 'profile' in session && session.profile.isDeleting === true;
+  const activeRole = isDeleting ? null : role;
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -37,11 +42,11 @@ export function RootStack({ status }: RootStackProps): ReactElement {
         </>
       )}
       {status === 'needsSetup' && <Stack.Screen name="FinishSetup" component={FinishSetupScreen} />}
-      {status === 'teacher' && !isStudioLoaded && (
+      {activeRole === 'teacher' && !isStudioLoaded && (
         <Stack.Screen name="FirstSync" component={FirstSyncScreen} />
       )}
-      {status === 'teacher' && isStudioLoaded && renderTeacherRoutes()}
-      {status === 'parent' && (
+      {activeRole === 'teacher' && isStudioLoaded && renderTeacherRoutes()}
+      {activeRole === 'parent' && (
         <>
           <Stack.Screen name="ParentTabs" component={ParentTabs} />
           <Stack.Screen name="ChildDetail" component={ChildDetailScreen} />
@@ -51,8 +56,10 @@ export function RootStack({ status }: RootStackProps): ReactElement {
       )}
       {/* A change of role closes these screens; creating an account without a role does not. */}
       <Stack.Group navigationKey={role ?? 'guest'}>
-        {role && <Stack.Screen name="RenewSignIn" component={RenewSignInScreen} />}
-        {role && <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />}
+        {activeRole && <Stack.Screen name="RenewSignIn" component={RenewSignInScreen} />}
+        {status !== 'signedOut' && (
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        )}
         {role !== 'teacher' && <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />}
         <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { FormTextField } from '../../components/form';
-import { Banner, Button } from '../../components/ui';
+import { Banner, Button, Columns } from '../../components/ui';
 import { useServerAction } from '../../components/useServerAction';
 import type { ScreenProps } from '../../navigation/types';
 import { useSession, useSessionActions } from '../../store/sessionHooks';
@@ -39,7 +39,14 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
             variant={isParentSignUp ? 'primary' : 'surface'}
             onPress={() => navigation.navigate('JoinWithCode')}
           />
-          <Button label="Sign out" variant="plain" onPress={signOut} />
+          <Columns>
+            <Button label="Sign out" variant="plain" onPress={signOut} />
+            <Button
+              label="Delete account"
+              variant="plainDestructive"
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </Columns>
         </>
       }
     >

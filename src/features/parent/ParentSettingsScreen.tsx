@@ -1,6 +1,61 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { formatCount } from '../../../domain/formatters';
+import type { Membership } from '../../../domain/records/user';
+import { Avatar, IconBadge, ListCard, ListRow, SectionTitle } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useSession } from '../../store/sessionHooks';
+import { useAccountEmail } from '../settings/account/useAccountEmail';
+import { SettingsLayout } from '../settings/SettingsLayout';
 
-export function ParentSettingsScreen(): ReactElement {
-  return <StackScreen title="ParentSettings" />;
+function describeMembership({ status, studentIds, pendingStudentCount }: Membership): string {
+  switch (status) {
+    case 'approved': {
+      const countText = formatCount(studentIds.length, 'child', 'children');
+      return pendingStudentCount > 0
+        ? `${countText} · ${pendingStudentCount} waiting for approval`
+        : countText;
+    }
+    case 'pending':
+      return 'Waiting for approval';
+    case 'rejected':
+      return 'Not approved';
+    case 'removed':
+      return 'Access ended';
+  }
+}
+
+export function ParentSettingsScreen({ navigation }: ScreenProps<'ParentSettings'>): ReactElement {
+  const session = useSession();
+  const email = useAccountEmail();
+  const memberships = Object.entries('profile' in session ? session.profile.memberships : {});
+
+  return (
+    <SettingsLayout>
+      <ListCard>
+        <ListRow
+          title="Family account"
+          subtitle={email}
+          leading={<IconBadge icon="person" size={56} />}
+        />
+      </ListCard>
+      <SectionTitle variant="group" title="Studios" />
+      <ListCard>
+        {memberships.map(([teacherId, membership]) => (
+          <ListRow
+            key={teacherId}
+            title={membership.studioName}
+            subtitle={describeMembership(membership)}
+            leading={<Avatar name={membership.studioName} />}
+          />
+        ))}
+        <ListRow
+          title="Join with code"
+          titleTone="blue"
+          subtitle="Add another child or studio"
+          leading={<IconBadge icon="add" />}
+          onPress={() => navigation.navigate('JoinWithCode')}
+        />
+      </ListCard>
+    </SettingsLayout>
+  );
 }

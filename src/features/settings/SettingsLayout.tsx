@@ -1,0 +1,28 @@
+import Constants from 'expo-constants';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { StackScreen, Text } from '../../components/ui';
+import { spacing } from '../../theme';
+import { SyncBanner } from '../sync/SyncBanner';
+import { AccountSections } from './account/AccountSections';
+
+/** Surrounds one role's settings with the title and the sections that both roles have. */
+export function SettingsLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <StackScreen>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        Settings
+      </Text>
+      <SyncBanner />
+      {children}
+      <AccountSections />
+      <Text variant="caption" tone="secondary" align="center" style={styles.version}>
+        Ledgerline {Constants.expoConfig?.version}
+      </Text>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { marginTop: spacing.sm },
+});

@@ -1,0 +1,10 @@
+import type { Option } from '../../../components/ui';
+import { CURRENCY_NAMES } from './currencyNames';
+
+/** Lists the currencies by code, with `currentCode` even if it is no longer in circulation. */
+export function listCurrencyOptions(currentCode: string): Option<string>[] {
+  return [...new Set([...Object.keys(CURRENCY_NAMES), currentCode])].sort().map((code) => ({
+    value: code,
+    label: [code, CURRENCY_NAMES[code]].filter(Boolean).join(' · '),
+  }));
+}
