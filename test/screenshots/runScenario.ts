@@ -1,11 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Locator, Page } from 'playwright-core';
 import { openPhone, type PhoneSize } from '../browser/harness/phone';
 import { listUnnamedControls } from './accessibleNames';
+import { listClippedText } from './clippedText';
 import type { Scenario } from './scenario';
-import { scaleText } from './textScale';
 
+/** Light comes last, so that a scenario continues in it. */
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 const FRAME_INTERVAL_MS = 120;
 /** A spinner or a countdown never settles. */
 const MAX_FRAME_COUNT = 8;
@@ -41,31 +43,47 @@ export async function runScenario(
   { outputDirectory, size, textScale }: CaptureOptions,
 ): Promise<ScenarioResult> {
   const result: ScenarioResult = { fileNames: [], routeNames: [], problems: [] };
-  const phone = await openPhone(browser, { ...scenario, size });
+  const query = { ...scenario.query, fontScale: String(textScale) };
+  const phone = await openPhone(browser, { ...scenario, size, query });
   const { page } = phone;
 
   async function writeScreenshot(name: string): Promise<void> {
     const fileName = `${feature}-${name}.png`;
-    const restoreText = textScale === 1 ? null : await scaleText(page, textScale);
+    await page.evaluate(async () => void (await document.fonts.ready));
     await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
-    await restoreText?.();
     result.fileNames.push(fileName);
   }
 
-  async function capture(name: string): Promise<void> {
-    await page.evaluate(async () => void (await document.fonts.ready));
-    await writeScreenshot(`${name}-light`);
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await writeScreenshot(`${name}-dark`);
-    await page.emulateMedia({ colorScheme: 'light' });
+  async function inspectScreen(name: string): Promise<void> {
     // React Navigation sets the document title to the name of the focused route.
     result.routeNames.push(await page.title());
-    const unnamedControls = await listUnnamedControls(page);
-    result.problems.push(...unnamedControls.map((control) => `${name}: ${control}`));
+    const problems = [...(await listUnnamedControls(page)), ...(await listClippedText(page))];
+    result.problems.push(...problems.map((problem) => `${name}: ${problem}`));
+  }
+
+  async function capture(name: string): Promise<void> {
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await writeScreenshot(`${name}-${colorScheme}`);
+    }
+    await inspectScreen(name);
+  }
+
+  async function captureMenu(name: string, menuButton: Locator): Promise<void> {
+    const cancelButton = page.getByRole('button', { name: 'Cancel', exact: true });
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await menuButton.click();
+      await cancelButton.waitFor();
+      await writeScreenshot(`${name}-${colorScheme}`);
+      await inspectScreen(name);
+      await cancelButton.click();
+      await cancelButton.waitFor({ state: 'detached' });
+    }
   }
 
   try {
-    await scenario.run({ ...phone, capture });
+    await scenario.run({ ...phone, capture, captureMenu });
   } catch (error) {
     result.problems.push(error instanceof Error ? (error.stack ?? error.message) : String(error));
     await writeScreenshot(`${scenario.name.replace(/\W+/g, '-')}-failure`);

@@ -1,8 +1,14 @@
+import type { Locator } from 'playwright-core';
 import type { Phone, PhoneOptions } from '../browser/harness/phone';
 
 export interface ScenarioContext extends Phone {
   /** Writes `<feature>-<name>-light.png` and `<feature>-<name>-dark.png`. */
   capture(name: string): Promise<void>;
+  /**
+   * Like `capture`, for the action menu that `menuButton` opens. A menu keeps the colour scheme
+   * that it opened in, so it is opened and closed once per scheme.
+   */
+  captureMenu(name: string, menuButton: Locator): Promise<void>;
 }
 
 /** Each file in scenarios/ exports `scenarios: Scenario[]`; the file name is the feature. */
