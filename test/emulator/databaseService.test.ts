@@ -188,6 +188,15 @@ test('reconnect keeps a pending write and does not repeat reported records', asy
   expect(listRecords(observer.values.slice(1))).toMatchObject([{ id: 'mia' }]);
 });
 
+test('a pending write commits after overlapping calls of reconnect', async () => {
+  const teacher = await createTeacher();
+  const { database } = teacher.services;
+  await pushStudentFields(teacher, 'mia', { grade: '4' });
+  const outcome = pushStudentFields(teacher, 'mia', { grade: '5' });
+  await Promise.all([database.reconnect(), database.reconnect()]);
+  expect(await outcome).toBe('committed');
+});
+
 describe('watchUserProfile', () => {
   test('reports null, then the created profile', async () => {
     const { services, uid } = await signUpClient();

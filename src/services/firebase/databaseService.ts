@@ -14,6 +14,20 @@ export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
   const { firestore } = sdk;
   const snapshots = new ServerSnapshots();
   let pendingPushCount = 0;
+  let pendingRestart: Promise<void> | null = null;
+
+  /**
+   * Overlapping calls share one restart. `enableNetwork` on an enabled network opens a second
+   * stream beside each open one, which fails an SDK assertion and stops Firestore until relaunch.
+   */
+  function restartStreams(): Promise<void> {
+    pendingRestart ??= disableNetwork(firestore)
+      .then(() => enableNetwork(firestore))
+      .finally(() => {
+        pendingRestart = null;
+      });
+    return pendingRestart;
+  }
 
   return {
     watchUserProfile(uid, observer) {
@@ -50,9 +64,7 @@ export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
     // left alone, because Firestore may bill a resumed query as a new one.
     reconnect: () =>
       mapErrors(async () => {
-        if (!snapshots.isServingCache() && pendingPushCount === 0) return;
-        await disableNetwork(firestore);
-        await enableNetwork(firestore);
+        if (snapshots.isServingCache() || pendingPushCount > 0) await restartStreams();
       }),
   };
 }
