@@ -81,6 +81,7 @@ export function Button({
 const useStyles = createStyles(({ colors }) => ({
   button: {
     justifyContent: 'center',
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,

@@ -35,7 +35,7 @@ export function Chip({
       <Text
         variant={onPress ? 'smallStrong' : 'captionStrong'}
         tone={textTone}
-        numberOfLines={1}
+        align="center"
         style={styles.label}
       >
         {label}

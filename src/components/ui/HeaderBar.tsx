@@ -22,7 +22,7 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
             role="heading"
             variant="subheading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            adjustsFontSizeToFit
             style={styles.title}
           >
             {title}

@@ -8,9 +8,6 @@ import type { ScreenProps } from './Screen';
 import { Text } from './Text';
 import { TopInset } from './TopInset';
 
-/** The header does not scroll, so its text grows less than the content's. */
-const HEADER_FONT_SCALE = 1.3;
-
 interface HomeScreenProps extends ScreenProps {
   /** The line above `title`. */
   greeting: string;
@@ -28,7 +25,6 @@ export function HomeScreen({
 }: HomeScreenProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const lineProps = { maxFontSizeMultiplier: HEADER_FONT_SCALE, numberOfLines: 2 };
   const header = (
     <LinearGradient
       colors={colors.headerGradient}
@@ -39,14 +35,14 @@ export function HomeScreen({
       <TopInset>
         <View style={styles.row}>
           <View style={styles.titles}>
-            <Text {...lineProps} variant="small" tone="secondary">
+            <Text numberOfLines={2} variant="small" tone="secondary">
               {greeting}
             </Text>
-            <Text {...lineProps} role="heading" variant="title">
+            <Text numberOfLines={2} role="heading" variant="title">
               {title}
             </Text>
             {!!subtitle && (
-              <Text {...lineProps} variant="small" tone="secondary">
+              <Text numberOfLines={2} variant="small" tone="secondary">
                 {subtitle}
               </Text>
             )}

@@ -10,6 +10,7 @@ export interface ListRowProps {
   subtitle?: string;
   titleTone?: TextTone;
   isStruckThrough?: boolean;
+  /** Decoration, which large text omits to leave the titles the full width. */
   leading?: ReactNode;
   /** An amount, in bold at the right. */
   value?: string;
@@ -44,10 +45,12 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, value, detail].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isColumn = useIsLargeText() || isStacked;
+  const isLargeText = useIsLargeText();
+  const isColumn = isLargeText || isStacked;
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={isColumn ? styles.stackedBody : styles.body}>
         <View style={!isColumn && styles.titles}>
           <Text
@@ -71,7 +74,7 @@ export function ListRow({
               </Text>
             )}
             {!!detail && (
-              <Text tone="secondary" numberOfLines={1}>
+              <Text tone="secondary" numberOfLines={isColumn ? undefined : 1}>
                 {detail}
               </Text>
             )}
@@ -88,22 +91,24 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {onPress ? (
         <Pressable
           role="button"
           accessibilityLabel={accessibilityLabel}
           onPress={() => onPress()}
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+          style={({ pressed }) => [contentStyle, pressed && styles.pressed]}
         >
           {content}
         </Pressable>
       ) : (
-        <View accessible accessibilityLabel={accessibilityLabel} style={styles.content}>
+        <View accessible accessibilityLabel={accessibilityLabel} style={contentStyle}>
           {content}
         </View>
       )}
-      {!!controls && <View style={styles.controls}>{controls}</View>}
+      {!!controls && (
+        <View style={[styles.controls, isLargeText && styles.wrappingControls]}>{controls}</View>
+      )}
     </View>
   );
 }
@@ -134,4 +139,8 @@ const useStyles = createStyles(({ colors }) => ({
     marginLeft: -spacing.xs,
     paddingRight: spacing.lg,
   },
+  // With large text, controls that would leave the content less than this width wrap below it.
+  wideContent: { minWidth: 256 },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingControls: { paddingVertical: spacing.sm },
 }));

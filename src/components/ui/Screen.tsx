@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { createStyles, sizes, spacing } from '../../theme';
+import { BAR_FONT_SCALE, FontScaleLimit } from './FontScaleLimit';
 import { useBottomInset } from './useBottomInset';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
@@ -52,7 +53,7 @@ export function Screen({
       style={styles.screen}
     >
       {backdrop}
-      {header}
+      <FontScaleLimit value={BAR_FONT_SCALE}>{header}</FontScaleLimit>
       <View style={styles.body}>
         <BottomClearanceContext value={bottomClearance}>
           {isScrollable ? <ScrollingContent>{children}</ScrollingContent> : children}
@@ -60,7 +61,9 @@ export function Screen({
         {floatingButton}
       </View>
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          <FontScaleLimit value={BAR_FONT_SCALE}>{footer}</FontScaleLimit>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { Action } from './action';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -18,23 +18,27 @@ export function SectionTitle({
   variant = 'heading',
 }: SectionTitleProps): ReactElement {
   const isGroup = variant === 'group';
+  const isStacked = useIsLargeText();
   return (
-    <View style={[styles.row, isGroup && styles.group]}>
+    <View style={[isStacked ? styles.column : styles.row, isGroup && styles.group]}>
       <Text
         role="heading"
         variant={isGroup ? 'smallStrong' : 'subheading'}
         tone={isGroup ? 'secondary' : 'default'}
-        style={styles.title}
+        style={!isStacked && styles.title}
       >
         {title}
       </Text>
-      {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
+      {action && (
+        <Button {...action} variant="plain" size="small" style={!isStacked && styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'flex-start' },
   group: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   title: { flex: 1 },
   // The touch target overhangs the row, so that an action does not change the row's height.

@@ -18,7 +18,7 @@ export function TabScreen({ title, action, ...screenProps }: TabScreenProps): Re
   const header = (
     <TopInset>
       <View style={styles.header}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text role="heading" variant="display" style={styles.title}>
           {title}
         </Text>
         {action && (

@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { typography, useTheme } from '../../theme';
 import type { Colors, TextVariant, Tone } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 export type TextTone = Tone | 'default' | 'secondary' | 'onPrimary';
 
@@ -14,7 +16,13 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export const MAX_FONT_SCALE = 2;
+/** Large type grows less than body text, as in both systems' own scales, and stays the larger. */
+const VARIANT_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.75,
+  subheading: 1.85,
+};
 
 export function getTextColor(colors: Colors, tone: TextTone): string {
   if (tone === 'default') return colors.text;
@@ -32,9 +40,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimit);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        fontScaleLimit,
+        VARIANT_FONT_SCALE_LIMITS[variant] ?? Infinity,
+      )}
       {...textProps}
       style={[
         typography[variant],

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { createStyles, fonts, spacing, typography, useTheme } from '../../theme';
-import { MAX_FONT_SCALE } from './Text';
+import { MAX_FONT_SCALE } from './FontScaleLimit';
 
 export interface TextInputProps extends NativeTextInputProps {
   accessibilityLabel: string;

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { Chip, IconButton, ListRow, Text } from '../../components/ui';
 import { useFormatters, useToday } from '../../store/environmentHooks';
+import { useIsLargeText } from '../../theme';
 import { useStartTimer } from '../timer/useStartTimer';
 import { getLessonAppearance, hasLongName, LESSON_APPEARANCES } from './lessonAppearance';
 
@@ -17,6 +18,7 @@ export const LessonRow = memo(function LessonRow({ lesson }: { lesson: Lesson })
   const { navigate } = useNavigation();
   const { formatCompactTime, formatTime } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const startTimer = useStartTimer();
   const { fullName, instrument, startTime, lengthMin, status } = lesson;
@@ -29,7 +31,9 @@ export const LessonRow = memo(function LessonRow({ lesson }: { lesson: Lesson })
   return (
     <ListRow
       title={fullName}
-      subtitle={subtitle}
+      subtitle={
+        isLargeText ? `${formatTime(startTime)} · ${lengthMin} min · ${subtitle}` : subtitle
+      }
       isStruckThrough={status === 'cancelled'}
       accessibilityLabel={[fullName, formatTime(startTime), subtitle, appearance.label].join(', ')}
       leading={
