@@ -41,15 +41,14 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'day list and days off',
-    async run({ page, capture, today }) {
+    async run({ page, capture, captureMenu, today }) {
       await openCalendar(page);
       await getDayCell(page, today).click();
       await page.getByRole('button', { name: 'Next day' }).waitFor();
       await capture('day');
 
+      await captureMenu('add-menu', page.getByRole('button', { name: 'Add to the calendar' }));
       await clickButton(page, 'Add to the calendar');
-      await page.getByText('Days off').waitFor();
-      await capture('add-menu');
       await clickButton(page, 'Days off');
       await clickButton(page, 'Save');
       await page.getByText('Choose what happens to the fees.').waitFor();

@@ -47,7 +47,7 @@ function createUnbilledStudio() {
 export const scenarios: Scenario[] = [
   {
     name: 'figures',
-    async run({ page, capture }) {
+    async run({ page, capture, captureMenu }) {
       await openPayments(page);
       await getButton(page, /^Billed,/).waitFor();
       await capture('month');
@@ -62,8 +62,7 @@ export const scenarios: Scenario[] = [
       await press(page, /^Expected,/);
       await capture('expected');
       await goBack(page);
-      await press(page, 'Export a year’s payments');
-      await capture('export');
+      await captureMenu('export', getButton(page, 'Export a year’s payments'));
     },
   },
   {
