@@ -28,7 +28,7 @@ export function TimeZoneSearch({ selectedTimeZone, onSelect }: TimeZoneSearchPro
         title={city}
         titleTone={isSelected ? 'blue' : undefined}
         subtitle={area}
-        leading={isSelected && <Icon name="check" tone="blue" />}
+        trailing={isSelected && <Icon name="check" tone="blue" />}
         detail={formatTime(toLocalDateTime(clock.getTimestamp(), timeZone).time)}
         hasChevron={false}
         onPress={() => onSelect(timeZone)}
