@@ -18,8 +18,6 @@ export interface AuthService {
   signUp(email: string, password: string): Promise<AuthUser>;
   /** Resolves whether or not `email` has an account. */
   sendPasswordReset(email: string): Promise<void>;
-  /** Confirms the current user's password and refreshes the ID token's `auth_time`. */
-  reauthenticate(password: string): Promise<void>;
   signOut(): Promise<void>;
 }
 

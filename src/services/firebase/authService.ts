@@ -1,8 +1,6 @@
 import {
   createUserWithEmailAndPassword,
-  EmailAuthProvider,
   onAuthStateChanged,
-  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
@@ -29,12 +27,6 @@ export function createAuthService({ auth }: FirebaseSdk): AuthService {
     sendPasswordReset: (email) =>
       sendPasswordResetEmail(auth, email).catch((error: unknown) => {
         if (getFirebaseErrorCode(error) !== 'auth/user-not-found') throw toServiceError(error);
-      }),
-    reauthenticate: (password) =>
-      mapErrors(async () => {
-        const user = await requireUser(auth);
-        const credential = EmailAuthProvider.credential(toAuthUser(user).email, password);
-        await reauthenticateWithCredential(user, credential);
       }),
     signOut: () => mapErrors(() => signOut(auth)),
   };

@@ -47,9 +47,6 @@ export function createMemoryAuth(connection: MemoryConnection): AuthService {
       connection.assertOnline();
       server.passwordResetEmails.push(email);
     },
-    async reauthenticate(password) {
-      verifyPassword(connection.requireUser().email, password);
-    },
     signOut: async () => connection.setUser(null),
   };
 }
