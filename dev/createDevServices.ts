@@ -18,6 +18,8 @@ interface Runtime {
   emulatorHost: string;
   persistence: Persistence;
   device: DeviceServices;
+  /** False keeps the production billing, which sells nothing. */
+  hasFakeStore: boolean;
 }
 
 /** Returns a clock that runs from the `now` query parameter (an ISO 8601 time), if there is one. */
@@ -34,6 +36,7 @@ function createBrowserRuntime(): Runtime {
     emulatorHost: window.location.hostname,
     persistence: browserLocalPersistence,
     device: createBrowserDeviceServices(createUrlClock()),
+    hasFakeStore: new URLSearchParams(window.location.search).get('store') !== 'unavailable',
   };
 }
 
@@ -44,16 +47,17 @@ function createPhoneRuntime(): Runtime {
     emulatorHost: new URL(`http://${hostUri}`).hostname,
     persistence: createPhonePersistence(),
     device: createDeviceServices(),
+    hasFakeStore: true,
   };
 }
 
 /** Connects the production services to the emulators and replaces the app store with a fake. */
 export function createDevServices(): Services {
-  const { emulatorHost, persistence, device } =
+  const { emulatorHost, persistence, device, hasFakeStore } =
     Platform.OS === 'web' ? createBrowserRuntime() : createPhoneRuntime();
   const ports = process.env.EXPO_PUBLIC_EMULATOR_PROFILE === 'test' ? PORTS.test : PORTS.dev;
   const sdk = createFirebaseSdk(EMULATOR_FIREBASE_OPTIONS, persistence);
   const backend = createFirebaseServices(connectEmulators(sdk, emulatorHost, ports));
   const services = { ...backend, ...device };
-  return { ...services, billing: createFakeBilling(services) };
+  return hasFakeStore ? { ...services, billing: createFakeBilling(services) } : services;
 }
