@@ -4,6 +4,7 @@ import { Children } from 'react';
 import type { ReactElement } from 'react';
 import { ActionSheetIOS, Linking, Platform } from 'react-native';
 import type { RootStackParams } from '../../src/navigation/types';
+import { assertAccessibleNames } from './accessibleNames';
 
 type Label = string | RegExp;
 
@@ -14,10 +15,17 @@ export async function actAsync(callback: () => unknown) {
   });
 }
 
+/** Runs a user's `action` and checks the controls of the screens before and after it. */
+async function performAction(action: () => unknown) {
+  assertAccessibleNames();
+  await actAsync(action);
+  assertAccessibleNames();
+}
+
 /** Waits for the one visible control whose accessibility label matches, and presses it. */
 export async function press(label: Label) {
   const control = await screen.findByLabelText(label);
-  await actAsync(() => fireEvent.press(control));
+  await performAction(() => fireEvent.press(control));
 }
 
 /** Replaces the text of the input labelled `label`. */
@@ -30,14 +38,14 @@ export async function toggleSwitch(label: Label) {
   // Role queries do not find Android's switch, whose host component holds its state in `on`.
   const controls = await screen.findAllByLabelText(label);
   const control = controls.find(({ props }) => props.accessibilityRole === 'switch')!;
-  await actAsync(() =>
+  await performAction(() =>
     fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on)),
   );
 }
 
 export async function openTab(label: string) {
   const tab = await screen.findByRole('tab', { name: new RegExp(`^${label}(,|$)`) });
-  await actAsync(() => fireEvent.press(tab));
+  await performAction(() => fireEvent.press(tab));
 }
 
 /** Chooses `optionLabel` in the `SelectField` labelled `label`, as each platform presents it. */
@@ -83,7 +91,7 @@ export async function chooseMenuItem(label: Label, itemLabel: string) {
   const [{ options }, onSelect] = showMenu.mock.lastCall!;
   showMenu.mockRestore();
   if (!options.includes(itemLabel)) throw new Error(`The menu has no item "${itemLabel}".`);
-  await actAsync(() => onSelect(options.indexOf(itemLabel)));
+  await performAction(() => onSelect(options.indexOf(itemLabel)));
 }
 
 /** Opens a route directly, for a test that is not about the way there. */
@@ -92,13 +100,13 @@ export async function openRoute<Name extends keyof RootStackParams>(
   params?: RootStackParams[Name],
 ) {
   const [homeScreen] = screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation);
-  await actAsync(() => homeScreen!.props.navigation.navigate(name, params));
+  await performAction(() => homeScreen!.props.navigation.navigate(name, params));
 }
 
 /** Delivers a deep link to the running app. */
 export async function openLink(url: string) {
   const [, onUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  await actAsync(() => onUrl({ url }));
+  await performAction(() => onUrl({ url }));
 }
 
 export async function signIn({ email, password }: { email: string; password: string }) {

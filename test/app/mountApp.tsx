@@ -4,6 +4,7 @@ import type { TimeOfDay } from '../../domain/dates/time';
 import { App } from '../../src/App';
 import type { BackendServices, Services } from '../../src/services/services';
 import type { FakeDeviceServices } from '../fakes/deviceServices';
+import { assertAccessibleNames } from './accessibleNames';
 import { registerConsoleGuard } from './consoleGuard';
 import { actAsync, press } from './drivers';
 
@@ -35,6 +36,7 @@ export async function mountApp<BackendClient extends Client>(
       },
       { timeout: LAUNCH_TIMEOUT_MS },
     );
+    assertAccessibleNames();
   }
 
   await launch();

@@ -1,22 +1,5 @@
 import type { Page } from 'playwright-core';
-
-const CONTROL_ROLES = new Set([
-  'button',
-  'checkbox',
-  'combobox',
-  'link',
-  'menuitem',
-  'radio',
-  'searchbox',
-  'slider',
-  'spinbutton',
-  'switch',
-  'tab',
-  'textbox',
-]);
-
-/** Icon glyphs are private-use characters, which a screen reader cannot speak. */
-const UNSPEAKABLE_CHARACTERS = /[\p{Private_Use}\s]/gu;
+import { CONTROL_ROLES, isSpeakable } from '../accessibility';
 
 /** Returns a description of each control in the accessibility tree that has no accessible name. */
 export async function listUnnamedControls(page: Page): Promise<string[]> {
@@ -24,8 +7,7 @@ export async function listUnnamedControls(page: Page): Promise<string[]> {
   const { nodes } = await session.send('Accessibility.getFullAXTree');
   const descriptions: string[] = [];
   for (const { ignored, role, name, backendDOMNodeId } of nodes) {
-    const spokenName = String(name?.value ?? '').replace(UNSPEAKABLE_CHARACTERS, '');
-    if (ignored || !CONTROL_ROLES.has(role?.value) || spokenName !== '') continue;
+    if (ignored || !CONTROL_ROLES.has(role?.value) || isSpeakable(name?.value ?? '')) continue;
     const { outerHTML } = await session.send('DOM.getOuterHTML', {
       backendNodeId: backendDOMNodeId,
     });
