@@ -2,21 +2,28 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit';
+import { MONTH_LIMIT } from '../../../domain/billing/ledger';
 import { createMonth, listMonths } from '../../../domain/dates/calendar';
 import type { Month } from '../../../domain/dates/calendar';
 import type { IncomeKind, MonthIncome } from '../../../domain/reports/income';
-import { Card, Text } from '../../components/ui';
+import { Card, Divider, Text } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { FIGURE_STYLES } from '../payments/figureStyles';
 
 const PLOT_HEIGHT = 168;
+const ZERO_BAR_HEIGHT = 4;
 
 // chart-kit draws in the upper 3/4 of its height, scales a 32-point bar, and starts each bar half
 // a bar into its column. A bar of 2/3 of a column is therefore the widest that is not clipped.
 const CHART_HEIGHT = (PLOT_HEIGHT * 4) / 3;
 const BASE_BAR_WIDTH = 32;
 const BAR_WIDTH_FRACTION = 2 / 3;
+
+const EXPLANATIONS: Record<IncomeKind, string> = {
+  received: 'Received: payments less refunds, by date paid.',
+  expected: `Expected: scheduled lessons, up to ${MONTH_LIMIT} months ahead.`,
+};
 
 interface IncomeChartProps {
   year: number;
@@ -41,6 +48,8 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
   }));
   const columnWidth = width / columns.length;
   const barWidth = columnWidth * BAR_WIDTH_FRACTION;
+  const kinds = [...new Set(months.map(({ kind }) => kind))];
+  const isBaselineAtBottom = months.every(({ amount }) => amount >= 0);
   const dataset = {
     data: columns.map(({ income }) => income?.amount ?? 0),
     colors: columns.map(
@@ -56,7 +65,7 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
         <Text role="heading" variant="subheading" style={styles.title}>
           By month
         </Text>
-        {[...new Set(months.map(({ kind }) => kind))].map((kind) => (
+        {kinds.map((kind) => (
           <View key={kind} aria-hidden style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: barColors[kind] }]} />
             <Text variant="captionStrong" tone="secondary">
@@ -99,6 +108,9 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
               onPress={() => onOpenMonth(month)}
               style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
             >
+              {isBaselineAtBottom && !income?.amount && (
+                <View style={[styles.zeroBar, { width: barWidth }]} />
+              )}
               <Text variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={1.3}>
                 {formatMonthName(month, 'narrow')}
               </Text>
@@ -106,6 +118,10 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
           ))}
         </View>
       </View>
+      <Divider />
+      <Text variant="caption" tone="secondary">
+        {kinds.map((kind) => EXPLANATIONS[kind]).join('\n')}
+      </Text>
     </Card>
   );
 }
@@ -118,5 +134,13 @@ const useStyles = createStyles(({ colors }) => ({
   plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, paddingTop: PLOT_HEIGHT + spacing.sm, borderRadius: radii.field },
+  zeroBar: {
+    position: 'absolute',
+    top: PLOT_HEIGHT - ZERO_BAR_HEIGHT,
+    alignSelf: 'center',
+    height: ZERO_BAR_HEIGHT,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
   pressedColumn: { backgroundColor: colors.scrim, opacity: 0.3 },
 }));

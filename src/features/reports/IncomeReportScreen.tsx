@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { MONTH_LIMIT } from '../../../domain/billing/ledger';
 import { getMonth, getYear } from '../../../domain/dates/calendar';
 import type { Month } from '../../../domain/dates/calendar';
 import {
@@ -10,8 +9,7 @@ import {
   listIncomeTotals,
   listYearIncome,
 } from '../../../domain/reports/income';
-import type { IncomeKind } from '../../../domain/reports/income';
-import { EmptyState, ListCard, ListRow, StackScreen, Stepper, Text } from '../../components/ui';
+import { EmptyState, ListCard, ListRow, StackScreen, Stepper } from '../../components/ui';
 import type { Action } from '../../components/ui';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useIsPlanPaid } from '../../store/studioHooks';
@@ -21,11 +19,6 @@ import { useVisibleStudio } from '../payments/useVisibleStudio';
 import { IncomeChart } from './IncomeChart';
 import { IncomeTotals } from './IncomeTotals';
 import { LockedReport } from './LockedReport';
-
-const EXPLANATIONS: Record<IncomeKind, string> = {
-  received: 'Received is payments less refunds, by the day they were paid.',
-  expected: `Expected is your scheduled lessons, up to ${MONTH_LIMIT} months ahead.`,
-};
 
 export function IncomeReportScreen(): ReactElement {
   return useIsPlanPaid() ? <IncomeReport /> : <LockedReport />;
@@ -39,7 +32,6 @@ function IncomeReport(): ReactElement {
   const { exportPayments } = useCsvExport();
   const [year, setYear] = useState(getYear(today));
   const months = useMemo(() => listYearIncome(studio, year, today), [studio, year, today]);
-  const totals = listIncomeTotals(months);
   const { firstYear, lastYear } = getReportYears(studio, today);
   const hasPayments = hasPaymentsInYear(studio, year);
   const isEmpty = !hasPayments && months.every(({ amount }) => amount === 0);
@@ -74,11 +66,8 @@ function IncomeReport(): ReactElement {
         />
       ) : (
         <>
-          <IncomeTotals totals={totals} />
+          <IncomeTotals totals={listIncomeTotals(months)} />
           <IncomeChart year={year} months={months} onOpenMonth={openMonth} />
-          <Text variant="caption" tone="secondary" align="center">
-            {totals.map(({ kind }) => EXPLANATIONS[kind]).join('\n')}
-          </Text>
           <ListCard>
             {months.map(({ month, kind, amount }) => (
               <ListRow

@@ -9,7 +9,7 @@ export function LockedReport(): ReactElement {
       <EmptyState
         icon="bar-chart"
         title="See your year at a glance"
-        hint="With Pro, the income report shows what came in each month and what your schedule will bring, ready to export at tax time."
+        hint="Pro shows what came in each month and what your schedule will bring."
         action={{
           label: 'Upgrade to Pro',
           icon: 'workspace-premium',

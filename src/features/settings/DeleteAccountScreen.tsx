@@ -23,7 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
           <ExportDataRow title="Export a copy first" />
         </ListCard>
       )}
-      {profile?.role === 'teacher' && priceLabel !== null && (
+      {!hasStarted && profile?.role === 'teacher' && priceLabel !== null && (
         <Banner
           tone="neutral"
           message="If you subscribe to Pro, cancel it in your app store too."

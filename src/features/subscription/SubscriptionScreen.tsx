@@ -21,14 +21,11 @@ const FREE_FEATURES = [
   'Notes, payments and invoices',
 ];
 
-const KEPT_AFTER_EXPIRY = [
-  'All your students and records stay',
-  'Lessons and billing carry on for everyone',
-];
+const KEPT_AFTER_EXPIRY = ['All your students and records stay', 'Lessons and billing carry on'];
 
 const BLOCKED_AFTER_EXPIRY = [
-  `You can’t add or unarchive past ${FREE_STUDENT_LIMIT} students`,
-  'Family accounts and chat are read-only',
+  `No adding or unarchiving past ${FREE_STUDENT_LIMIT} active students`,
+  'Families and chat are read-only',
   'The income report is locked',
 ];
 

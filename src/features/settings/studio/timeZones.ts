@@ -33,11 +33,19 @@ export function searchTimeZones(query: string): TimeZoneEntry[] {
   const wordPrefix = ` ${normalizeText(query)}`;
   return Object.entries(TIME_ZONES_BY_COUNTRY)
     .flatMap(([country, timeZones]) =>
-      timeZones.split(' ').map((timeZone) => ({
-        timeZone,
-        city: getCityName(timeZone),
-        area: [country, COMMON_NAMES[timeZone]].filter(Boolean).join(' · '),
-      })),
+      timeZones
+        .split(' ')
+        .sort(compareByCommonName)
+        .map((timeZone) => ({
+          timeZone,
+          city: getCityName(timeZone),
+          area: [country, COMMON_NAMES[timeZone]].filter(Boolean).join(' · '),
+        })),
     )
     .filter(({ city, area }) => ` ${normalizeText(`${city} ${area}`)}`.includes(wordPrefix));
+}
+
+/** Orders the zones that have a common name first. */
+function compareByCommonName(first: string, second: string): number {
+  return Number(second in COMMON_NAMES) - Number(first in COMMON_NAMES);
 }

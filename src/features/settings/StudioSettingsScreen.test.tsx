@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  actAsync,
+  openRoute,
+  openTab,
+  press,
+  selectOption,
+  typeText,
+} from '../../../test/app/drivers';
+import { renderApp } from '../../../test/app/renderApp';
+import { buildTeacher, TestStudio } from '../../../test/builders/testStudio';
+
+async function openStudioSettings(studio = new TestStudio()) {
+  const app = await renderApp({ studio });
+  await openRoute('StudioSettings');
+  return { ...app, getTeacher: () => app.backend.getRecord('teacher', 'teachers', 'teacher') };
+}
+
+test('40 stays 40 from USD to JPY', async () => {
+  const studio = new TestStudio().addStudent();
+  studio.today = '2027-03-10';
+  studio.recordPayment(40_00);
+  await openStudioSettings(studio);
+  await selectOption('Currency', 'JPY · Japanese Yen');
+  expect(screen.getByText(/relabelled, not converted: \$40 becomes ¥40/)).toBeOnTheScreen();
+
+  await press('Save');
+  await openTab('Payments');
+  expect(await screen.findByLabelText(/^Received, ¥40,/)).toBeOnTheScreen();
+});
+
+test('saving keeps a field that another phone changed meanwhile', async () => {
+  const app = await openStudioSettings();
+  await typeText('Studio name', 'Oak Music');
+  const teachers = [buildTeacher({ currency: 'EUR' })];
+  await actAsync(() => app.backend.setRecords('teacher', { teachers }));
+  await press('Save');
+
+  await waitFor(() =>
+    expect(app.getTeacher()).toMatchObject({ studioName: 'Oak Music', currency: 'EUR' }),
+  );
+});
+
+test('a blank name is refused', async () => {
+  await openStudioSettings();
+  await typeText('Studio name', ' ');
+  await press('Save');
+
+  expect(await screen.findByText('Give your studio a name.')).toBeOnTheScreen();
+});
+
+test('a searched time zone is saved', async () => {
+  const app = await openStudioSettings();
+  await press('Time zone');
+  await typeText('Search time zones', 'japan');
+  await press(/^Tokyo, Japan,/);
+  await press('Save');
+
+  await waitFor(() => expect(app.getTeacher()?.timeZone).toBe('Asia/Tokyo'));
+});
+
+test('the phone’s time zone is offered when it differs', async () => {
+  const app = await openStudioSettings(new TestStudio({ timeZone: 'Europe/London' }));
+  await press('Use it');
+  await press('Save');
+
+  await waitFor(() => expect(app.getTeacher()?.timeZone).toBe('America/Chicago'));
+});

@@ -1,0 +1,75 @@
+import type { Page } from 'playwright-core';
+import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
+import type { CalendarDate } from '../../../domain/dates/calendar';
+import { PAID_PLAN } from '../../builders/plans';
+import { TestStudio } from '../../builders/testStudio';
+import { pressButton } from '../../browser/harness/settings';
+import type { Scenario } from '../scenario';
+
+async function openReport(page: Page) {
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await pressButton(page, /^Income report/);
+}
+
+function createLargeIncomeStudio(today: CalendarDate) {
+  const firstMonth = addMonths(getMonth(today), -5);
+  const studio = new TestStudio(PAID_PLAN).addStudent({
+    firstName: 'Maximilianous',
+    lastName: 'Wolfeschlegel-Featherstone',
+    ratePerLesson: 31_250_25,
+    billFrom: getMonthStart(firstMonth),
+  });
+  for (let index = 0; index <= 5; index += 1) {
+    studio.today = getMonthStart(addMonths(firstMonth, index));
+    studio.recordPayment(112_345_50, firstMonth);
+  }
+  return studio.listRecords();
+}
+
+function createReportScenario(name: string, studio: Scenario['studio']): Scenario {
+  return {
+    name,
+    studio,
+    async run({ page, capture }) {
+      await openReport(page);
+      await page.getByText('By month').waitFor();
+      await capture(`${name}-year`);
+      await pressButton(page, /, Received so far,/);
+      await page.getByText(/whichever month/).waitFor();
+      await capture(`${name}-received`);
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Next year');
+      await capture(`${name}-next-year`);
+      await pressButton(page, /^January, Expected,/);
+      await page.getByLabel(/^Expected, .*famil/).waitFor();
+      await capture(`${name}-expected`);
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Previous year');
+      await pressButton(page, 'Previous year');
+      await capture(`${name}-last-year`);
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  createReportScenario('demo', 'demo'),
+  createReportScenario('long', createLargeIncomeStudio),
+  {
+    name: 'locked',
+    studio: 'free',
+    async run({ page, capture }) {
+      await openReport(page);
+      await page.getByText('See your year at a glance').waitFor();
+      await capture('locked');
+    },
+  },
+  {
+    name: 'empty',
+    studio: () => new TestStudio(PAID_PLAN).addStudent({ slots: [] }).listRecords(),
+    async run({ page, capture }) {
+      await openReport(page);
+      await page.getByText(/^No income in/).waitFor();
+      await capture('empty');
+    },
+  },
+];

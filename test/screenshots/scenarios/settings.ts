@@ -1,0 +1,109 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Page } from 'playwright-core';
+import { createLogin } from '../../browser/harness/seedAccounts';
+import { openSettings, pressButton } from '../../browser/harness/settings';
+import { EXPIRED_PLAN } from '../../builders/plans';
+import { TestStudio } from '../../builders/testStudio';
+import type { Scenario } from '../scenario';
+
+function scrollToVersion(page: Page) {
+  return page.getByText(/^Ledgerline \d/).scrollIntoViewIfNeeded();
+}
+
+function createLongNameStudio() {
+  return new TestStudio({
+    ...EXPIRED_PLAN,
+    studioName: 'Featherstonehaugh Conservatory of Music',
+    currency: 'BAM',
+    timeZone: 'America/Argentina/Buenos_Aires',
+  }).listRecords();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'teacher',
+    async run({ page, capture }) {
+      await openSettings(page);
+      await capture('top');
+      await scrollToVersion(page);
+      await capture('bottom');
+      await pressButton(page, /^Privacy,/);
+      await page.getByText('Who sees what').waitFor();
+      await capture('privacy');
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Currency and time zone,/);
+      await page.getByLabel('Studio name').waitFor();
+      await capture('studio');
+      await page.getByLabel('Currency', { exact: true }).selectOption('JPY · Japanese Yen');
+      await pressButton(page, 'Time zone');
+      await page.getByLabel('Search time zones').fill('united st');
+      await page.getByText('New York').waitFor();
+      await capture('time-zones');
+      await pressButton(page, /^New York,/);
+      await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
+      await capture('studio-changed');
+    },
+  },
+  {
+    name: 'long names, permission denied',
+    studio: createLongNameStudio,
+    query: { notifications: 'denied' },
+    async run({ page, capture }) {
+      await openSettings(page);
+      await page.getByText('Open settings').waitFor();
+      await capture('denied');
+      await pressButton(page, /^Currency and time zone,/);
+      await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
+      await capture('studio-long');
+    },
+  },
+  {
+    name: 'deletion',
+    studio: 'empty',
+    query: { notifications: 'undetermined' },
+    async run({ page, capture, teacherId, openApp }) {
+      await openSettings(page);
+      await page.getByText(/^Allow notifications/).waitFor();
+      await capture('undetermined');
+      await pressButton(page, 'Delete account');
+      await page.getByText('Deleted for good').waitFor();
+      await capture('delete');
+      await pressButton(page, 'Delete my account');
+      await page.getByText('Type your password.').waitFor();
+      await capture('delete-error');
+      await getFirestore().doc(`users/${teacherId}`).update({ isDeleting: true });
+      await openApp();
+      await page.getByText('Finish deleting').waitFor();
+      await capture('delete-interrupted');
+    },
+  },
+  {
+    name: 'no role',
+    session: 'signedOut',
+    async run({ page, capture, signIn }) {
+      const login = createLogin('new');
+      await getAuth().createUser(login);
+      await signIn(login);
+      await page.getByText('Delete account').scrollIntoViewIfNeeded();
+      await capture('no-role');
+      await pressButton(page, 'Delete account');
+      await page.getByLabel('Password', { exact: true }).fill(login.password);
+      await capture('no-role-delete');
+      await pressButton(page, 'Delete my account');
+      await page.getByText('Keep my account').waitFor();
+      await capture('delete-confirmation');
+    },
+  },
+  {
+    name: 'parent',
+    session: 'parent',
+    async run({ page, capture }) {
+      await openSettings(page);
+      await capture('parent');
+      await pressButton(page, 'Delete account');
+      await page.getByText('Deleted for good').waitFor();
+      await capture('parent-delete');
+    },
+  },
+];

@@ -1,0 +1,54 @@
+import type { Page } from 'playwright-core';
+import { openSettings, pressButton } from '../../browser/harness/settings';
+import { EXPIRED_PLAN } from '../../builders/plans';
+import { TestStudio } from '../../builders/testStudio';
+import type { Scenario } from '../scenario';
+
+async function openSubscription(page: Page) {
+  await openSettings(page);
+  await pressButton(page, /^Free plan,/);
+  await page.getByText('Unlimited students').waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'purchase',
+    studio: 'free',
+    async run({ page, capture }) {
+      await openSubscription(page);
+      await capture('free');
+      await pressButton(page, 'Restore purchase');
+      await page.getByText('There is no purchase to restore.').waitFor();
+      await capture('error');
+      await pressButton(page, 'Get Pro');
+      await page
+        .getByText(/^Active until/)
+        .last()
+        .waitFor();
+      await capture('paid');
+    },
+  },
+  {
+    name: 'store unavailable',
+    studio: 'free',
+    query: { store: 'unavailable' },
+    async run({ page, capture }) {
+      await openSubscription(page);
+      await page.getByText(/^Store purchases aren’t available/).waitFor();
+      await capture('unavailable');
+    },
+  },
+  {
+    name: 'expired',
+    studio: () => new TestStudio(EXPIRED_PLAN).addStudent().listRecords(),
+    expectedMessages: [/ERR_INTERNET_DISCONNECTED/, /WebChannelConnection/],
+    async run({ page, capture }) {
+      await openSubscription(page);
+      await capture('expired');
+      await page.context().setOffline(true);
+      await page.getByText('You’re offline. Connect to get Pro.').waitFor();
+      await page.getByText('Restore purchase').scrollIntoViewIfNeeded();
+      await capture('offline');
+    },
+  },
+];
