@@ -1,37 +1,43 @@
 import type { CollectionName } from '../../domain/records/collections';
-import type { DatabaseService, Observer, PulledRecord } from '../services/backend';
-import { getLowerBound, OVERLAP_MICROSECONDS } from './cursor';
+import type { Observer, PulledRecord } from '../services/backend';
+import type { Services } from '../services/services';
+import { isCursorSettled, OVERLAP_MICROSECONDS, OVERLAP_MS } from './cursor';
 import type { RecordCache } from './recordCache';
 import { RetryingSubscription } from './retryingSubscription';
+
+/** The extra second allows for a timer that fires early. */
+export const SETTLE_DELAY_MS = OVERLAP_MS + 1000;
 
 /** Listens to one collection past its cursor and merges each report into the cache. */
 export class CollectionPuller {
   private readonly subscription: RetryingSubscription<PulledRecord[]>;
   private isStarted = false;
-  private isFirstReport = true;
+  private subscribedAt = 0;
+  private settleTimeout: ReturnType<typeof setTimeout> | undefined;
   private refetch: { lowerBound: number; onRefetched(): void } | null = null;
 
   /** `observer` receives each report after the cache has merged it. */
   constructor(
-    database: DatabaseService,
+    { database, clock }: Pick<Services, 'database' | 'clock'>,
     uid: string,
-    collection: CollectionName,
-    cache: RecordCache,
+    private readonly collection: CollectionName,
+    private readonly cache: RecordCache,
     observer: Observer<PulledRecord[]>,
   ) {
     this.subscription = new RetryingSubscription(
       (reportObserver) => {
-        this.isFirstReport = true;
+        this.subscribedAt = clock.getTimestamp();
         const lowerBound = Math.min(
-          getLowerBound(cache.getCursor(collection)),
+          cache.getCursor(collection)?.settledSyncedAt ?? 0,
           this.refetch?.lowerBound ?? Infinity,
         );
         return database.watchCollection(uid, collection, lowerBound, reportObserver);
       },
       {
         onValue: (entries) => {
-          cache.mergeReport(collection, entries, this.isFirstReport);
-          this.isFirstReport = false;
+          const times = { subscribedAt: this.subscribedAt, reportedAt: clock.getTimestamp() };
+          cache.mergeReport(collection, entries, times);
+          this.scheduleSettling();
           this.refetch?.onRefetched();
           this.refetch = null;
           observer.onValue(entries);
@@ -44,6 +50,7 @@ export class CollectionPuller {
   setEnabled(isEnabled: boolean): void {
     if (isEnabled === this.isStarted) return;
     this.isStarted = isEnabled;
+    clearTimeout(this.settleTimeout);
     if (isEnabled) this.subscription.start();
     else this.subscription.stop();
   }
@@ -56,5 +63,16 @@ export class CollectionPuller {
   refetchSince(syncedAt: number, onRefetched: () => void): void {
     this.refetch = { lowerBound: syncedAt - OVERLAP_MICROSECONDS, onRefetched };
     if (this.isStarted) this.subscription.start();
+  }
+
+  /**
+   * A silent listener may only be disconnected, so it cannot settle the cursor. A new subscription
+   * after the overlap does, which spares the next launch from reading the overlap.
+   */
+  private scheduleSettling(): void {
+    clearTimeout(this.settleTimeout);
+    const cursor = this.cache.getCursor(this.collection);
+    if (!cursor || isCursorSettled(cursor)) return;
+    this.settleTimeout = setTimeout(() => this.subscription.start(), SETTLE_DELAY_MS);
   }
 }

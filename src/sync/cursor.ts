@@ -1,39 +1,58 @@
-export const OVERLAP_MICROSECONDS = 5_000_000;
-/** With ten collections, this keeps a launch within 25 reads even directly after a bulk write. */
-const MAX_OVERLAP_RECORD_COUNT = 2;
+import * as z from 'zod/mini';
 
 /**
- * The pull position in one collection. Server timestamps may commit out of order, so the
- * subscription after a change starts slightly before the newest record. That overlap is read once.
+ * How long after its `syncedAt` a write may still commit. Firestore does not document server
+ * timestamps as commit order, so this is the deadline of its commit request.
  */
-export interface Cursor {
-  /** The greatest `syncedAt` values pulled, in descending order. */
-  latestSyncedAts: number[];
-  isOverlapRead: boolean;
+export const OVERLAP_MS = 60_000;
+export const OVERLAP_MICROSECONDS = OVERLAP_MS * 1000;
+
+/** The pull position in one collection. */
+export const cursorSchema = z.object({
+  /** Every write up to this `syncedAt` is in the cache. The next subscription starts after it. */
+  settledSyncedAt: z.number(),
+  /** The greatest `syncedAt` pulled. A write with a lower one may not have committed yet. */
+  latestSyncedAt: z.number(),
+  /** The device's epoch milliseconds when `latestSyncedAt` was pulled. Only elapsed time is used. */
+  pulledAt: z.number(),
+});
+
+export type Cursor = z.infer<typeof cursorSchema>;
+
+/** When a report arrived and when its subscription started, in the device's epoch milliseconds. */
+export interface ReportTimes {
+  subscribedAt: number;
+  reportedAt: number;
 }
 
-/** Returns the `afterSyncedAt` of the next subscription. */
-export function getLowerBound(cursor: Cursor | undefined): number {
-  const latestSyncedAt = cursor?.latestSyncedAts[0];
-  if (!cursor || latestSyncedAt === undefined) return 0;
-  if (cursor.isOverlapRead) return latestSyncedAt;
-  return Math.max(
-    latestSyncedAt - OVERLAP_MICROSECONDS,
-    cursor.latestSyncedAts[MAX_OVERLAP_RECORD_COUNT] ?? 0,
-  );
+const INITIAL_CURSOR: Cursor = { settledSyncedAt: 0, latestSyncedAt: 0, pulledAt: 0 };
+
+export function isCursorSettled({ settledSyncedAt, latestSyncedAt }: Cursor): boolean {
+  return settledSyncedAt === latestSyncedAt;
 }
 
-/** Returns the cursor after a report. `newSyncedAts` lists the records that the cache lacked. */
+/**
+ * Returns the cursor after a report of `syncedAts`. A report holds every commit before its newest
+ * record and before its subscription, so it settles whatever is a full overlap older than either.
+ */
 export function advanceCursor(
-  cursor: Cursor | undefined,
-  newSyncedAts: readonly number[],
-  isFirstReport: boolean,
+  cursor: Cursor = INITIAL_CURSOR,
+  syncedAts: readonly number[],
+  { subscribedAt, reportedAt }: ReportTimes,
 ): Cursor {
-  if (cursor && newSyncedAts.length === 0) {
-    return isFirstReport && !cursor.isOverlapRead ? { ...cursor, isOverlapRead: true } : cursor;
-  }
-  const latestSyncedAts = [...(cursor?.latestSyncedAts ?? []), ...newSyncedAts]
-    .sort((first, second) => second - first)
-    .slice(0, MAX_OVERLAP_RECORD_COUNT + 1);
-  return { latestSyncedAts, isOverlapRead: false };
+  const latestSyncedAt = syncedAts.reduce(
+    (latest, syncedAt) => Math.max(latest, syncedAt),
+    cursor.latestSyncedAt,
+  );
+  const isOverlapOver = subscribedAt - cursor.pulledAt >= OVERLAP_MS;
+  const isClockSetBack = reportedAt < cursor.pulledAt;
+  return {
+    settledSyncedAt: Math.max(
+      isOverlapOver ? cursor.latestSyncedAt : cursor.settledSyncedAt,
+      latestSyncedAt - OVERLAP_MICROSECONDS,
+    ),
+    latestSyncedAt,
+    pulledAt:
+      latestSyncedAt > cursor.latestSyncedAt || isClockSetBack ? reportedAt : cursor.pulledAt,
+  };
 }

@@ -123,7 +123,8 @@ test('an edit that committed behind the cursor is still pulled', async () => {
   await phone.kill();
   const [cursorsKey] = phone.listKeys('/cursors');
   const row = JSON.parse(phone.device.storage.rows.get(cursorsKey)!);
-  row.data.occurrences = { latestSyncedAts: [(Date.now() + 1000) * 1000], isOverlapRead: true };
+  const syncedAt = (Date.now() + 1000) * 1000;
+  row.data.occurrences = { settledSyncedAt: syncedAt, latestSyncedAt: syncedAt, pulledAt: 0 };
   phone.device.storage.rows.set(cursorsKey, JSON.stringify(row));
   await phone.launch();
   await writeNotes(phone, 'Scales');

@@ -1,20 +1,18 @@
 import * as z from 'zod/mini';
+import { shallow } from 'zustand/vanilla/shallow';
 import { COLLECTION_NAMES } from '../../domain/records/collections';
 import type { CollectionName } from '../../domain/records/collections';
 import type { PulledRecord } from '../services/backend';
 import type { KeyValueStorage } from '../services/device';
 import { CollectionShards } from './collectionShards';
-import { advanceCursor } from './cursor';
-import type { Cursor } from './cursor';
+import { advanceCursor, cursorSchema } from './cursor';
+import type { Cursor, ReportTimes } from './cursor';
 import type { RecordAddress } from './queuedEdit';
 import { getAccountKeyPrefix, parseRow, readRows, removeRows, serializeRow } from './storageFormat';
 
 type Cursors = Partial<Record<CollectionName, Cursor>>;
 
-const cursorsSchema = z.partialRecord(
-  z.enum(COLLECTION_NAMES),
-  z.object({ latestSyncedAts: z.array(z.number()), isOverlapRead: z.boolean() }),
-);
+const cursorsSchema = z.partialRecord(z.enum(COLLECTION_NAMES), cursorSchema);
 
 /** The device's copy of the server's records, with the pull cursor of each collection. */
 export class RecordCache {
@@ -90,21 +88,17 @@ export class RecordCache {
   mergeReport(
     collection: CollectionName,
     entries: readonly PulledRecord[],
-    isFirstReport: boolean,
+    times: ReportTimes,
   ): void {
     const shards = this.shards[collection];
-    const newSyncedAts: number[] = [];
-    const latestSyncedAt = this.cursors[collection]?.latestSyncedAts[0] ?? 0;
-    for (const { record, syncedAt } of [...entries].sort(
-      (first, second) => first.syncedAt - second.syncedAt,
-    )) {
+    const sortedEntries = [...entries].sort((first, second) => first.syncedAt - second.syncedAt);
+    for (const { record, syncedAt } of sortedEntries) {
       const cachedSyncedAt = shards.getEntry(record.id)?.syncedAt ?? 0;
-      // After an interrupted write, the shards can be ahead of the cursor.
-      if (syncedAt > Math.min(cachedSyncedAt, latestSyncedAt)) newSyncedAts.push(syncedAt);
       shards.setEntry({ record, syncedAt: Math.max(syncedAt, cachedSyncedAt) });
     }
-    const cursor = advanceCursor(this.cursors[collection], newSyncedAts, isFirstReport);
-    if (cursor !== this.cursors[collection]) {
+    const syncedAts = entries.map(({ syncedAt }) => syncedAt);
+    const cursor = advanceCursor(this.cursors[collection], syncedAts, times);
+    if (!shallow(cursor, this.cursors[collection])) {
       this.cursors = { ...this.cursors, [collection]: cursor };
     }
   }

@@ -21,7 +21,7 @@ import { VisibleRecords } from './visibleRecords';
 /** How long a committed edit waits for the listeners before its records are fetched again. */
 const PULL_TIMEOUT_MS = 10_000;
 
-export type SyncServices = Pick<Services, 'database' | 'storage' | 'createId'>;
+export type SyncServices = Pick<Services, 'database' | 'storage' | 'clock' | 'createId'>;
 
 export interface SyncSnapshot {
   /** Null until every collection has been pulled once, because a partial studio has wrong balances. */
@@ -164,7 +164,7 @@ export class StudioSync {
   }
 
   private createPuller(uid: string, collection: CollectionName): CollectionPuller {
-    return new CollectionPuller(this.services.database, uid, collection, this.cache, {
+    return new CollectionPuller(this.services, uid, collection, this.cache, {
       onValue: (entries) => {
         this.failedCollections.delete(collection);
         for (const { record } of entries) {

@@ -30,7 +30,7 @@ async function createEnvironment(): Promise<SimulationEnvironment> {
       });
       return Object.fromEntries(await Promise.all(entries)) as Required<RecordLists>;
     },
-    async readCommitTime(editId) {
+    async readCommitRank(editId) {
       const receipt = await teacherRef.collection('receipts').doc(editId).get();
       // The emulator sets `syncedAt` before it takes its locks, so only `createTime` is in commit order.
       const { createTime } = receipt;

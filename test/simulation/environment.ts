@@ -16,8 +16,8 @@ export interface SimulationEnvironment {
   createClient(): Promise<SimulatedClient>;
   /** Lists the server's records, tombstones included. */
   readRecords(): Promise<Required<RecordLists>>;
-  /** Returns null if the edit has no receipt. */
-  readCommitTime(editId: string): Promise<number | null>;
+  /** Returns a number that is greater for a later commit, or null if the edit has no receipt. */
+  readCommitRank(editId: string): Promise<number | null>;
   /** Lets the phones and the server run briefly. */
   yieldControl(): Promise<void>;
   /** Lets enough time pass for pending work and a retry. */

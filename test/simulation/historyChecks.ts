@@ -10,7 +10,7 @@ import { MemoryBackend } from '../fakes/memoryBackend';
 import type { SimulationEnvironment } from './environment';
 import type { SaveAttempt, SimulatedPhone } from './simulatedPhone';
 
-type CommitTimes = ReadonlyMap<SaveAttempt, number>;
+type CommitRanks = ReadonlyMap<SaveAttempt, number>;
 
 /** Serializes a studio independently of the order of its records. */
 export function serializeStudio(studio: Studio | null) {
@@ -32,28 +32,28 @@ export async function checkHistory(
   today: CalendarDate,
 ) {
   const serverStudio = buildStudio(await environment.readRecords());
-  const commitTimes = new Map<SaveAttempt, number>();
+  const commitRanks = new Map<SaveAttempt, number>();
   await Promise.all(
     phones
       .flatMap(({ attempts }) => attempts)
       .map(async (attempt) => {
-        const commitTime = await environment.readCommitTime(attempt.editId);
-        if (commitTime !== null) commitTimes.set(attempt, commitTime);
+        const commitRank = await environment.readCommitRank(attempt.editId);
+        if (commitRank !== null) commitRanks.set(attempt, commitRank);
       }),
   );
 
   for (const phone of phones) {
-    assertSavesAreAccountedFor(phone, commitTimes);
+    assertSavesAreAccountedFor(phone, commitRanks);
     assertNoticesHaveACause(phone);
-    assertCommitOrder(phone, commitTimes);
+    assertCommitOrder(phone, commitRanks);
     const { studio, hasUnreadableQueue } = phone.getStudioState();
     assert.equal(hasUnreadableQueue, false, 'A kill left the queue unreadable.');
     assertEqualStudios(studio, serverStudio);
   }
-  assertEqualStudios(replayCommits(initialRecords, commitTimes), serverStudio);
+  assertEqualStudios(replayCommits(initialRecords, commitRanks), serverStudio);
   assertBillingInvariants(serverStudio, today);
   const notices = phones.flatMap((phone) => phone.getStudioState().conflictNotices);
-  return { commitCount: commitTimes.size, noticeCount: notices.length };
+  return { commitCount: commitRanks.size, noticeCount: notices.length };
 }
 
 function assertEqualStudios(actual: Studio | null, expected: Studio) {
@@ -61,12 +61,12 @@ function assertEqualStudios(actual: Studio | null, expected: Studio) {
 }
 
 /** A saved edit is either committed or in a notice, and a failed one is neither. */
-function assertSavesAreAccountedFor(phone: SimulatedPhone, commitTimes: CommitTimes) {
+function assertSavesAreAccountedFor(phone: SimulatedPhone, commitRanks: CommitRanks) {
   const refusedEdits = phone.getStudioState().conflictNotices.flatMap(({ edits }) => edits);
   for (const attempt of phone.attempts) {
     const { editId, result } = attempt;
     const noticeCount = refusedEdits.filter(({ description }) => description === editId).length;
-    const outcomeCount = noticeCount + Number(commitTimes.has(attempt));
+    const outcomeCount = noticeCount + Number(commitRanks.has(attempt));
     assert.ok(outcomeCount <= 1, `Edit ${editId} has ${outcomeCount} outcomes.`);
     if (result === 'saved') assert.equal(outcomeCount, 1, `Saved edit ${editId} was lost.`);
     if (result === 'failed') assert.equal(outcomeCount, 0, `Failed edit ${editId} was pushed.`);
@@ -87,15 +87,15 @@ function assertNoticesHaveACause(phone: SimulatedPhone) {
 }
 
 /** One phone's writes reach each record in the order in which they were saved. */
-function assertCommitOrder(phone: SimulatedPhone, commitTimes: CommitTimes) {
-  const commitTimesByRecordKey = new Map<string, number>();
+function assertCommitOrder(phone: SimulatedPhone, commitRanks: CommitRanks) {
+  const commitRanksByRecordKey = new Map<string, number>();
   for (const attempt of phone.attempts) {
-    const commitTime = commitTimes.get(attempt);
-    if (commitTime === undefined) continue;
+    const commitRank = commitRanks.get(attempt);
+    if (commitRank === undefined) continue;
     for (const key of attempt.edit.writes.map(getRecordKey)) {
-      const previousCommitTime = commitTimesByRecordKey.get(key) ?? 0;
-      assert.ok(commitTime >= previousCommitTime, `Edit ${attempt.editId} committed out of order.`);
-      commitTimesByRecordKey.set(key, commitTime);
+      const previousCommitRank = commitRanksByRecordKey.get(key) ?? 0;
+      assert.ok(commitRank >= previousCommitRank, `Edit ${attempt.editId} committed out of order.`);
+      commitRanksByRecordKey.set(key, commitRank);
     }
   }
 }
@@ -105,10 +105,10 @@ function assertCommitOrder(phone: SimulatedPhone, commitTimes: CommitTimes) {
  * field holds its last write and that no record is duplicated. After a run against the emulator,
  * it also shows that the in-memory back end agrees with Firestore and the real rules.
  */
-function replayCommits(initialRecords: RecordLists, commitTimes: CommitTimes) {
+function replayCommits(initialRecords: RecordLists, commitRanks: CommitRanks) {
   const backend = new MemoryBackend();
   const { uid } = backend.seedTeacher(initialRecords);
-  for (const [{ editId, edit }] of [...commitTimes].sort((first, second) => first[1] - second[1])) {
+  for (const [{ editId, edit }] of [...commitRanks].sort((first, second) => first[1] - second[1])) {
     assert.ok(backend.commitEdit(uid, edit.writes, editId), `Edit ${editId} breaks a rule.`);
   }
   return buildStudio(backend.listRecords(uid));

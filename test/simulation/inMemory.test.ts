@@ -1,3 +1,6 @@
+import { createRandom } from '../../dev/demo/random';
+import { SETTLE_DELAY_MS } from '../../src/sync/collectionPuller';
+import { OVERLAP_MS } from '../../src/sync/cursor';
 import { MemoryBackend } from '../fakes/memoryBackend';
 import type { SimulationEnvironment } from './environment';
 import { buildInitialRecords, runHistory } from './runHistory';
@@ -7,8 +10,11 @@ const HISTORIES_PER_TEST = 100;
 
 jest.setTimeout(300_000);
 
-function createEnvironment(): SimulationEnvironment {
+function createEnvironment(seed: number): SimulationEnvironment {
+  const random = createRandom(HISTORY_COUNT + seed);
   const backend = new MemoryBackend();
+  backend.getCommitDelayMs = () =>
+    random.drawBoolean(0.2) ? random.drawInteger(1, OVERLAP_MS - 1) : 0;
   const account = backend.seedTeacher(buildInitialRecords());
   const yieldControl = () => new Promise<void>((resolve) => setImmediate(resolve));
   return {
@@ -18,10 +24,10 @@ function createEnvironment(): SimulationEnvironment {
       return { ...client, close: client.goOffline };
     },
     readRecords: async () => backend.listRecords(account.uid),
-    readCommitTime: async (editId) => backend.getCommitTime(account.uid, editId),
+    readCommitRank: async (editId) => backend.getReceipt(account.uid, editId)?.commitIndex ?? null,
     yieldControl,
     advanceTime() {
-      jest.advanceTimersByTime(2000);
+      jest.advanceTimersByTime(random.drawBoolean(0.1) ? SETTLE_DELAY_MS : 2000);
       return yieldControl();
     },
   };
@@ -31,7 +37,7 @@ async function runHistories(firstSeed: number, options?: { isQueuePersisted: boo
   const totals = { commitCount: 0, noticeCount: 0 };
   for (let seed = firstSeed; seed < firstSeed + HISTORIES_PER_TEST; seed += 1) {
     jest.clearAllTimers();
-    const { commitCount, noticeCount } = await runHistory(createEnvironment(), seed, options);
+    const { commitCount, noticeCount } = await runHistory(createEnvironment(seed), seed, options);
     totals.commitCount += commitCount;
     totals.noticeCount += noticeCount;
   }

@@ -1,4 +1,4 @@
-import type { DatabaseService } from '../../../src/services/backend';
+import type { DatabaseService, PulledRecord } from '../../../src/services/backend';
 import { ServiceError } from '../../../src/services/serviceError';
 import type { MemoryConnection } from './connection';
 
@@ -20,14 +20,17 @@ export function createMemoryDatabase(connection: MemoryConnection): DatabaseServ
       ),
 
     watchCollection(teacherId, collection, afterSyncedAt, observer) {
-      let lowerBound = afterSyncedAt;
+      // The server replaces an entry on each write.
+      const reportedEntries = new WeakSet<PulledRecord>();
       return connection.watchServer(
         () => isSignedInAs(teacherId),
         observer,
         (isFirstPoll) => {
-          const entries = server.listChanges(teacherId, collection, lowerBound);
+          const entries = server
+            .listChanges(teacherId, collection, afterSyncedAt)
+            .filter((entry) => !reportedEntries.has(entry));
           if (entries.length === 0 && !isFirstPoll) return;
-          lowerBound = entries.at(-1)?.syncedAt ?? lowerBound;
+          for (const entry of entries) reportedEntries.add(entry);
           // Firestore bills one read for an empty result.
           server.readCount += Math.max(entries.length, 1);
           observer.onValue(copyValue(entries));
@@ -44,7 +47,7 @@ export function createMemoryDatabase(connection: MemoryConnection): DatabaseServ
     async fetchCommitTime(teacherId, editId) {
       if (connection.requireUser().uid !== teacherId) throw new ServiceError('refused');
       server.readCount += 1;
-      return server.getCommitTime(teacherId, editId);
+      return server.getReceipt(teacherId, editId)?.syncedAt ?? null;
     },
 
     watchStudentChanges(teacherId, studentId, observer) {

@@ -22,14 +22,16 @@ export class MemoryServer {
   /** Billable document reads and writes by clients. A test may reset them. */
   readCount = 0;
   writeCount = 0;
+  /** Returns how long before its commit the next edit got its `syncedAt`. A test may replace it. */
+  getCommitDelayMs = () => 0;
   readonly passwordResetEmails: string[] = [];
   private readonly accountsByEmail = new Map<string, MemoryAccount>();
   private readonly profilesByUid = new Map<string, UserProfile>();
-  /** Each collection is in ascending order of `syncedAt`. */
+  /** Each collection is in commit order. */
   private readonly collections = new Map<string, Map<string, PulledRecord>>();
-  private readonly commitTimesByPath = new Map<string, number>();
+  private readonly receiptsByPath = new Map<string, { syncedAt: number; commitIndex: number }>();
   private readonly messagesByTeacherId = new Map<string, Map<string, Message>>();
-  private lastSyncedAt = 0;
+  private lastServerTime = 0;
   private accountCount = 0;
 
   constructor(readonly getTimestamp: () => number) {}
@@ -87,7 +89,7 @@ export class MemoryServer {
   setRecords(teacherId: string, recordLists: RecordLists) {
     for (const collection of COLLECTION_NAMES) {
       for (const record of recordLists[collection] ?? []) {
-        this.storeChanges(teacherId, [{ collection, record }]);
+        this.storeChanges(teacherId, [{ collection, record }], this.advanceServerTime());
       }
     }
     this.changes.emit();
@@ -95,7 +97,7 @@ export class MemoryServer {
 
   /** Commits an edit with its receipt, and returns false if the rules deny it. */
   commitEdit(teacherId: string, writes: readonly RecordWrite[], editId: string) {
-    if (this.getCommitTime(teacherId, editId) !== null) return false;
+    if (this.getReceipt(teacherId, editId)) return false;
     const changes = evaluateWrites(
       teacherId,
       writes,
@@ -103,14 +105,17 @@ export class MemoryServer {
       this.getTimestamp(),
     );
     if (!changes) return false;
-    this.commitTimesByPath.set(`${teacherId}/${editId}`, this.storeChanges(teacherId, changes));
+    const syncedAt = this.advanceServerTime() - this.getCommitDelayMs() * 1000;
+    this.storeChanges(teacherId, changes, syncedAt);
+    const commitIndex = this.receiptsByPath.size;
+    this.receiptsByPath.set(`${teacherId}/${editId}`, { syncedAt, commitIndex });
     this.writeCount += changes.length + 1;
     this.changes.emit();
     return true;
   }
 
-  getCommitTime(teacherId: string, editId: string) {
-    return this.commitTimesByPath.get(`${teacherId}/${editId}`) ?? null;
+  getReceipt(teacherId: string, editId: string) {
+    return this.receiptsByPath.get(`${teacherId}/${editId}`);
   }
 
   /** Lists a studio's messages, newest first. */
@@ -127,15 +132,18 @@ export class MemoryServer {
     this.changes.emit();
   }
 
-  private storeChanges(teacherId: string, changes: readonly RecordChange[]) {
-    const syncedAt = Math.max(this.getTimestamp() * 1000, this.lastSyncedAt + 1);
-    this.lastSyncedAt = syncedAt;
+  /** Returns epoch microseconds that increase with each call. */
+  private advanceServerTime() {
+    this.lastServerTime = Math.max(this.getTimestamp() * 1000, this.lastServerTime + 1);
+    return this.lastServerTime;
+  }
+
+  private storeChanges(teacherId: string, changes: readonly RecordChange[], syncedAt: number) {
     for (const { collection, record } of changes) {
       const entries = this.getCollection(teacherId, collection);
       entries.delete(record.id);
       entries.set(record.id, { record, syncedAt });
     }
-    return syncedAt;
   }
 
   private getCollection(teacherId: string, collection: CollectionName) {
