@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { matchColumns } from '../../domain/csv/import/columns';
+import { matchTableColumns } from '../../domain/csv/import/columns';
 import { detectFormats, resolveFormats } from '../../domain/csv/import/formats';
 import type { FormatAnswers } from '../../domain/csv/import/formats';
 import { importStudents } from '../../domain/csv/import/importCommands';
@@ -25,7 +25,7 @@ export function readValidTable(text: string) {
 
 export function detectTextFormats(text: string) {
   const table = readValidTable(text);
-  return detectFormats(table, matchColumns(table.titles));
+  return detectFormats(table, matchTableColumns(table));
 }
 
 /** Runs the import up to its preview. `problems` has the form "Row 2, Rate: message". */
@@ -34,7 +34,7 @@ export function previewText(text: string, options: PreviewOptions = {}) {
   const table = readValidTable(text);
   const formats = resolveFormats(detectTextFormats(text), answers);
   if (!formats) throw new Error('options.answers leaves a format question open.');
-  const drafts = readDrafts(table, matchColumns(table.titles), formats);
+  const drafts = readDrafts(table, matchTableColumns(table), formats);
   const preview = previewImport(drafts, studio.getStudio(), {
     defaults: { rate: null, lengthMin: null, instrument: null },
     billFrom: studio.today,
@@ -67,11 +67,11 @@ export function importText(
 }
 
 /** Builds a valid list of `studentCount` distinct students with one weekly lesson each. */
-export function buildRosterCsv(studentCount: number) {
+export function buildRosterCsv(studentCount: number, emailDomain = 'example.com') {
   const rows = Array.from(
     { length: studentCount },
     (_, index) =>
-      `Student ${index + 1},Piano,family${index + 1}@example.com,40,Tue ${13 + (index % 8)}:00,30`,
+      `Student ${index + 1},Piano,family${index + 1}@${emailDomain},40,Tue ${13 + (index % 8)}:00,30`,
   );
   return ['Name,Instrument,Email,Rate,Lesson,Length', ...rows].join('\n');
 }

@@ -1,4 +1,6 @@
 import { normalizeText } from '../../students/names';
+import { listColumnCells } from './table';
+import type { Table } from './table';
 
 /** What a column can hold, with the name that the teacher sees. */
 export const FIELD_LABELS = {
@@ -41,6 +43,7 @@ const REPEATABLE_FIELDS: readonly ImportField[] = [
   'lessonTime',
   'length',
   'location',
+  'parentName',
   'email',
   'phone',
 ];
@@ -84,18 +87,32 @@ const TITLE_MATCHERS = IMPORT_FIELDS.map((field) => ({
   pattern: new RegExp(`^(?:${TITLE_PATTERNS[field]})$`),
 }));
 const PARENT_PATTERN = new RegExp(`${PARENT}|family|billing`);
-const OTHER_PERIOD_PATTERN = /hour|\bhr?\b|month|\bmo\b|term|year/i;
+const OTHER_UNIT_PATTERN =
+  /\d|hour|\bhr?\b|month|\bmo\b|\bpcm\b|term|semester|quarter|year|annual|block|pack/i;
+/** A title such as "Contact", "Start" or "Lesson" has several meanings, which a value tells apart. */
+const VALUE_OVERRIDES: { titleField: ImportField; valuePattern: RegExp; field: ImportField }[] = [
+  { titleField: 'parentName', valuePattern: /^\S+@\S+$/, field: 'email' },
+  { titleField: 'parentName', valuePattern: /^[\d +().-]{6,}$/, field: 'phone' },
+  { titleField: 'startDate', valuePattern: /^\d\d?(?::\d\d| ?[ap]m$)/i, field: 'lessonTime' },
+  { titleField: 'lessonDay', valuePattern: /^\d+ ?min\w*$/i, field: 'length' },
+];
 const MAX_TITLE_LENGTH = 60;
 
 /** Guesses each column's field from its title. */
 export function matchColumns(titles: readonly string[]): ColumnMapping {
-  const matchedFields = new Set<ImportField>();
-  return titles.map((title) => {
-    const field = matchTitle(title);
-    if (!field || (matchedFields.has(field) && !REPEATABLE_FIELDS.includes(field))) return null;
-    matchedFields.add(field);
-    return field;
+  return dropRepeatedFields(titles.map(matchTitle));
+}
+
+/** Guesses each column's field from its title and its first value. */
+export function matchTableColumns(table: Table): ColumnMapping {
+  const fields = table.titles.map(matchTitle).map((field, columnIndex) => {
+    const [firstValue = ''] = listColumnCells(table, [columnIndex]);
+    const override = VALUE_OVERRIDES.find(
+      ({ titleField, valuePattern }) => titleField === field && valuePattern.test(firstValue),
+    );
+    return override?.field ?? field;
   });
+  return dropRepeatedFields(fields);
 }
 
 /** Gives `field` to the column at `columnIndex`, and takes a non-repeatable field from any other. */
@@ -127,13 +144,19 @@ export function isParentTitle(title: string): boolean {
   return PARENT_PATTERN.test(toTitleKey(title));
 }
 
+function dropRepeatedFields(fields: ColumnMapping): ColumnMapping {
+  return fields.map((field, index) =>
+    field && (REPEATABLE_FIELDS.includes(field) || fields.indexOf(field) === index) ? field : null,
+  );
+}
+
 function matchTitle(title: string): ImportField | null {
   if (title.length > MAX_TITLE_LENGTH) return null;
   // A remark in brackets is usually a unit: "Length (min)".
   const keys = [title, title.replace(/[([].*[)\]]/, '')].map(toTitleKey).filter(Boolean);
   const matcher = TITLE_MATCHERS.find(({ pattern }) => keys.some((key) => pattern.test(key)));
-  // "Rate (per hour)" and "Fee (monthly)" are not the price of one lesson.
-  if (matcher?.field === 'rate' && OTHER_PERIOD_PATTERN.test(title)) return null;
+  // "Rate (per hour)" and "Price (10 lessons)" are not the price of one lesson.
+  if (matcher?.field === 'rate' && OTHER_UNIT_PATTERN.test(title)) return null;
   return matcher?.field ?? null;
 }
 

@@ -4,7 +4,7 @@ import type { ColumnMapping, ImportField } from './columns';
 import { findAmbiguousNumber, inferGroupSeparator } from './parsers/amount';
 import type { GroupSeparator } from './parsers/amount';
 import { readDate, splitDateTime } from './parsers/date';
-import type { DateOrder } from './parsers/date';
+import type { DateOrder, DateReadings } from './parsers/date';
 import { parseLessonTokens } from './parsers/lessonTokens';
 import { detectClockStyle, isPeriodUncertain } from './parsers/time';
 import type { ClockStyle, ClockTime } from './parsers/time';
@@ -35,34 +35,33 @@ export interface FormatDetection {
   assumesAfternoon: boolean;
 }
 
-/** Decides each format from all the cells that use it. */
-export function detectFormats(table: Table, mapping: ColumnMapping): FormatDetection {
-  const columns = indexColumns(mapping);
+/** The values of a table whose reading depends on `Formats`. */
+interface FormattedValues {
+  dates: ({ text: string } & DateReadings)[];
+  amountTexts: string[];
+  times: ClockTime[];
+}
 
-  function listCells(...fields: ImportField[]): string[] {
-    return fields.flatMap((field) => listColumnCells(table, columns[field])).map(toValueText);
-  }
+/**
+ * Decides each format from all the cells of `sourceTable` that use it, and finds the open questions
+ * in `correctedTable`. A correction proves no format, so it never changes how other cells are read.
+ */
+export function detectFormats(
+  sourceTable: Table,
+  mapping: ColumnMapping,
+  correctedTable: Table = sourceTable,
+): FormatDetection {
+  const source = listFormattedValues(sourceTable, mapping);
+  const dateOrder = findUnanimousValue(source.dates.map(inferDateOrder));
+  const groupSeparator = findUnanimousValue(source.amountTexts.map(inferGroupSeparator));
+  const clockStyle = detectClockStyle(source.times);
 
-  const dates = listCells('startDate', 'nextLesson').map((text) => ({ text, ...readDate(text) }));
-  const dateOrder = findUnanimousValue<DateOrder>(
-    dates.map(({ dayFirst, monthFirst }) => {
-      if (dayFirst && !monthFirst) return 'dayFirst';
-      return monthFirst && !dayFirst ? 'monthFirst' : null;
-    }),
-  );
+  const { dates, amountTexts, times } =
+    correctedTable === sourceTable ? source : listFormattedValues(correctedTable, mapping);
   const ambiguousDate = dates.find((date): date is AmbiguousDate =>
     Boolean(date.dayFirst && date.monthFirst && date.dayFirst !== date.monthFirst),
   );
-
-  const amountCells = listCells('rate', 'openingBalance');
-  const groupSeparator = findUnanimousValue(amountCells.map(inferGroupSeparator));
-  const ambiguousNumber = amountCells.map(findAmbiguousNumber).find(Boolean);
-
-  const times = [
-    ...listCells('lessonDay', 'lessonTime'),
-    ...listCells('nextLesson').map((text) => splitDateTime(text).timeText),
-  ].flatMap(listClockTimes);
-  const clockStyle = detectClockStyle(times);
+  const ambiguousNumber = amountTexts.map(findAmbiguousNumber).find(Boolean);
 
   return {
     formats: {
@@ -82,6 +81,28 @@ export function resolveFormats(detection: FormatDetection, answers: FormatAnswer
   const dateOrder = ambiguousDate ? answers.dateOrder : formats.dateOrder;
   const groupSeparator = ambiguousNumber ? answers.groupSeparator : formats.groupSeparator;
   return dateOrder && groupSeparator ? { ...formats, dateOrder, groupSeparator } : null;
+}
+
+function listFormattedValues(table: Table, mapping: ColumnMapping): FormattedValues {
+  const columns = indexColumns(mapping);
+
+  function listCells(...fields: ImportField[]): string[] {
+    return fields.flatMap((field) => listColumnCells(table, columns[field])).map(toValueText);
+  }
+
+  return {
+    dates: listCells('startDate', 'nextLesson').map((text) => ({ text, ...readDate(text) })),
+    amountTexts: listCells('rate', 'openingBalance'),
+    times: [
+      ...listCells('lessonDay', 'lessonTime'),
+      ...listCells('nextLesson').map((text) => splitDateTime(text).timeText),
+    ].flatMap(listClockTimes),
+  };
+}
+
+function inferDateOrder({ dayFirst, monthFirst }: DateReadings): DateOrder | null {
+  if (dayFirst && !monthFirst) return 'dayFirst';
+  return monthFirst && !dayFirst ? 'monthFirst' : null;
 }
 
 /** Returns the non-null value that all of `values` agree on, or null if there is none. */

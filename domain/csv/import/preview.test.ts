@@ -46,6 +46,11 @@ describe('names', () => {
   });
 });
 
+it('takes the parent’s name from the first column that has one', () => {
+  const { students } = previewText('Name,Mother,Father\nAda,Ngozi,Obi\nSam,,Luis', { defaults });
+  expect(students.map(({ profile }) => profile.parentName)).toEqual(['Ngozi', 'Luis']);
+});
+
 describe('repeated students', () => {
   it('pairs numbered day and time columns', () => {
     const text = 'Name,Day 1,Time 1,Day 2,Time 2\nAda,Mon,4pm,Thu,5pm';

@@ -106,7 +106,8 @@ function readParentName(reader: RowReader, columns: ColumnIndexes): string | nul
   if (joinedName.length > MAX_LENGTH.name) {
     reader.addProblem(columns.parentLastName[0], 'The parent’s name is too long.');
   }
-  return reader.readText(columns.parentName[0], MAX_LENGTH.name) ?? (joinedName || null);
+  const nameIndex = columns.parentName.find((index) => reader.row.cells[index]);
+  return reader.readText(nameIndex, MAX_LENGTH.name) ?? (joinedName || null);
 }
 
 function readPhone(reader: RowReader, columns: ColumnIndexes): string | null {

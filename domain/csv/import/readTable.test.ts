@@ -37,6 +37,30 @@ describe('readTable', () => {
     expect(titles).toEqual(['Students', 'Column 2', 'Column 3']);
   });
 
+  it.each(['Total,75', 'Total owed,75', 'Monthly total,75', 'Total (2 students),75', 'TUESDAY,'])(
+    'skips the row “%s”',
+    (row) => {
+      expect(readValidTable(`Name,Owes\nAda,40\n${row}\nSam,35`).rows).toHaveLength(2);
+    },
+  );
+
+  it.each(['Sum Yee,40,', 'Wednesday,40,', 'Ada,40,total beginner'])(
+    'keeps the row “%s”',
+    (row) => {
+      expect(readValidTable(`Name,Owes,Notes\n${row}`).rows).toHaveLength(1);
+    },
+  );
+
+  it('keeps the quotes of a pasted cell that starts with one', () => {
+    const { rows } = readValidTable('Name\tNotes\n"Bobby" Reyes\t"Für Elise", then "Minuet"');
+    expect(rows[0]?.cells).toEqual(['"Bobby" Reyes', '"Für Elise", then "Minuet"']);
+  });
+
+  it('unescapes the quotes of a pasted cell with several lines', () => {
+    const { rows } = readValidTable('Name\tNotes\nAda\t"Scales\n""Minuet"" next"');
+    expect(rows[0]?.cells).toEqual(['Ada', 'Scales "Minuet" next']);
+  });
+
   it('accepts 2,000 rows', () => {
     expect(readValidTable(buildRosterCsv(2000)).rows).toHaveLength(2000);
   });

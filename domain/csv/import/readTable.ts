@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { ParseResult } from '../../result';
 import { unescapeText } from '../textEscape';
+import { WEEKDAY_NAMES } from '../weekdayNames';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './findHeader';
 import {
   MAX_BYTE_COUNT,
@@ -16,17 +17,24 @@ import type { Table, TableRow } from './table';
 const DELIMITERS = ['\t', ',', ';', '|'];
 /** A cell of only these characters is a blank, a rule or a code fence. */
 const FILLER_PATTERN = /^[\s\-–—_=*`]*$/;
-const TOTAL_LABEL_PATTERN = /^(?:grand |sub-?)?(?:totals?|sum):?$/i;
+const TOTAL_LABEL_PATTERN = /\b(?:sub)?totals?\b|^sum:?$/i;
+const DAY_HEADING_PATTERN = new RegExp(`^(?:${WEEKDAY_NAMES.join('|')})s?:?$`, 'i');
+/** Matches a tab-separated cell whose opening quote closes before its end: "Für Elise" next. */
+const LITERAL_QUOTE_CELL_PATTERN = /(^|\t)("[^"\t\n]+" *[^"\s][^\t\n]*)/gm;
 
 /** Reads CSV text or pasted spreadsheet cells. */
 export function readTable(sourceText: string): ParseResult<Table> {
   if (sourceText.length > MAX_BYTE_COUNT) return { isValid: false, message: TOO_LARGE_MESSAGE };
   // Papa Parse takes one kind of line end, and reads a quote after a space as text.
   const text = sourceText.replace(/\r\n?/g, '\n').replace(/([,;]) "(?!")/g, '$1"');
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: chooseDelimiter(text),
-    newline: '\n',
-  });
+  const delimiter = chooseDelimiter(text);
+  const { data, errors } = Papa.parse<string[]>(
+    delimiter === '\t' ? escapeLiteralQuotes(text) : text,
+    {
+      delimiter,
+      newline: '\n',
+    },
+  );
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     const message = `Row ${(quoteError.row ?? 0) + 1} has a stray quotation mark ("). Remove it and try again.`;
@@ -54,13 +62,23 @@ function chooseDelimiter(text: string): string {
   return hasGuessFailed ? (bestDelimiters[0] ?? '\t') : guess.meta.delimiter;
 }
 
+/** A spreadsheet copies quotes to the clipboard unescaped, unless their cell has several lines. */
+function escapeLiteralQuotes(text: string): string {
+  return text.replace(
+    LITERAL_QUOTE_CELL_PATTERN,
+    (_, prefix: string, cell: string) => `${prefix}"${cell.replaceAll('"', '""')}"`,
+  );
+}
+
 function createTable(rows: readonly TableRow[]): ParseResult<Table> {
   const headerIndex = findHeader(rows.map(({ cells }) => cells))?.rowIndex ?? -1;
   const headerCells = rows[headerIndex]?.cells;
   const headerText = headerCells?.join();
   const dataRows = rows
     .slice(headerIndex + 1)
-    .filter(({ cells }) => cells.join() !== headerText && !isTotalRow(cells));
+    .filter(
+      ({ cells }) => cells.join() !== headerText && !isTotalRow(cells) && !isDayHeading(cells),
+    );
   if (dataRows.length === 0) {
     const message = 'There are no students in this list. It needs one row for each student.';
     return { isValid: false, message };
@@ -86,8 +104,13 @@ function cleanCell(cell: string): string {
   return unescapeText(text.normalize('NFC'));
 }
 
-/** A total row has the label "Total" and otherwise no words. */
+/** A total row has a label such as "Total owed" and otherwise no words. */
 function isTotalRow(cells: readonly string[]): boolean {
-  const wordCells = cells.filter((cell) => cell !== '' && !/\d/.test(cell));
+  const wordCells = cells.filter((cell) => TOTAL_LABEL_PATTERN.test(cell) || /^\D+$/.test(cell));
   return wordCells.length === 1 && TOTAL_LABEL_PATTERN.test(wordCells[0] ?? '');
+}
+
+/** A timetable groups its students below rows that hold only a weekday. */
+function isDayHeading(cells: readonly string[]): boolean {
+  return cells.length > 1 && DAY_HEADING_PATTERN.test(cells.join(''));
 }

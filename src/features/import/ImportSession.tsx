@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { hasNameColumn, matchColumns } from '../../../domain/csv/import/columns';
+import { hasNameColumn, matchTableColumns } from '../../../domain/csv/import/columns';
 import { detectFormats, resolveFormats } from '../../../domain/csv/import/formats';
 import type { FormatAnswers } from '../../../domain/csv/import/formats';
 import { promoteFirstRow, replaceCell } from '../../../domain/csv/import/table';
@@ -29,7 +29,7 @@ export function ImportSession({
 }: ImportSessionProps): ReactElement {
   const confirm = useConfirm();
   const today = useToday();
-  const [sourceMapping] = useState(() => matchColumns(sourceTable.titles));
+  const [sourceMapping] = useState(() => matchTableColumns(sourceTable));
   const [initialChoices] = useState<ImportChoices>({
     defaults: { rate: null, lengthMin: null, instrument: null },
     billFrom: today,
@@ -46,7 +46,10 @@ export function ImportSession({
     () => (isFirstRowHeader ? promoteFirstRow(editedTable) : editedTable),
     [editedTable, isFirstRowHeader],
   );
-  const detection = useMemo(() => detectFormats(table, mapping), [table, mapping]);
+  const detection = useMemo(
+    () => detectFormats(sourceTable, mapping, table),
+    [sourceTable, mapping, table],
+  );
   const formats = useMemo(() => resolveFormats(detection, answers), [detection, answers]);
   const hasChanges =
     editedTable !== sourceTable || mapping !== sourceMapping || choices !== initialChoices;

@@ -93,6 +93,37 @@ it('corrects a cell from the problem that names it', async () => {
   await expectText('1 ready');
 });
 
+describe('correcting a cell', () => {
+  async function correctCell(cellLabel: string, text: string) {
+    await press(new RegExp(`^Fix ${cellLabel}:`));
+    await typeText(cellLabel, text);
+    await press('Save');
+    await expectText('2 ready');
+  }
+
+  it('keeps the other times without am or pm in the afternoon', async () => {
+    await previewFile(
+      'Name,Instrument,Rate,Length,Lesson\nAda,Harp,40,30,Tue 4:00\nSam,Oud,40,30,Fri',
+    );
+    await correctCell('Row 3, Lesson', 'Fri 4:30 pm');
+    await expectText(/Tue 4:00\sPM/);
+  });
+
+  it('keeps the chosen date order', async () => {
+    await previewFile(`${HEADER}\nAda\tViolin\t40\t03/04/2025\nSam\tHarp\t40\tlast fall`);
+    await press(/The month comes first/);
+    await correctCell('Row 3, Start date', '17/09/2024');
+    await expectText(/Violin · from Mar 4, 2025/);
+  });
+
+  it('keeps the chosen thousands separator', async () => {
+    await previewFile(`${HEADER}\nAda\tViolin\t1.200\t\nSam\tHarp\tforty\t`);
+    await press(/The point marks thousands/);
+    await correctCell('Row 3, Rate', '37.50');
+    await expectText('$1,200');
+  });
+});
+
 it('asks before leaving out a student with a problem', async () => {
   await previewFile(`${HEADER}\nAda\tViolin\tforty\t\nSam\tHarp\t40\t`);
   await press('Import 1 student');

@@ -52,8 +52,9 @@ function readUnambiguousDate(text: string): CalendarDate | null {
     const date = addDays(SERIAL_EPOCH, Number(text));
     return isCalendarDate(date) ? date : null;
   }
+  const yearFirstText = text.replace(/^(\d\d?)[./-](\d{4})$/, '$2-$1');
   const [, year, month = '1', day = '1'] =
-    /^(\d{4})(?:[./-](\d\d?)(?:[./-](\d\d?))?)?$/.exec(text) ?? [];
+    /^(\d{4})(?:[./-](\d\d?)(?:[./-](\d\d?))?)?$/.exec(yearFirstText) ?? [];
   return year ? createDate(year, month, day) : readNamedMonthDate(text);
 }
 
