@@ -1,10 +1,11 @@
-import { assertSucceeds } from '@firebase/rules-unit-testing';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   importStudents,
   summarizeImport,
   undoImport,
 } from '../../domain/csv/import/importCommands';
-import { previewText, readImportFixture } from '../builders/importPreview';
+import { getRemainingStudentCount } from '../../domain/studio/plan';
+import { buildRosterCsv, previewText, readImportFixture } from '../builders/importPreview';
 import { seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
 import { buildSampleStudio } from './sampleStudio';
 
@@ -20,4 +21,27 @@ test('accepts an import with archived students and opening balances, and its und
   studio.applyEdits(...edits);
   const undoEdits = undoImport(summarizeImport(studio.getStudio(), 'import'));
   await assertSucceeds(commitEdits(...edits, ...undoEdits));
+});
+
+describe('an import over the free limit', () => {
+  const studio = buildSampleStudio();
+  const remainingStudentCount = getRemainingStudentCount(studio.getStudio(), Date.now());
+
+  function buildImportEdits(activeStudentCount: number) {
+    const { today } = studio;
+    const { students } = previewText(buildRosterCsv(8), {
+      remainingStudentCount: activeStudentCount,
+    });
+    return importStudents(students, { importId: 'import', billFrom: today, today, createdAt: 0 });
+  }
+
+  test('is accepted when the excess students are archived', async () => {
+    const { commitEdits } = await seedTeacher(studio);
+    await assertSucceeds(commitEdits(...buildImportEdits(remainingStudentCount)));
+  });
+
+  test('is denied when one more student is active', async () => {
+    const { commitEdits } = await seedTeacher(studio);
+    await assertFails(commitEdits(...buildImportEdits(remainingStudentCount + 1)));
+  });
 });

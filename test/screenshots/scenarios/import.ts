@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { chooseFile, openImport } from '../../browser/harness/importSteps';
 import { buildRosterCsv, readImportFixture } from '../../builders/importPreview';
 import type { Scenario } from '../scenario';
 
@@ -12,20 +13,6 @@ const UNTIDY_LIST = [
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
-}
-
-async function openImport(page: Page) {
-  await page.getByRole('tab', { name: 'Students' }).click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Import students').click();
-  await page.getByText('Bring your spreadsheet').waitFor();
-}
-
-async function chooseFile(page: Page, content: string, encoding: BufferEncoding = 'utf8') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a CSV file').click();
-  const buffer = Buffer.from(content, encoding);
-  await (await fileChooser).setFiles({ name: 'students.csv', mimeType: 'text/csv', buffer });
 }
 
 export const scenarios: Scenario[] = [

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import type { Browser, Page } from 'playwright-core';
+import {
+  addMonths,
+  countDaysBetween,
+  getMonth,
+  getMonthEnd,
+  getMonthStart,
+  getNextWeekday,
+} from '../../domain/dates/calendar';
+import type { Month } from '../../domain/dates/calendar';
+import { buildRosterCsv } from '../builders/importPreview';
+import { closeAdmin } from '../emulator/admin';
+import { listInboxMessages, readAttachedPdfs } from '../emulator/inbox';
+import { launchChromium } from './harness/chromium';
+import { chooseFile, openImport } from './harness/importSteps';
+import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
+import { createLogin } from './harness/seedAccounts';
+import { pressButton } from './harness/settings';
+
+const SEND_TIMEOUT_MS = 180_000;
+const STUDENT_COUNT = 40;
+const STUDIO_NAME = 'Elm Street Piano';
+/** Each student of `buildRosterCsv` has one lesson at this rate every Tuesday. */
+const RATE_DOLLARS = 40;
+
+jest.setTimeout(LOAD_TIMEOUT_MS + SEND_TIMEOUT_MS);
+
+let browser: Browser;
+
+function countTuesdays(month: Month) {
+  const firstTuesday = getNextWeekday(getMonthStart(month), 2);
+  return Math.floor(countDaysBetween(firstTuesday, getMonthEnd(month)) / 7) + 1;
+}
+
+async function signUp(page: Page) {
+  const { email, password } = createLogin('teacher');
+  await pressButton(page, 'Start a studio');
+  await page.getByRole('textbox', { name: 'Studio name' }).fill(STUDIO_NAME);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await pressButton(page, 'Create studio');
+}
+
+async function upgradeFromPreview(page: Page) {
+  const limitNotice = page.getByText('35 students will come in as archived');
+  await limitNotice.waitFor();
+  await pressButton(page, 'Upgrade');
+  await pressButton(page, 'Get Pro');
+  await page
+    .getByText(/^Active until/)
+    .last()
+    .waitFor();
+  await pressButton(page, 'Back');
+  await limitNotice.waitFor({ state: 'detached' });
+}
+
+/** The current month may have no Tuesday left, whereas the next one always has lessons. */
+async function sendNextMonthInvoices(page: Page) {
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await pressButton(page, /^Invoices/);
+  await page.getByRole('button', { name: 'Invoice settings' }).waitFor();
+  await pressButton(page, 'Next month');
+  await pressButton(page, `Send ${STUDENT_COUNT} invoices`);
+  await pressButton(page, 'Send now');
+  await page.getByText(`${STUDENT_COUNT} invoices sent`).waitFor({ timeout: SEND_TIMEOUT_MS });
+}
+
+async function listReceivedInvoices(recipient: string) {
+  const messages = await listInboxMessages(recipient);
+  return Promise.all(
+    messages.map(async (message) => ({ ...message, pdfs: await readAttachedPdfs(message) })),
+  );
+}
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+afterAll(() => Promise.all([browser.close(), closeAdmin()]));
+
+it('takes a new teacher from sign-up through an upgrade and a 40-row import to sent invoices', async () => {
+  const emailDomain = `${randomUUID()}.example.com`;
+  const { page, today, consoleProblems } = await openPhone(browser, {
+    studio: 'empty',
+    session: 'signedOut',
+  });
+
+  await signUp(page);
+  await openImport(page);
+  await chooseFile(page, buildRosterCsv(STUDENT_COUNT, emailDomain));
+  await upgradeFromPreview(page);
+  await pressButton(page, `Import ${STUDENT_COUNT} students`);
+  await pressButton(page, 'See your students');
+  await page.getByText(`Active · ${STUDENT_COUNT}`).waitFor();
+  await sendNextMonthInvoices(page);
+
+  const expectedTotal = countTuesdays(addMonths(getMonth(today), 1)) * RATE_DOLLARS;
+  for (let studentNumber = 1; studentNumber <= STUDENT_COUNT; studentNumber += 1) {
+    expect(await listReceivedInvoices(`family${studentNumber}@${emailDomain}`)).toMatchObject([
+      {
+        senderName: expect.stringContaining(STUDIO_NAME),
+        subject: expect.stringContaining(`Invoice for Student ${studentNumber},`),
+        pdfs: [expect.arrayContaining([`Total $${expectedTotal}.00`])],
+      },
+    ]);
+  }
+  expect(consoleProblems).toEqual([]);
+});
