@@ -2,14 +2,13 @@ import { getLater } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { cancelOccurrence } from '../edits/lessonCommands';
 import type { Formatters } from '../formatters';
-import { getInvoiceStatus } from '../invoices/status';
 import { sumBy } from '../lists';
 import type { Amount } from '../money/amount';
 import type { CancelOutcome } from '../records/occurrence';
 import type { Lesson } from '../schedule/lessons';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
-import { listMonthEffects } from './effects';
+import { causesReissue, listMonthEffects } from './effects';
 import { formatMonthEffects } from './effectsText';
 import { getLedger, getLedgerMonth } from './ledger';
 
@@ -42,11 +41,7 @@ export function describeCancellation(
     sentences.push('No credit.');
   }
 
-  const needsReissue = [lesson.billMonth, ...effects.map(({ month }) => month)].some(
-    (month) =>
-      getInvoiceStatus(getLedgerMonth(editedRecords, month, ledgerDate)) === 'needsReissue',
-  );
-  if (needsReissue) sentences.push('Invoice needs a reissue.');
+  if (causesReissue(records, edits, ledgerDate)) sentences.push('Invoice needs a reissue.');
   return sentences;
 }
 

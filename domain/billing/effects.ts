@@ -1,5 +1,6 @@
 import type { CalendarDate, Month } from '../dates/calendar';
 import type { Edit } from '../edits/edit';
+import { areChargesEqual, buildInvoiceCharges, getInvoiceStatus } from '../invoices/status';
 import type { Amount } from '../money/amount';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
@@ -30,4 +31,21 @@ export function listMonthEffects(
       totalAfter: getLedgerMonth(editedRecords, month, today).totalAmount,
     }))
     .filter(({ totalBefore, totalAfter }) => totalBefore !== totalAfter);
+}
+
+/** Returns whether `edits` change a sent invoice, in its total or only its lines, so that it needs reissue. */
+export function causesReissue(
+  records: StudentRecords,
+  edits: readonly Edit[],
+  today: CalendarDate,
+): boolean {
+  const editedRecords = previewEdits(records, edits);
+  return records.invoices.some(({ billMonth }) => {
+    const before = getLedgerMonth(records, billMonth, today);
+    const after = getLedgerMonth(editedRecords, billMonth, today);
+    return (
+      getInvoiceStatus(after) === 'needsReissue' &&
+      !areChargesEqual(buildInvoiceCharges(before), buildInvoiceCharges(after))
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import { addMonths, getLater, getMonth } from '../dates/calendar';
+import { addMonths, getLater, getMonth, getMonthEnd, getMonthStart } from '../dates/calendar';
 import type { CalendarDate, Month } from '../dates/calendar';
 import { compareStrings, groupBy, sumBy } from '../lists';
 import { memoizeByObject } from '../memoize';
@@ -73,6 +73,15 @@ export function getMonthLimits(today: CalendarDate): { firstMonth: Month; lastMo
     firstMonth: addMonths(currentMonth, -MONTH_LIMIT),
     lastMonth: addMonths(currentMonth, MONTH_LIMIT),
   };
+}
+
+/** Returns the first and last date that the calendar reaches. A lesson outside them cannot be opened. */
+export function getDateLimits(today: CalendarDate): {
+  minDate: CalendarDate;
+  maxDate: CalendarDate;
+} {
+  const { firstMonth, lastMonth } = getMonthLimits(today);
+  return { minDate: getMonthStart(firstMonth), maxDate: getMonthEnd(lastMonth) };
 }
 
 const getLedgerAsOfMonth = memoizeByObject(

@@ -62,6 +62,11 @@ export function getWeekday(date: CalendarDate): Weekday {
   return (((((toDayNumber(date) + 3) % 7) + 7) % 7) + 1) as Weekday;
 }
 
+/** Lists the seven weekdays in order, starting with `firstWeekday`. */
+export function listWeekdays(firstWeekday: Weekday): Weekday[] {
+  return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+}
+
 /** Returns the latest `firstWeekday` on or before `date`. The default gives the ISO week. */
 export function getWeekStart(date: CalendarDate, firstWeekday: Weekday = 1): CalendarDate {
   return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));

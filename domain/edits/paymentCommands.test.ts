@@ -43,3 +43,29 @@ test('deleting a payment deletes its refunds', () => {
   studio.applyEdits(deletePayment(studio.getRecords(), payment));
   expect(studio.getRecords().payments).toEqual([]);
 });
+
+describe('after another phone lowered the payment and changed its month', () => {
+  beforeEach(() => {
+    const details = { ...DETAILS, amount: 5000, billMonth: '2027-02' };
+    studio.applyEdits(updatePayment(studio.getRecords(), payment, details));
+  });
+
+  test('a new note leaves the refund in the new month', () => {
+    const details = { ...DETAILS, billMonth: '2027-03', note: 'Cheque 12' };
+    studio.applyEdits(updatePayment(studio.getRecords(), payment, details));
+    expect(studio.getLedgerMonth('2027-03').payments).toEqual([]);
+  });
+
+  test('a new refund takes the new month', () => {
+    studio.applyEdits(
+      refundPayment('second', studio.getRecords(), payment, { ...DETAILS, amount: 1000 }),
+    );
+    expect(studio.getLedgerMonth('2027-03').payments).toEqual([]);
+  });
+
+  test('a new refund is limited by the new amount', () => {
+    expect(() =>
+      refundPayment('second', studio.getRecords(), payment, { ...DETAILS, amount: 2001 }),
+    ).toThrow('can’t be more');
+  });
+});

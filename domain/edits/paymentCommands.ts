@@ -21,19 +21,20 @@ export function recordPayment(
   ]);
 }
 
-/** Edits a payment. Its refunds follow it to another month. */
+/** Writes the `details` that differ from `payment`, as the form opened it. Refunds follow its month. */
 export function updatePayment(
   records: StudentRecords,
   payment: Payment,
   details: PaymentDetails,
 ): Edit {
   assertPositiveAmount(details.amount);
-  if (details.amount < payment.amount - getRefundableAmount(records, payment)) {
+  const fields = pickChangedFields<PaymentDetails>(payment, details);
+  const { amount, billMonth } = { ...getCurrentPayment(records, payment), ...fields };
+  if (amount < sumRefunds(records, payment)) {
     throw new CommandError('The payment can’t be less than what you already refunded.');
   }
-  const { billMonth } = details;
   return createEdit(`Edit ${getFullName(records.student)}’s payment`, [
-    createPaymentWrite(payment, pickChangedFields<PaymentDetails>(payment, details)),
+    createPaymentWrite(payment, fields),
     ...listRefunds(records, payment).map((refund) =>
       createPaymentWrite(refund, pickChangedFields(refund, { billMonth })),
     ),
@@ -57,10 +58,11 @@ export function refundPayment(
   details: Omit<PaymentDetails, 'billMonth'>,
 ): Edit {
   assertPositiveAmount(details.amount);
-  if (details.amount > getRefundableAmount(records, payment)) {
+  const currentPayment = getCurrentPayment(records, payment);
+  if (details.amount > getRefundableAmount(records, currentPayment)) {
     throw new CommandError('A refund can’t be more than what is left of the payment.');
   }
-  const { studentId, billMonth } = payment;
+  const { studentId, billMonth } = currentPayment;
   return createEdit(`Refund ${getFullName(records.student)}’s payment`, [
     {
       collection: 'payments',
@@ -81,7 +83,17 @@ export function listRefunds({ payments }: StudentRecords, payment: Payment): Pay
 }
 
 export function getRefundableAmount(records: StudentRecords, payment: Payment): Amount {
-  return Math.max(payment.amount + sumBy(listRefunds(records, payment), ({ amount }) => amount), 0);
+  return Math.max(payment.amount - sumRefunds(records, payment), 0);
+}
+
+/** Returns the refunded part of `payment` as a positive amount. */
+function sumRefunds(records: StudentRecords, payment: Payment): Amount {
+  return sumBy(listRefunds(records, payment), ({ amount }) => -amount);
+}
+
+/** Another phone may have edited `payment` since a form read it. */
+function getCurrentPayment({ payments }: StudentRecords, payment: Payment): Payment {
+  return payments.find(({ id }) => id === payment.id) ?? payment;
 }
 
 function createPaymentWrite({ id }: Payment, fields: Partial<Payment>): RecordWrite {

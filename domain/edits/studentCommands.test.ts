@@ -1,8 +1,10 @@
 import { buildNewStudent, TestStudio, TUESDAY_SLOT } from '../../test/builders/testStudio';
 import { listDayLessons } from '../schedule/lessons';
 import { archiveStudent, listLastSlotPatterns, unarchiveStudent } from './archiveCommands';
-import { addExtraLesson, cancelOccurrence } from './lessonCommands';
+import { addExtraLesson, cancelOccurrence, markAttendance } from './lessonCommands';
 import { addStudent, getDefaultBillFrom, updateStudent } from './studentCommands';
+
+const NOW = { date: '2027-03-10', time: '12:00' };
 
 function listLessonDays(studio, month) {
   return studio
@@ -65,6 +67,43 @@ test('correcting a start date to an earlier day adds the lessons between', () =>
     ),
   );
   expect(listLessonDays(studio, '2027-03')).toEqual([16, 23, 30]);
+});
+
+test.each([
+  ['later', '2027-03-25', [25]],
+  ['earlier', '2027-03-18', [18, 25]],
+])('a new weekday yields a lesson on the new, %s start date', (_title, startDate, expectedDays) => {
+  const studio = new TestStudio().addStudent({ billFrom: '2027-03-23' });
+  const slots = [{ id: 'mia-0', pattern: { ...TUESDAY_SLOT, weekday: 4 }, fromWeek: '2027-03-15' }];
+  studio.applyEdits(updateStudent(studio.getRecords(), { profile: { startDate }, slots }, NOW));
+  expect(listLessonDays(studio, '2027-03')).toEqual(expectedDays);
+});
+
+test('a later start date leaves an attended lesson on its original weekday', () => {
+  const studio = new TestStudio().addStudent();
+  studio.applyEdits(markAttendance(studio.getLesson('2027-03-02'), 'attended'));
+  const slots = [{ id: 'mia-0', pattern: { ...TUESDAY_SLOT, weekday: 4 }, fromWeek: '2027-03-15' }];
+  const profile = { startDate: '2027-03-22' };
+  studio.applyEdits(updateStudent(studio.getRecords(), { profile, slots }, NOW));
+  expect(listLessonDays(studio, '2027-03')).toEqual([2, 25]);
+});
+
+test('an earlier start date bills nothing for a student who was archived before any lesson', () => {
+  const studio = new TestStudio().addStudent({ billFrom: '2027-03-10', status: 'archived' });
+  const profile = { startDate: '2021-09-01' };
+  studio.applyEdits(updateStudent(studio.getRecords(), { profile }, NOW));
+  expect(listLessonDays(studio, '2027-03')).toEqual([]);
+});
+
+test('replacing the latest rate change postpones it', () => {
+  const studio = new TestStudio().addStudent();
+  const rate = { ratePerLesson: 4500, fromDate: '2027-04-01' };
+  studio.applyEdits(updateStudent(studio.getRecords(), { rate }, NOW));
+  const postponedRate = { ...rate, fromDate: '2027-05-01', replacesLatest: true };
+  studio.applyEdits(updateStudent(studio.getRecords(), { rate: postponedRate }, NOW));
+  expect(['2027-04-27', '2027-05-04'].map((date) => studio.getLesson(date).fee)).toEqual([
+    4000, 4500,
+  ]);
 });
 
 test('archiving keeps a rollover whose credit was used', () => {

@@ -1,4 +1,12 @@
-import { addDays, getEarlier, getLater, getMonth, getMonthStart } from '../dates/calendar';
+import {
+  addDays,
+  getEarlier,
+  getLater,
+  getMonth,
+  getMonthStart,
+  getWeekStart,
+  MIN_DATE,
+} from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { isAfterNow } from '../dates/time';
 import type { LocalDateTime } from '../dates/time';
@@ -6,10 +14,12 @@ import type { Amount } from '../money/amount';
 import type { Slot, SlotPattern } from '../records/slot';
 import type { StudentProfile } from '../records/student';
 import { expandOccurrences } from '../schedule/expand';
-import { reviseRate } from '../schedule/rates';
+import { hasAttendance } from '../schedule/occurrence';
+import { revertLatestRate, reviseRate } from '../schedule/rates';
 import { isSamePattern, listOpenSlots, pickSlotPattern, reviseSlot } from '../schedule/slots';
 import { getFullName } from '../students/names';
 import type { StudentRecords } from '../studio/studio';
+import { previewEdits } from '../studio/studioIndex';
 import { createEdit, pickChangedFields } from './edit';
 import type { Edit, RecordWrite } from './edit';
 
@@ -39,8 +49,13 @@ export interface SlotChange {
 export interface StudentChanges {
   /** Only the fields that differ from the student are written. */
   profile?: Partial<StudentProfile>;
-  /** A null `fromDate` corrects the rate from the start. */
-  rate?: { ratePerLesson: Amount; fromDate: CalendarDate | null };
+  rate?: {
+    ratePerLesson: Amount;
+    /** Null corrects the rate from the start. */
+    fromDate: CalendarDate | null;
+    /** Replaces the latest rate change instead of following it. */
+    replacesLatest?: boolean;
+  };
   slots?: readonly SlotChange[];
   removedSlotIds?: readonly string[];
 }
@@ -82,17 +97,20 @@ export function updateStudent(
 ): Edit {
   const { student } = records;
   const { profile = {}, rate, slots = [], removedSlotIds = [] } = changes;
+  const baseRates = rate?.replacesLatest ? revertLatestRate(student) : student;
   const fields = {
     ...pickChangedFields<StudentProfile>(student, profile),
-    ...(rate && reviseRate(student, rate.ratePerLesson, rate.fromDate)),
+    ...(rate && reviseRate(baseRates, rate.ratePerLesson, rate.fromDate)),
   };
   const removedSlots = listOpenSlots(records).filter(({ id }) => removedSlotIds.includes(id));
-  return createEdit(`Edit ${getFullName(student)}`, [
+  const edit = createEdit(`Edit ${getFullName(student)}`, [
     { collection: 'students', id: student.id, fields },
     ...(fields.startDate ? listEarlierStartWrites(records, fields.startDate, now.date) : []),
     ...slots.map((change) => createSlotChangeWrite(records, change, now.date)),
     ...removedSlots.map((slot) => createSlotEndWrite(slot, getRemovalDate(records, slot, now))),
   ]);
+  if (fields.startDate) edit.writes.push(...listFirstPatternWrites(previewEdits(records, [edit])));
+  return edit;
 }
 
 export function createSlotWrite(
@@ -142,14 +160,33 @@ function getRemovalDate(records: StudentRecords, slot: Slot, now: LocalDateTime)
   return hasLessonAhead ? addDays(now.date, -1) : now.date;
 }
 
-/** Slots that began on a mistyped start date follow its correction, as far back as this month's first day. */
+/** Open slots that began on a mistyped start date follow its correction, as far back as this month's first day. */
 function listEarlierStartWrites(
-  { student, slots }: StudentRecords,
+  records: StudentRecords,
   startDate: CalendarDate,
   today: CalendarDate,
 ): RecordWrite[] {
+  const { student } = records;
   const validFrom = getEarlier(getDefaultBillFrom(startDate, today), student.startDate);
-  return slots
+  return listOpenSlots(records)
     .filter((slot) => slot.validFrom === student.startDate && validFrom < slot.validFrom)
     .map(({ id }) => ({ collection: 'slots', id, fields: { validFrom } }));
+}
+
+/**
+ * Drops the revisions that ended before the week of the start date, so that the weekday in force
+ * in that week decides the first lesson. A slot with earlier attendance still needs them.
+ */
+function listFirstPatternWrites(records: StudentRecords): RecordWrite[] {
+  const { startDate } = records.student;
+  const startWeek = getWeekStart(startDate);
+  const earlierLessons = expandOccurrences(records, { from: MIN_DATE, to: addDays(startWeek, -1) });
+  return listOpenSlots(records).flatMap(({ id, validFrom, revisions }): RecordWrite[] => {
+    const keptRevisions = revisions.filter(({ beforeWeek }) => beforeWeek > startWeek);
+    const isUnaffected =
+      validFrom > startDate ||
+      keptRevisions.length === revisions.length ||
+      earlierLessons.some((lesson) => lesson.slotId === id && hasAttendance(lesson));
+    return isUnaffected ? [] : [{ collection: 'slots', id, fields: { revisions: keptRevisions } }];
+  });
 }

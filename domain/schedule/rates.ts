@@ -24,3 +24,9 @@ export function reviseRate(
     rateHistory: [...earlierEntries, { beforeDate: fromDate, ratePerLesson: precedingRate }],
   };
 }
+
+/** Returns `rates` as they were before their latest change. */
+export function revertLatestRate(rates: Rates): Rates {
+  const { ratePerLesson } = rates.rateHistory.at(-1) ?? rates;
+  return { ratePerLesson, rateHistory: rates.rateHistory.slice(0, -1) };
+}

@@ -3,7 +3,7 @@ import type { LocalDateTime } from '../dates/time';
 import { archiveStudent } from '../edits/archiveCommands';
 import { updateStudent } from '../edits/studentCommands';
 import { CommandError } from '../result';
-import { previewFirstBill, updateStudentFromEntry } from './studentEntry';
+import { previewChangeDate, previewFirstBill, updateStudentFromEntry } from './studentEntry';
 import type { SlotEntry, TuitionEntry } from './studentEntry';
 
 const NOW: LocalDateTime = { date: '2027-03-16', time: '15:52' };
@@ -14,6 +14,7 @@ const ENTRY: TuitionEntry = {
   billFrom: '2027-03-01',
   rateScope: 'fromDate',
   rateFromDate: '2027-04-01',
+  replacesLatestRate: false,
   slots: [SLOT],
 };
 
@@ -36,6 +37,15 @@ describe('previewFirstBill', () => {
 
   it('gives null without a weekly lesson', () => {
     expect(previewFirstBill({ ...ENTRY, slots: [] }, NOW.date)).toBeNull();
+  });
+});
+
+describe('previewChangeDate', () => {
+  it('waits for the first week of a student who starts later', () => {
+    const records = new TestStudio().addStudent({ billFrom: '2027-04-06' }).getRecords();
+    const pattern = { ...TUESDAY_SLOT, weekday: 4 as const };
+    const change = { id: 'mia-0', pattern, fromWeek: '2027-03-15' as const };
+    expect(previewChangeDate(records, '2027-04-06', change, NOW)).toBe('2027-04-08');
   });
 });
 

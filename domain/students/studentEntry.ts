@@ -12,12 +12,14 @@ import type { StudentProfile } from '../records/student';
 import { CommandError } from '../result';
 import {
   getDefaultChangeWeek,
+  getFirstWeek,
+  getPatternDate,
   isSamePattern,
   listOpenSlots,
   pickSlotPattern,
 } from '../schedule/slots';
 import type { StudentRecords } from '../studio/studio';
-import { StudioIndex } from '../studio/studioIndex';
+import { previewEdits, StudioIndex } from '../studio/studioIndex';
 
 export interface SlotEntry extends SlotPattern {
   slotId: string;
@@ -34,6 +36,8 @@ export interface TuitionEntry {
   /** `rateScope` and `rateFromDate` apply to a changed rate. */
   rateScope: 'fromDate' | 'fromStart';
   rateFromDate: CalendarDate;
+  /** Whether the rate fields replace the latest rate change, which lets its date be corrected. */
+  replacesLatestRate: boolean;
   slots: SlotEntry[];
 }
 
@@ -75,7 +79,15 @@ export function toNewStudent(
   identity: Pick<NewStudent, 'id' | 'createdAt'>,
   today: CalendarDate,
 ): NewStudent {
-  const { ratePerLesson, slots, billFrom, rateScope, rateFromDate, ...profile } = entry;
+  const {
+    ratePerLesson,
+    slots,
+    billFrom,
+    rateScope,
+    rateFromDate,
+    replacesLatestRate,
+    ...profile
+  } = entry;
   return { ...identity, profile, ratePerLesson, slots, billFrom: getBillFrom(entry, today) };
 }
 
@@ -97,6 +109,19 @@ export function previewFirstBill(entry: TuitionEntry, today: CalendarDate): Firs
   return { month, lessonCount: occurrences.length, totalAmount, balance };
 }
 
+/** Returns the date of the first lesson under `change`, which cannot precede the slot's first week. */
+export function previewChangeDate(
+  records: StudentRecords,
+  startDate: CalendarDate,
+  change: SlotChange,
+  now: LocalDateTime,
+): CalendarDate {
+  const edit = updateStudent(records, { profile: { startDate }, slots: [change] }, now);
+  const slot = previewEdits(records, [edit]).slots.find(({ id }) => id === change.id);
+  const firstWeek = slot ? getFirstWeek(slot, startDate) : change.fromWeek;
+  return getPatternDate(change.pattern, getLater(change.fromWeek, firstWeek));
+}
+
 /**
  * Applies to `currentRecords` only the values in which `entry` differs from `initialRecords`, the
  * records that the form opened with. Another phone's edits to the other values therefore survive.
@@ -107,12 +132,23 @@ export function updateStudentFromEntry(
   entry: TuitionEntry & Partial<StudentProfile>,
   now: LocalDateTime,
 ): Edit {
-  const { ratePerLesson, slots, billFrom, rateScope, rateFromDate, ...profile } = entry;
-  const isRateChanged = ratePerLesson !== initialRecords.student.ratePerLesson;
+  const {
+    ratePerLesson,
+    slots,
+    billFrom,
+    rateScope,
+    rateFromDate,
+    replacesLatestRate,
+    ...profile
+  } = entry;
+  const isRateChanged =
+    replacesLatestRate || ratePerLesson !== initialRecords.student.ratePerLesson;
   const fromDate = rateScope === 'fromDate' ? rateFromDate : null;
   const changes = {
     profile: pickChangedFields<StudentProfile>(initialRecords.student, profile),
-    rate: isRateChanged ? { ratePerLesson, fromDate } : undefined,
+    rate: isRateChanged
+      ? { ratePerLesson, fromDate, replacesLatest: replacesLatestRate }
+      : undefined,
     slots: slots.flatMap((slot) => toSlotChange(initialRecords, currentRecords, slot, now) ?? []),
     removedSlotIds: listOpenSlots(initialRecords)
       .map(({ id }) => id)

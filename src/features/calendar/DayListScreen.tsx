@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getMonthLimits } from '../../../domain/billing/ledger';
-import { addDays, getMonth, getMonthEnd, getMonthStart } from '../../../domain/dates/calendar';
+import { getDateLimits } from '../../../domain/billing/ledger';
+import { addDays, getMonth } from '../../../domain/dates/calendar';
 import { listDayLessons } from '../../../domain/schedule/lessons';
 import { EmptyState, ListCard, SectionTitle, StackScreen, Stepper } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,7 +18,7 @@ export function DayListScreen({ navigation, route }: ScreenProps<'DayList'>): Re
   const { formatDayHeading, formatMonth } = useFormatters();
   const lessons = listDayLessons(useStudio(), date);
   const showAddMenu = useAddMenu(date);
-  const { firstMonth, lastMonth } = getMonthLimits(today);
+  const { minDate, maxDate } = getDateLimits(today);
 
   return (
     <StackScreen
@@ -29,8 +29,8 @@ export function DayListScreen({ navigation, route }: ScreenProps<'DayList'>): Re
       <Stepper
         title={formatDayHeading(date)}
         unit="day"
-        hasPrevious={date > getMonthStart(firstMonth)}
-        hasNext={date < getMonthEnd(lastMonth)}
+        hasPrevious={date > minDate}
+        hasNext={date < maxDate}
         onStep={(stepCount) => navigation.setParams({ date: addDays(date, stepCount) })}
       />
       {lessons.length > 0 ? (

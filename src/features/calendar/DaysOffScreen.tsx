@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { getMonthLimits } from '../../../domain/billing/ledger';
-import { getMonthEnd, getMonthStart } from '../../../domain/dates/calendar';
+import { getDateLimits } from '../../../domain/billing/ledger';
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import {
   findDaysOffRangeError,
@@ -59,7 +58,7 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
     [scope, studentId, from, to],
   );
   const lessonCount = daysOff && groupDaysOffLessons(studio, daysOff).scheduled.length;
-  const { firstMonth, lastMonth } = getMonthLimits(today);
+  const { minDate, maxDate } = getDateLimits(today);
 
   function setDate(name: 'from' | 'to', value: CalendarDate): void {
     setValue(name, value, { shouldDirty: true });
@@ -102,15 +101,15 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
           <DateField
             label="First day"
             value={from}
-            minDate={getMonthStart(firstMonth)}
-            maxDate={getMonthEnd(lastMonth)}
+            minDate={minDate}
+            maxDate={maxDate}
             onChange={(value) => setDate('from', value)}
           />
           <DateField
             label="Last day"
             value={to}
             minDate={from}
-            maxDate={getMonthEnd(lastMonth)}
+            maxDate={maxDate}
             error={findDaysOffRangeError({ from, to })}
             onChange={(value) => setDate('to', value)}
           />

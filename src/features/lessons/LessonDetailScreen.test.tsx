@@ -100,6 +100,12 @@ describe('moving', () => {
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 
+  it('offers no date beyond the calendar’s last month', async () => {
+    const app = await renderDetail();
+    await press('Move');
+    await expect(app.pickDate('Date', '2028-04-01')).rejects.toThrow('maxDate 2028-03-31');
+  });
+
   it('moves back to the regular time', async () => {
     const studio = new TestStudio().addStudent();
     const lesson = studio.getLesson('2027-03-16');

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { archiveStudent } from '../../../domain/edits/archiveCommands';
-import { openRoute, press, selectOption, typeText } from '../../../test/app/drivers';
+import { openRoute, openTab, press, selectOption, typeText } from '../../../test/app/drivers';
 import {
   chooseStudent,
   expectLabel,
   expectText,
   renderPayments,
 } from '../../../test/app/paymentDrivers';
+import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 import { SAVE_FAILURE_MESSAGE } from '../../components/useSaveEdits';
 
@@ -59,6 +60,29 @@ describe('recording a payment', () => {
     await press('Save');
 
     await expectLabel('Expected, $160, 4 lessons · $160 already received');
+  });
+
+  it('shows the chosen month in Payments after saving from a student card', async () => {
+    await renderApp({ studio: new TestStudio().addStudent() });
+    await openRoute('StudentCard', { studentId: 'mia' });
+    await press('Record payment');
+    await selectOption('For month', 'May 2027');
+    await press('Save');
+    await expectText('$200 recorded for May.');
+    await press('Back');
+    await openTab('Payments');
+
+    await expectText('May 2027');
+  });
+
+  it('keeps a month that was chosen before the student', async () => {
+    await renderPayments(new TestStudio().addStudent());
+    await press('Record payment');
+    await selectOption('For month', 'May 2027');
+    await chooseStudent('Mia Chen');
+    await press('Save');
+
+    await expectText('$200 recorded for May.');
   });
 
   it('names the missing student and amount', async () => {

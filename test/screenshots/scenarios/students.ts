@@ -165,6 +165,9 @@ export const scenarios: Scenario[] = [
       await press(page, 'Save');
       await page.getByText('Changes saved.').waitFor();
       await capture('card-after-edit');
+      await press(page, 'Edit');
+      await getButton(page, 'Change date').waitFor();
+      await capture('edit-future-rate');
     },
   },
   {

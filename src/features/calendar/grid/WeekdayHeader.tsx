@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WEEKDAYS } from '../../../../domain/dates/calendar';
+import { listWeekdays } from '../../../../domain/dates/calendar';
 import type { Weekday } from '../../../../domain/dates/calendar';
 import { Text } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
@@ -15,7 +15,7 @@ export const WeekdayHeader = memo(function WeekdayHeader({
 }): ReactElement {
   const styles = useStyles();
   const { formatWeekday } = useFormatters();
-  const weekdays = [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+  const weekdays = listWeekdays(firstWeekday);
   return (
     <View aria-hidden style={styles.row}>
       {weekdays.map((weekday) => (

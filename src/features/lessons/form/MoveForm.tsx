@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { getDateLimits } from '../../../../domain/billing/ledger';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
 import type { TimeOfDay } from '../../../../domain/dates/time';
 import type { Edit } from '../../../../domain/edits/edit';
@@ -9,6 +10,7 @@ import type { Lesson } from '../../../../domain/schedule/lessons';
 import type { Studio } from '../../../../domain/studio/studio';
 import { FormDateField, FormTimeField } from '../../../components/form';
 import { Banner, Card, Columns, FormScreen, Text, useDiscardGuard } from '../../../components/ui';
+import { useToday } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
 import { EffectsBanner } from '../../payments/form/EffectsBanner';
 import { getLessonNoun } from '../lessonAppearance';
@@ -19,6 +21,7 @@ import { DaySchedule } from './DaySchedule';
 export function MoveForm({ lesson }: { lesson: Lesson }): ReactElement {
   const studio = useStudio();
   const moveLesson = useMoveLesson();
+  const dateLimits = getDateLimits(useToday());
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { date: lesson.actualDate, startTime: lesson.startTime },
   });
@@ -41,7 +44,7 @@ export function MoveForm({ lesson }: { lesson: Lesson }): ReactElement {
       <LessonSummaryCard lesson={lesson} />
       <Card>
         <Columns>
-          <FormDateField control={control} name="date" label="Date" />
+          <FormDateField control={control} name="date" label="Date" {...dateLimits} />
           <FormTimeField control={control} name="startTime" label="Time" />
         </Columns>
         {lesson.slotId !== null && (

@@ -15,6 +15,7 @@ import { createAmountInputSchema } from '../../../components/form';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
 import { requireRecords } from '../../payments/form/requireRecords';
+import { studentInputSchema } from '../../payments/form/schemas';
 import {
   createLessonTimeInput,
   DEFAULT_LENGTH_MIN,
@@ -63,7 +64,7 @@ export function useExtraLessonForm(
     otherFee: '',
   }));
   const schema = z.extend(lessonTimeInputSchema, {
-    studentId: z.string().check(z.minLength(1, 'Choose a student.')),
+    studentId: studentInputSchema,
     otherFee: feeType === 'other' ? createAmountInputSchema(separators) : zeroFeeSchema,
   });
   const form = useForm<ExtraLessonInput, unknown, ExtraLessonValues>({

@@ -26,6 +26,7 @@ import {
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudentRecords } from '../../../store/studioHooks';
+import { usePaymentsMonthSetter } from '../usePaymentsMonthSetter';
 import { MonthField } from './MonthField';
 import { PaymentDetailFields } from './PaymentDetailFields';
 import { formatPaymentSummary } from './paymentSummaryText';
@@ -38,6 +39,7 @@ export function EditPaymentForm({ payment }: { payment: Payment }): ReactElement
   const formatters = useFormatters();
   const separators = formatters.getSeparators();
   const saveEdits = useSaveEdits();
+  const setPaymentsMonth = usePaymentsMonthSetter();
   const { id, studentId, paidOn, method, billMonth } = payment;
   const records = useStudentRecords(studentId);
   const refunds = records ? listRefunds(records, payment).sort(comparePayments) : [];
@@ -65,7 +67,9 @@ export function EditPaymentForm({ payment }: { payment: Payment }): ReactElement
         canUndo: true,
       },
     );
-    if (isSaved) leaveForm();
+    if (!isSaved) return;
+    setPaymentsMonth(details.billMonth);
+    leaveForm();
   });
 
   async function removePayment(): Promise<void> {

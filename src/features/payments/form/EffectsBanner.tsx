@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { listMonthEffects } from '../../../../domain/billing/effects';
+import { causesReissue, listMonthEffects } from '../../../../domain/billing/effects';
 import { formatMonthEffects } from '../../../../domain/billing/effectsText';
 import type { Edit } from '../../../../domain/edits/edit';
 import { Banner } from '../../../components/ui';
@@ -21,7 +21,7 @@ export function EffectsBanner({
   const formatters = useFormatters();
   const effects = records ? listMonthEffects(records, [edit], today) : [];
   const sentences = formatMonthEffects(effects, formatters, maxMonthCount);
-  if (records?.invoices.some(({ billMonth }) => effects.some(({ month }) => month === billMonth))) {
+  if (records && causesReissue(records, [edit], today)) {
     sentences.push('The invoice you sent will need a reissue.');
   }
   return <Banner message={sentences.join(' ')} />;

@@ -13,6 +13,7 @@ import type { FieldProps } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
 import { StudentField } from '../StudentField';
+import { usePaymentsMonthSetter } from '../usePaymentsMonthSetter';
 import { MonthField } from './MonthField';
 import type { PaymentPrefill } from './newPaymentValues';
 import { PaymentDetailFields } from './PaymentDetailFields';
@@ -25,6 +26,7 @@ export function NewPaymentForm({ prefill }: { prefill: PaymentPrefill }): ReactE
   const today = useToday();
   const formatters = useFormatters();
   const recordPayments = useRecordPayments();
+  const setPaymentsMonth = usePaymentsMonthSetter();
   const { form, selectStudent, setIsSplit, changeTotal, changePart } = useNewPaymentForm(prefill);
   const { control, formState } = form;
   const leaveForm = useDiscardGuard(formState.isDirty);
@@ -50,7 +52,10 @@ export function NewPaymentForm({ prefill }: { prefill: PaymentPrefill }): ReactE
 
   const submit = form.handleSubmit(async (values) => {
     const savedMonth = await recordPayments(values);
-    if (savedMonth) leaveForm(prefill.month && (() => showPayments(savedMonth)));
+    if (!savedMonth) return;
+    if (prefill.month) return leaveForm(() => showPayments(savedMonth));
+    setPaymentsMonth(savedMonth);
+    leaveForm();
   });
 
   function renderAmountField(

@@ -72,8 +72,9 @@ export function useNewPaymentForm(prefill: PaymentPrefill): NewPaymentFormState 
 
   function selectStudent(studentId: string): void {
     const { amount, billMonth, method } = buildPrefillValues({ studentId }, context);
+    const isMonthChosen = form.getFieldState('billMonth').isDirty;
     setValue('parts', []);
-    setValue('billMonth', billMonth);
+    if (!isMonthChosen) setValue('billMonth', billMonth);
     if (!form.getFieldState('method').isDirty) setValue('method', method);
     if (!isAmountTyped) setValue('amount', amount, changeOptions);
     setValue('studentId', studentId, changeOptions);

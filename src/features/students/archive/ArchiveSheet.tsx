@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMonthLimits } from '../../../../domain/billing/ledger';
-import { getMonthEnd } from '../../../../domain/dates/calendar';
+import { getDateLimits } from '../../../../domain/billing/ledger';
 import { archiveStudent } from '../../../../domain/edits/archiveCommands';
 import { sumBy } from '../../../../domain/lists';
 import {
@@ -52,7 +51,7 @@ export function ArchiveSheet({ records, onClose }: ArchiveSheetProps): ReactElem
       <DateField
         label="Last lesson"
         value={lastLessonDate}
-        maxDate={getMonthEnd(getMonthLimits(now.date).lastMonth)}
+        maxDate={getDateLimits(now.date).maxDate}
         onChange={setLastLessonDate}
       />
       <View style={styles.balanceRow}>

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { addDays, getWeekStart } from '../../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
-import type { SlotPattern } from '../../../../domain/records/slot';
-import { getPatternDate } from '../../../../domain/schedule/slots';
 import { SelectField } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import type { StudentControl } from './formSchema';
@@ -19,16 +17,17 @@ const WEEK_NAMES: Record<number, string> = { [-1]: 'Last week', 0: 'This week', 
 interface ChangeWeekFieldProps {
   control: StudentControl;
   index: number;
-  pattern: SlotPattern;
   /** The chosen Monday, or the default one. */
   week: CalendarDate;
+  /** The date of the first lesson under the change. */
+  firstDate: CalendarDate;
 }
 
 export function ChangeWeekField({
   control,
   index,
-  pattern,
   week,
+  firstDate,
 }: ChangeWeekFieldProps): ReactElement {
   const { field } = useController({ control, name: `slots.${index}.fromWeek` });
   const { formatDayHeading, formatShortDate } = useFormatters();
@@ -43,7 +42,7 @@ export function ChangeWeekField({
     <SelectField
       label="Applies from"
       accessibilityLabel={`Lesson ${index + 1} applies from`}
-      hint={`Starts ${formatDayHeading(getPatternDate(pattern, week))}. Earlier lessons stay as they are.`}
+      hint={`Starts ${formatDayHeading(firstDate)}. Earlier lessons stay as they are.`}
       options={options}
       value={week}
       onChange={field.onChange}

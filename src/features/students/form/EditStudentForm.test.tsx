@@ -31,6 +31,19 @@ it('names today’s rate while a new one is still ahead', async () => {
   expect(screen.getByText('$45 applies from Apr 1. Today’s rate is $40.')).toBeOnTheScreen();
 });
 
+it('applies a saved rate from the start afterwards', async () => {
+  const { backend } = await openForm();
+  await typeText('Rate per lesson', '45');
+  await press('Save');
+  await openRoute('StudentForm', { studentId: 'mia' });
+  await press('Change date');
+  await press('From the start');
+  await press('Save');
+  await waitForServer(backend, ({ students }) =>
+    expect(students.get('mia')?.student).toMatchObject({ ratePerLesson: 4500, rateHistory: [] }),
+  );
+});
+
 it('corrects a rate from the start', async () => {
   const { backend } = await openForm();
   await typeText('Rate per lesson', '45');

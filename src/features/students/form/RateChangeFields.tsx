@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { parseAmount } from '../../../../domain/money/amount';
 import type { Student } from '../../../../domain/records/student';
 import { getRateOn } from '../../../../domain/schedule/rates';
-import { listFutureRates } from '../../../../domain/students/upcoming';
 import { FormDateField, FormSegmentedField } from '../../../components/form';
-import { Text } from '../../../components/ui';
+import { Banner } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import type { StudentControl } from './formSchema';
 
@@ -19,12 +18,16 @@ interface RateChangeFieldsProps {
   student: Student;
 }
 
-/** Asks when the typed rate applies, if it differs from the latest rate of `student`. */
+/** Asks when the typed rate applies, if it is new or the teacher corrects its date. */
 export function RateChangeFields({ control, student }: RateChangeFieldsProps): ReactElement {
-  const [rateText, rateScope] = useWatch({ control, name: ['ratePerLesson', 'rateScope'] });
+  const [rateText, rateScope, replacesLatestRate] = useWatch({
+    control,
+    name: ['ratePerLesson', 'rateScope', 'replacesLatestRate'],
+  });
   const rate = parseAmount(rateText, useFormatters().getSeparators());
-  if (!rate.isValid || rate.value === student.ratePerLesson) {
-    return <FutureRateNote student={student} />;
+  const isNewRate = rate.isValid && rate.value !== student.ratePerLesson;
+  if (!isNewRate && !replacesLatestRate) {
+    return <LatestRateNote control={control} student={student} />;
   }
   const isFromStart = rateScope === 'fromStart';
   return (
@@ -48,16 +51,33 @@ export function RateChangeFields({ control, student }: RateChangeFieldsProps): R
   );
 }
 
-/** The form shows the latest rate, which may not apply yet. */
-function FutureRateNote({ student }: { student: Student }): ReactElement | null {
+/** The form shows the latest rate. This note dates it and offers to correct that date. */
+function LatestRateNote({ control, student }: RateChangeFieldsProps): ReactElement | null {
   const today = useToday();
-  const { formatAmount, formatShortDate } = useFormatters();
-  const latestRate = listFutureRates(student, today).pop();
-  if (!latestRate) return null;
+  const { formatAmount, formatDate, formatShortDate } = useFormatters();
+  const rateFromDate = useController({ control, name: 'rateFromDate' }).field;
+  const replacesLatestRate = useController({ control, name: 'replacesLatestRate' }).field;
+  const previousRate = student.rateHistory.at(-1);
+  if (!previousRate || previousRate.ratePerLesson === student.ratePerLesson) return null;
+
+  const { beforeDate } = previousRate;
+  const rateText = formatAmount(student.ratePerLesson);
+  const message =
+    beforeDate > today
+      ? `${rateText} applies from ${formatShortDate(beforeDate)}. Today’s rate is ${formatAmount(getRateOn(student, today))}.`
+      : `${rateText} since ${formatDate(beforeDate)}. It was ${formatAmount(previousRate.ratePerLesson)} before.`;
+
+  function editDate(): void {
+    rateFromDate.onChange(beforeDate);
+    replacesLatestRate.onChange(true);
+  }
+
   return (
-    <Text variant="caption" tone="secondary">
-      {formatAmount(latestRate.ratePerLesson)} applies from {formatShortDate(latestRate.fromDate)}.
-      Today’s rate is {formatAmount(getRateOn(student, today))}.
-    </Text>
+    <Banner
+      tone="neutral"
+      icon="sell"
+      message={message}
+      action={{ label: 'Change date', onPress: editDate }}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WEEKDAYS } from '../../../../domain/dates/calendar';
+import { listWeekdays } from '../../../../domain/dates/calendar';
 import {
   FormSelectField,
   FormTextField,
@@ -25,7 +25,7 @@ export function SlotFields({ control, index, onRemove, children }: SlotFieldsPro
   const { firstWeekday } = useServices().region;
   const { formatWeekday } = useFormatters();
   const slotName = `Lesson ${index + 1}`;
-  const weekdays = [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+  const weekdays = listWeekdays(firstWeekday);
 
   return (
     <>

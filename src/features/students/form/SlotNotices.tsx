@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { getLater } from '../../../../domain/dates/calendar';
 import { getDefaultChangeWeek, isSamePattern } from '../../../../domain/schedule/slots';
 import { findEarlierOverlap } from '../../../../domain/students/ownOverlaps';
+import { previewChangeDate } from '../../../../domain/students/studentEntry';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Banner } from '../../../components/ui';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
@@ -37,8 +38,18 @@ export function SlotNotices({ control, index, records }: SlotNoticesProps): Reac
 
   return (
     <>
-      {changeWeek && (
-        <ChangeWeekField control={control} index={index} pattern={entry} week={changeWeek} />
+      {records && changeWeek && (
+        <ChangeWeekField
+          control={control}
+          index={index}
+          week={changeWeek}
+          firstDate={previewChangeDate(
+            records,
+            startDate,
+            { id: entry.slotId, pattern: entry, fromWeek: changeWeek },
+            now,
+          )}
+        />
       )}
       {ownOverlap ? (
         <Banner

@@ -50,6 +50,7 @@ export function createFormSchemas(amountSyntax: AmountSyntax): FormSchemas {
     billFrom: dateSchema,
     rateScope: z.enum(['fromDate', 'fromStart']),
     rateFromDate: dateSchema,
+    replacesLatestRate: z.boolean(),
     slots: z
       .array(slotEntrySchema)
       .check(z.refine((slots) => !hasOverlap(slots), 'Two weekly lessons overlap. Change one.')),

@@ -47,6 +47,7 @@ function toStudentValues(
     billFrom: getMonthStart(getMonth(today)),
     rateScope: 'fromDate',
     rateFromDate: getMonthStart(addMonths(getMonth(today), 1)),
+    replacesLatestRate: false,
     slots,
   };
 }

@@ -57,10 +57,27 @@ export function useStudentForm(
 
 /** Returns the values that decide what is billed, or undefined while one of them is invalid. */
 export function useTuitionEntry(control: StudentControl): TuitionEntry | undefined {
-  const [startDate, ratePerLesson, billFrom, rateScope, rateFromDate, slots] = useWatch({
-    control,
-    name: ['startDate', 'ratePerLesson', 'billFrom', 'rateScope', 'rateFromDate', 'slots'],
-  });
-  const values = { startDate, ratePerLesson, billFrom, rateScope, rateFromDate, slots };
+  const [startDate, ratePerLesson, billFrom, rateScope, rateFromDate, replacesLatestRate, slots] =
+    useWatch({
+      control,
+      name: [
+        'startDate',
+        'ratePerLesson',
+        'billFrom',
+        'rateScope',
+        'rateFromDate',
+        'replacesLatestRate',
+        'slots',
+      ],
+    });
+  const values = {
+    startDate,
+    ratePerLesson,
+    billFrom,
+    rateScope,
+    rateFromDate,
+    replacesLatestRate,
+    slots,
+  };
   return useFormSchemas().tuitionSchema.safeParse(values).data;
 }
