@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import type { PanGesture, TapGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -53,6 +53,32 @@ export async function dragLesson(start: Point, end: Point, finalState: State = S
       { state: finalState, ...end },
     ]),
   );
+}
+
+/** Emits one event. `fireGestureHandler` always completes the gesture, so it cannot pause mid-drag. */
+export async function emitDragEvent(point: Point, state: State, oldState?: State) {
+  const { handlerTag } = getByGestureTestId('lessonDrag');
+  const event = { ...point, handlerTag, state, translationX: 50, translationY: 0 };
+  await actAsync(() =>
+    oldState === undefined
+      ? DeviceEventEmitter.emit('onGestureHandlerEvent', event)
+      : DeviceEventEmitter.emit('onGestureHandlerStateChange', { ...event, oldState }),
+  );
+}
+
+export async function liftLesson(point: Point) {
+  await emitDragEvent(point, State.BEGAN, State.UNDETERMINED);
+  await emitDragEvent(point, State.ACTIVE, State.BEGAN);
+}
+
+/** A week that renders again creates new elements, and so new props, for its days. */
+export function listFirstDayProps() {
+  return screen
+    .UNSAFE_getByType(MonthGrid)
+    .findAll(
+      ({ type, props }) => typeof type === 'string' && /^Sunday,/.test(props.accessibilityLabel),
+    )
+    .map(({ props }) => props);
 }
 
 export async function tapDay(date: CalendarDate) {

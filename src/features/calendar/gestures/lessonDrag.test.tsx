@@ -1,19 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { cancelOccurrence } from '../../../../domain/edits/lessonCommands';
 import {
   dragLesson,
+  emitDragEvent,
   getDayPoint,
   getLessonPoint,
+  liftLesson,
   listDayEntries,
+  listFirstDayProps,
 } from '../../../../test/app/calendarDrivers';
-import { actAsync, openTab, press } from '../../../../test/app/drivers';
+import { openTab, press } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../../test/builders/testStudio';
-import type { Point } from '../grid/gridLayout';
-import { MonthGrid } from '../grid/MonthGrid';
 import { DropHighlight } from './DropHighlight';
 import { LiftedLesson } from './LiftedLesson';
 
@@ -37,32 +36,6 @@ async function openCalendar(studio = new TestStudio().addStudent()) {
   const app = await renderApp({ studio });
   await openTab('Calendar');
   return app;
-}
-
-/** Emits one event. `fireGestureHandler` always completes the gesture, so it cannot pause mid-drag. */
-async function emitDragEvent(point: Point, state: State, oldState?: State) {
-  const { handlerTag } = getByGestureTestId('lessonDrag');
-  const event = { ...point, handlerTag, state, translationX: 50, translationY: 0 };
-  await actAsync(() =>
-    oldState === undefined
-      ? DeviceEventEmitter.emit('onGestureHandlerEvent', event)
-      : DeviceEventEmitter.emit('onGestureHandlerStateChange', { ...event, oldState }),
-  );
-}
-
-async function liftLesson(point: Point) {
-  await emitDragEvent(point, State.BEGAN, State.UNDETERMINED);
-  await emitDragEvent(point, State.ACTIVE, State.BEGAN);
-}
-
-/** A week that renders again creates new elements, and so new props, for its days. */
-function listFirstDayProps() {
-  return screen
-    .UNSAFE_getByType(MonthGrid)
-    .findAll(
-      ({ type, props }) => typeof type === 'string' && /^Sunday,/.test(props.accessibilityLabel),
-    )
-    .map(({ props }) => props);
 }
 
 it('lifts the lesson with a haptic tick', async () => {
