@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isGroupContinued } from '../../../domain/chat/messageHistory';
 import type { Message } from '../../../domain/records/message';
 import type { Role } from '../../../domain/records/user';
@@ -23,34 +23,19 @@ interface MessageListProps {
 
 export function MessageList(props: MessageListProps): ReactElement {
   const { state, role, partnerName, timeZone, listRef } = props;
-  const { history, isDisconnected, loadEarlierPage } = state;
-  const isOnline = useIsOnline();
+  const { history, loadEarlierPage } = state;
   const today = useZonedNow(timeZone).date;
 
-  if (!history) {
-    if (!isOnline) {
-      return (
-        <ErrorState
-          isOffline
-          title="No connection"
-          message="Messages load when you’re back online."
-        />
-      );
-    }
-    if (isDisconnected) return <ErrorState message="We’ll keep trying to load your messages." />;
-    return <LoadingState message="Loading messages…" />;
-  }
-  const { messages, hasEarlierMessages } = history;
-  if (messages.length === 0) {
+  if (!history || history.messages.length === 0) {
+    // A scroll view lets a tap or a drag close the keyboard, which covers a parent's tab bar.
     return (
-      <EmptyState
-        icon="forum"
-        title="No messages yet"
-        hint={`Only you and ${partnerName} can see this conversation.`}
-      />
+      <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.emptyContent}>
+        <EmptyThread state={state} partnerName={partnerName} />
+      </ScrollView>
     );
   }
 
+  const { messages, hasEarlierMessages } = history;
   const newestOwnMessage = messages.find(({ senderRole }) => senderRole === role);
   return (
     <FlatList
@@ -83,6 +68,34 @@ export function MessageList(props: MessageListProps): ReactElement {
   );
 }
 
+function EmptyThread({
+  state,
+  partnerName,
+}: Pick<MessageListProps, 'state' | 'partnerName'>): ReactElement {
+  const isOnline = useIsOnline();
+  if (state.history) {
+    return (
+      <EmptyState
+        icon="forum"
+        title="No messages yet"
+        hint={`Only you and ${partnerName} can see this conversation.`}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <ErrorState
+        isOffline
+        title="No connection"
+        message="Messages load when you’re back online."
+      />
+    );
+  }
+  if (state.isDisconnected)
+    return <ErrorState message="We’ll keep trying to load your messages." />;
+  return <LoadingState message="Loading messages…" />;
+}
+
 function EarlierPageStatus({ state }: Pick<MessageListProps, 'state'>): ReactElement {
   const { colors } = useTheme();
   return (
@@ -104,5 +117,6 @@ function EarlierPageStatus({ state }: Pick<MessageListProps, 'state'>): ReactEle
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  emptyContent: { flexGrow: 1 },
   earlierPage: { alignItems: 'center', justifyContent: 'center', minHeight: 56 },
 });

@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { listApprovedFamilies, listPendingEnrollments } from '../../../domain/families/familyList';
 import { listJoinRequests } from '../../../domain/families/joinRequests';
 import {
@@ -10,9 +11,12 @@ import {
   ListRow,
   SectionTitle,
   TabScreen,
+  Text,
 } from '../../components/ui';
 import type { TeacherTabProps } from '../../navigation/types';
+import { useIsOnline } from '../../store/environmentHooks';
 import { useIsPlanPaid, useStudio } from '../../store/studioHooks';
+import { spacing } from '../../theme';
 import { UnreadMessagesContext } from '../chat/unreadMessages';
 import { SyncBanner } from '../sync/SyncBanner';
 import { EnrollmentLinkCard } from './tab/EnrollmentLinkCard';
@@ -24,6 +28,7 @@ import { UpgradeOffer } from './tab/UpgradeOffer';
 
 export function FamiliesScreen({ navigation }: TeacherTabProps<'Families'>): ReactElement {
   const studio = useStudio();
+  const isOnline = useIsOnline();
   const isPlanPaid = useIsPlanPaid();
   const families = listApprovedFamilies(studio, useContext(UnreadMessagesContext));
   const joinRequests = listJoinRequests(studio);
@@ -43,6 +48,11 @@ export function FamiliesScreen({ navigation }: TeacherTabProps<'Families'>): Rea
         />
       )}
       {hasRequests && <SectionTitle variant="group" title="Waiting for your approval" />}
+      {hasRequests && !isOnline && (
+        <Text variant="small" tone="secondary" style={styles.offlineNote}>
+          Approving and rejecting need a connection.
+        </Text>
+      )}
       {joinRequests.map((request) => (
         <JoinRequestCard key={`${request.family.id}/${request.studentId}`} request={request} />
       ))}
@@ -80,3 +90,7 @@ export function FamiliesScreen({ navigation }: TeacherTabProps<'Families'>): Rea
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  offlineNote: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -35,11 +35,7 @@ export function JoinWithCodeScreen({
   return (
     <AuthScreen
       title={isParent ? 'Add a child or studio' : 'Join with code'}
-      subtitle={
-        isParent
-          ? 'Each child has their own code.'
-          : 'See your child’s lessons, homework and invoices.'
-      }
+      subtitle={isParent ? 'Each child has their own code' : 'Lessons, homework and invoices'}
       actions={actions}
     >
       <JoinForm key={initialCode} initialCode={initialCode} />

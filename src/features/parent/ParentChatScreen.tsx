@@ -1,6 +1,6 @@
 import { useContext, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StudioOverview } from '../../../domain/families/overview';
 import { Banner, Chip, HeaderBar, TabScreen } from '../../components/ui';
 import { spacing } from '../../theme';
@@ -67,12 +67,7 @@ interface StudioSwitcherProps {
 function StudioSwitcher({ studios, selectedStudio, onSelect }: StudioSwitcherProps): ReactElement {
   const unreadMessages = useContext(UnreadMessagesContext);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.switcher}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.switcher}>
       {studios.map((studio) => {
         const unreadCount = unreadMessages.filter(
           ({ familyId }) => familyId === studio.familyId,
@@ -88,11 +83,16 @@ function StudioSwitcher({ studios, selectedStudio, onSelect }: StudioSwitcherPro
           />
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  switcher: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  switcher: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -67,7 +67,7 @@ export function FamilyRow({ family, students, unreadMessages }: ApprovedFamily):
     <ListRow
       title={displayName}
       subtitle={studentNames}
-      leading={<Avatar name={displayName} />}
+      leading={<Avatar name={displayName.replace(/ family$/, '')} />}
       trailing={unreadText && <Chip label={unreadText} isSelected />}
       accessibilityLabel={[`Chat with ${displayName}`, studentNames, unreadText]
         .filter(Boolean)

@@ -67,11 +67,6 @@ export function RequestCard(props: RequestCardProps): ReactElement {
           onPress={() => submitDecision('approve')}
         />
       </Columns>
-      {!isOnline && (
-        <Text variant="caption" tone="secondary" align="center">
-          You’re offline. Approving needs a connection.
-        </Text>
-      )}
     </Card>
   );
 }

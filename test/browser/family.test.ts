@@ -1,0 +1,80 @@
+import type { Browser, Page } from 'playwright-core';
+import { addDays, getNextWeekday } from '../../domain/dates/calendar';
+import type { CalendarDate } from '../../domain/dates/calendar';
+import { saveLessonNotes } from '../../domain/edits/lessonCommands';
+import { PAID_PLAN } from '../builders/plans';
+import { TestStudio } from '../builders/testStudio';
+import { closeAdmin } from '../emulator/admin';
+import { launchChromium } from './harness/chromium';
+import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
+import { createLogin } from './harness/seedAccounts';
+
+jest.setTimeout(LOAD_TIMEOUT_MS);
+
+const HOMEWORK = 'Minuet in G, hands together';
+
+let browser: Browser;
+
+function createStudio(today: CalendarDate) {
+  const lastTuesday = getNextWeekday(addDays(today, -8), 2);
+  const studio = new TestStudio(PAID_PLAN);
+  studio.addStudent({ billFrom: lastTuesday });
+  studio.applyEdits(saveLessonNotes(studio.getLesson(lastTuesday), { homework: HOMEWORK }));
+  return studio.listRecords();
+}
+
+async function createJoinCode(page: Page) {
+  await page.getByRole('tab', { name: 'Students' }).click();
+  await page
+    .getByRole('button', { name: /^Mia Chen,/ })
+    .last()
+    .click();
+  await page.getByRole('button', { name: 'Create a join code' }).click();
+  const code = await page.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
+  await page.getByRole('button', { name: 'Back' }).click();
+  return code;
+}
+
+async function joinStudio(page: Page, code: string) {
+  const { email, password } = createLogin('wei');
+  await page.getByRole('button', { name: 'Join with code' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await page.getByRole('button', { name: 'Join studio' }).click();
+}
+
+async function sendMessage(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+afterAll(() => Promise.all([browser.close(), closeAdmin()]));
+
+it('lets a parent join, be approved, see homework and exchange messages with the teacher', async () => {
+  const teacher = await openPhone(browser, { studio: createStudio });
+  const parent = await openPhone(browser, { studio: 'empty', session: 'signedOut' });
+
+  await joinStudio(parent.page, await createJoinCode(teacher.page));
+  await parent.page.getByText('Waiting for approval').waitFor();
+
+  await teacher.page.getByRole('tab', { name: 'Families, 1 new' }).click();
+  await teacher.page.getByRole('button', { name: 'Approve Mia Chen' }).click();
+  await parent.page.getByText(HOMEWORK).waitFor();
+
+  await parent.page.getByRole('tab', { name: 'Chat' }).click();
+  await sendMessage(parent.page, 'Which edition should we buy?');
+  await teacher.page.getByRole('button', { name: 'Chat with Chen family, Mia, 1 new' }).click();
+  await teacher.page.getByText('Which edition should we buy?').waitFor();
+  await parent.page.getByText('· Read').waitFor();
+
+  await sendMessage(teacher.page, 'The blue one, please.');
+  await parent.page.getByText('The blue one, please.').waitFor();
+  await teacher.page.getByText('· Read').waitFor();
+
+  expect([...teacher.consoleProblems, ...parent.consoleProblems]).toEqual([]);
+});

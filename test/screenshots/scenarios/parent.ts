@@ -1,0 +1,124 @@
+import { getAuth } from 'firebase-admin/auth';
+import type { Page } from 'playwright-core';
+import { seedFamily, seedStudio } from '../../../dev/demo/seedStudio';
+import type { Login } from '../../../dev/demo/seedStudio';
+import type { Membership } from '../../../domain/records/user';
+import { getUserRef } from '../../../functions/src/shared/references';
+import { createLogin } from '../../browser/harness/seedAccounts';
+import { buildMembership } from '../../builders/familyStudio';
+import { createLongTextStudio } from '../../builders/longTextStudio';
+import { PAID_PLAN } from '../../builders/plans';
+import { buildTeacher } from '../../builders/testStudio';
+import type { Scenario } from '../scenario';
+
+const LONG_STUDIO_NAME = 'Conservatoire de Saint-Germain-en-Laye';
+
+async function mergeMembership({ email }: Login, teacherId: string, fields: Partial<Membership>) {
+  const { uid } = await getAuth().getUserByEmail(email);
+  await getUserRef(uid).set({ memberships: { [teacherId]: fields } }, { merge: true });
+}
+
+function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'approved family',
+    session: 'parent',
+    expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach/],
+    async run({ page, capture, parent, teacherId }) {
+      await page.getByText('Balance due').waitFor();
+      await capture('home');
+      await clickButton(page, /^Mia ·/);
+      await page.getByText('Notes and homework').waitFor();
+      await capture('child');
+      await clickButton(page, 'Back');
+      await clickButton(page, 'Add a child or studio');
+      await capture('add-child');
+      await clickButton(page, 'Back');
+
+      await openTab(page, 'Invoices');
+      await page.getByText('Paid', { exact: true }).first().waitFor();
+      await capture('invoices');
+      await clickButton(page, /^\w+ \d{4}, Mia/);
+      await page.getByText('Share PDF').waitFor();
+      await capture('invoice');
+      await clickButton(page, 'Back');
+      await openTab(page, 'Chat');
+      await page.getByText('blue book').waitFor();
+      await capture('chat');
+
+      await openTab(page, 'Home');
+      await mergeMembership(parent, teacherId, { pendingStudentCount: 1 });
+      await page.getByText('has your request').waitFor();
+      await page.context().setOffline(true);
+      await page.getByText('Last updated').first().waitFor();
+      await capture('home-offline');
+      await page.context().setOffline(false);
+
+      await mergeMembership(parent, teacherId, { status: 'pending', studentIds: [] });
+      await page.getByText('Waiting for approval').first().waitFor();
+      await capture('waiting');
+      await mergeMembership(parent, teacherId, { status: 'rejected', pendingStudentCount: 0 });
+      await page.getByText('Request not approved').first().waitFor();
+      await capture('rejected');
+      await mergeMembership(parent, teacherId, { status: 'removed' });
+      await page.getByText('Your access has ended').first().waitFor();
+      await capture('removed');
+    },
+  },
+  {
+    name: 'two studios with long names',
+    studio: createLongTextStudio,
+    session: 'signedOut',
+    async run({ page, capture, today, parent, teacherId, signIn }) {
+      const family = {
+        familyId: 'long',
+        displayName: 'Featherstonehaugh-Montgomerie family',
+        studentIds: ['student0'],
+      };
+      const teacher = buildTeacher({
+        studioName: LONG_STUDIO_NAME,
+        currency: 'EUR',
+        timeZone: 'Europe/Paris',
+        ...PAID_PLAN,
+      });
+      const secondTeacherId = await seedStudio(createLogin('teacher'), {
+        ...createLongTextStudio(today),
+        teachers: [teacher],
+      });
+      await seedFamily(createLogin('parent'), secondTeacherId, family);
+      await seedFamily(parent, teacherId, family);
+      await mergeMembership(
+        parent,
+        secondTeacherId,
+        buildMembership({
+          familyId: 'long',
+          studioName: LONG_STUDIO_NAME,
+          studentIds: ['student0'],
+        }),
+      );
+      await signIn(parent);
+
+      await page.getByText(LONG_STUDIO_NAME).waitFor();
+      await capture('two-studios');
+      await clickButton(page, /^Wilhelmina ·/);
+      await page.getByText('Notes and homework').waitFor();
+      await capture('child-long-name');
+      await clickButton(page, 'Back');
+      await openTab(page, 'Invoices');
+      await capture('invoices-empty');
+      await openTab(page, 'Chat');
+      await page.getByText('No messages yet').waitFor();
+      await capture('chat-empty');
+      await clickButton(page, 'Maple Street Music');
+      await page.getByText('No messages yet').waitFor();
+      await capture('chat-paused');
+    },
+  },
+];
