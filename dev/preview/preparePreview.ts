@@ -3,16 +3,17 @@ import { emulateFontScale } from './fontScale';
 
 const SWITCH_THUMB_SELECTOR = 'div:has(+ input[role="switch"])';
 
-/** react-native-web applies `thumbColor` only to a switch that is off. */
-function applySwitchThumbColor(): void {
-  const style = document.createElement('style');
-  style.textContent = `
-    ${SWITCH_THUMB_SELECTOR} { background-color: ${LIGHT_COLORS.switchThumb} !important; }
-    @media (prefers-color-scheme: dark) {
-      ${SWITCH_THUMB_SELECTOR} { background-color: ${DARK_COLORS.switchThumb} !important; }
-    }`;
-  document.head.append(style);
-}
+const PHONE_STYLE_SHEET = `
+  /* react-native-web applies thumbColor only to a switch that is off. */
+  ${SWITCH_THUMB_SELECTOR} { background-color: ${LIGHT_COLORS.switchThumb} !important; }
+  @media (prefers-color-scheme: dark) {
+    ${SWITCH_THUMB_SELECTOR} { background-color: ${DARK_COLORS.switchThumb} !important; }
+  }
+  /* On a phone, a word that is wider than its container breaks instead of widening it. */
+  #root [dir='auto'] { overflow-wrap: anywhere; }
+  /* On a phone, a multiline input grows with its text. */
+  textarea { field-sizing: content; }
+`;
 
 /** Makes the browser draw the app as a phone does, at the `fontScale` query parameter's text size. */
 export function preparePreview(): void {
@@ -22,5 +23,7 @@ export function preparePreview(): void {
     throw new Error(`Query parameter fontScale=${parameter} is not a positive number.`);
   }
   emulateFontScale(fontScale);
-  applySwitchThumbColor();
+  const style = document.createElement('style');
+  style.textContent = PHONE_STYLE_SHEET;
+  document.head.append(style);
 }
