@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing, useIsLargeText } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With large text, more options than this are stacked. */
+const MAX_LARGE_TEXT_COLUMN_COUNT = 2;
 
 export interface Option<Value> {
   value: Value;
@@ -26,8 +29,13 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
   return (
-    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.track, !isStacked && styles.row, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,7 +45,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isStacked && styles.column]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -58,12 +66,13 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStyles(({ colors }) => ({
   track: {
-    flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     backgroundColor: colors.track,
   },
-  target: { flex: 1, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  target: { paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

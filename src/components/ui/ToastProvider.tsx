@@ -5,6 +5,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, motion, radii, sizes, spacing, useTheme } from '../../theme';
 import type { Action } from './action';
+import { BAR_FONT_SCALE } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -64,7 +65,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactEl
     >
       <Pressable accessibilityHint="Dismisses this message" onPress={onHide} style={styles.body}>
         {isError && <Icon name="error" size={20} color={colors.toast.text} />}
-        <Text variant="small" style={styles.message}>
+        <Text variant="small" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.message}>
           {message}
         </Text>
       </Pressable>
@@ -77,7 +78,11 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactEl
           }}
           style={styles.action}
         >
-          <Text variant="smallStrong" style={styles.actionLabel}>
+          <Text
+            variant="smallStrong"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

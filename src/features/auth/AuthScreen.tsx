@@ -37,7 +37,6 @@ export function AuthScreen({
             role="heading"
             variant={isHome ? 'display' : 'title'}
             align="center"
-            maxFontSizeMultiplier={1.5}
             style={styles.title}
           >
             {title}

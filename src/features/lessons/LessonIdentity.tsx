@@ -14,14 +14,17 @@ interface LessonIdentityProps {
 
 /** The avatar and name of whoever takes `lesson`. */
 export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityProps): ReactElement {
-  const isStacked = useIsLargeText() || hasLongName(lesson);
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || hasLongName(lesson);
   return (
     <View style={styles.row}>
-      <Avatar
-        name={lesson.fullName}
-        size={sizes.touchTarget}
-        tone={lesson.studentId === null ? 'violet' : undefined}
-      />
+      {!isLargeText && (
+        <Avatar
+          name={lesson.fullName}
+          size={sizes.touchTarget}
+          tone={lesson.studentId === null ? 'violet' : undefined}
+        />
+      )}
       <View style={styles.titles}>
         <Text variant="bodyStrong">{lesson.fullName}</Text>
         <Text variant="small" tone="secondary">

@@ -10,7 +10,7 @@ import { AccountSections } from './account/AccountSections';
 export function SettingsLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <StackScreen>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="display">
         Settings
       </Text>
       <SyncBanner />

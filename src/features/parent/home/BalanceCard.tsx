@@ -34,7 +34,7 @@ export function BalanceCard({ studio }: { studio: StudioOverview }): ReactElemen
         <Text variant="smallStrong" tone="secondary">
           {label}
         </Text>
-        <Text variant="display" isTabular maxFontSizeMultiplier={1.4}>
+        <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
           {amountText}
         </Text>
         {captions.map((caption) => (
