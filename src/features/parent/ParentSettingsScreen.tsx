@@ -4,7 +4,7 @@ import type { Membership } from '../../../domain/records/user';
 import { Avatar, IconBadge, ListCard, ListRow, SectionTitle } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useSession } from '../../store/sessionHooks';
-import { useAccountEmail } from '../settings/account/useAccountEmail';
+import { ProfileCard } from '../settings/ProfileCard';
 import { SettingsLayout } from '../settings/SettingsLayout';
 
 function describeMembership({ status, studentIds, pendingStudentCount }: Membership): string {
@@ -26,18 +26,11 @@ function describeMembership({ status, studentIds, pendingStudentCount }: Members
 
 export function ParentSettingsScreen({ navigation }: ScreenProps<'ParentSettings'>): ReactElement {
   const session = useSession();
-  const email = useAccountEmail();
   const memberships = Object.entries('profile' in session ? session.profile.memberships : {});
 
   return (
     <SettingsLayout>
-      <ListCard>
-        <ListRow
-          title="Family account"
-          subtitle={email}
-          leading={<IconBadge icon="person" size={56} />}
-        />
-      </ListCard>
+      <ProfileCard name="Family account" avatar={<IconBadge icon="person" size={56} />} />
       <SectionTitle variant="group" title="Studios" />
       <ListCard>
         {memberships.map(([teacherId, membership]) => (

@@ -22,7 +22,7 @@ const BAR_WIDTH_FRACTION = 2 / 3;
 
 const EXPLANATIONS: Record<IncomeKind, string> = {
   received: 'Received: payments less refunds, by date paid.',
-  expected: `Expected: scheduled lessons, up to ${MONTH_LIMIT} months ahead.`,
+  expected: `Expected: lessons in the next ${MONTH_LIMIT} months.`,
 };
 
 interface IncomeChartProps {

@@ -7,7 +7,7 @@ import { useTeacher } from '../../store/studioHooks';
 import { useCsvExport } from '../import/useCsvExport';
 import { usePlanSummary } from '../subscription/usePlanSummary';
 import { CHIME_OPTIONS } from '../timer/chimeOptions';
-import { useAccountEmail } from './account/useAccountEmail';
+import { ProfileCard } from './ProfileCard';
 import { ReminderSettings } from './ReminderSettings';
 import { SegmentedRow } from './SegmentedRow';
 import { SettingsLayout } from './SettingsLayout';
@@ -15,21 +15,17 @@ import { getCityName } from './studio/timeZones';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const teacher = useTeacher();
-  const email = useAccountEmail();
   const plan = usePlanSummary();
   const saveEdits = useSaveEdits();
   const { exportStudents } = useCsvExport();
 
   return (
     <SettingsLayout>
-      <ListCard>
-        <ListRow
-          title={teacher.studioName}
-          subtitle={email}
-          leading={<Avatar name={teacher.studioName} size={56} tone="blue" />}
-          onPress={() => navigation.navigate('StudioSettings')}
-        />
-      </ListCard>
+      <ProfileCard
+        name={teacher.studioName}
+        avatar={<Avatar name={teacher.studioName} size={56} tone="blue" />}
+        onPress={() => navigation.navigate('StudioSettings')}
+      />
       <ListCard>
         <ListRow
           title={plan.status === 'paid' ? 'Pro plan' : 'Free plan'}

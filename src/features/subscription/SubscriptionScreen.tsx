@@ -11,7 +11,7 @@ const PRO_FEATURES = [
   'Unlimited students',
   'Family accounts with lessons, homework and balance',
   'Chat with each family',
-  'Join codes and an enrollment link',
+  'Join codes and enrollment link',
   'Monthly income report',
 ];
 

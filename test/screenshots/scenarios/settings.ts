@@ -62,7 +62,7 @@ export const scenarios: Scenario[] = [
     name: 'deletion',
     studio: 'empty',
     query: { notifications: 'undetermined' },
-    async run({ page, capture, teacherId, openApp }) {
+    async run({ page, capture, teacherId }) {
       await openSettings(page);
       await page.getByText(/^Allow notifications/).waitFor();
       await capture('undetermined');
@@ -73,7 +73,6 @@ export const scenarios: Scenario[] = [
       await page.getByText('Type your password.').waitFor();
       await capture('delete-error');
       await getFirestore().doc(`users/${teacherId}`).update({ isDeleting: true });
-      await openApp();
       await page.getByText('Finish deleting').waitFor();
       await capture('delete-interrupted');
     },

@@ -30,7 +30,7 @@ export function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactEle
     <>
       <SelectField
         label="Currency"
-        hint={isChanged ? undefined : 'Changing it relabels amounts and doesn’t convert them.'}
+        hint={isChanged ? undefined : 'Changing it doesn’t convert your amounts.'}
         options={options}
         value={value}
         onChange={onChange}

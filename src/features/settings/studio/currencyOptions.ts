@@ -1,5 +1,5 @@
-import type { Option } from '../../../components/ui';
 import { CURRENCY_NAMES } from '../../../../domain/money/currencyNames';
+import type { Option } from '../../../components/ui';
 
 /** Lists the currencies by code, with `currentCode` even if it is no longer in circulation. */
 export function listCurrencyOptions(currentCode: string): Option<string>[] {
