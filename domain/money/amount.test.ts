@@ -10,6 +10,8 @@ test.each([
   ['40.', 4000],
   ['$40', 4000],
   ['37,50 €', 3750],
+  ['CHF 40', 4000],
+  ['40 eur', 4000],
   ['1,234.50', 123450],
   ['1.234,50', 123450],
   ['1 234,50', 123450],
@@ -32,6 +34,10 @@ test.each(['', 'forty', '4 0', '1.2.3', '1e3', '40.1234', '-40', '100000000000']
     expect(parseAmount(text).isValid).toBe(false);
   },
 );
+
+test.each(['120 pcm', '40 phr', '12-Dec'])('parseAmount finds no currency code in %j', (text) => {
+  expect(parseAmount(text, { allowsNegative: true }).isValid).toBe(false);
+});
 
 test('a lone thousands separator is ambiguous unless it is the writer’s own', () => {
   expect(parseAmount('1,200', { groupSeparator: ',' })).toEqual({ isValid: true, value: 120000 });

@@ -1,4 +1,5 @@
 import type { ParseResult } from '../result';
+import { CURRENCY_NAMES } from './currencyNames';
 
 /** Integer hundredths of the studio's currency, in every currency. */
 export type Amount = number;
@@ -11,7 +12,9 @@ export interface AmountSyntax {
   allowsNegative?: boolean;
 }
 
-const CURRENCY_AFFIX = String.raw`(?:[A-Z]{0,2}[$¢£¥₠-⃀﷼＄￥円元원฿]|[A-Z]{3}|kr\.?|Fr\.?|zł|Kč|Ft|lei|Rs\.?)`;
+/** Only real codes, because other letters change the meaning: "120 pcm" is a monthly fee. */
+const CURRENCY_CODES = [...Object.keys(CURRENCY_NAMES), 'NIS', 'RMB'].join('|');
+const CURRENCY_AFFIX = String.raw`(?:[A-Z]{0,2}[$¢£¥₠-⃀﷼＄￥円元원฿]|${CURRENCY_CODES}|kr\.?|Fr\.?|zł|Kč|Ft|lei|Rs\.?)`;
 const CURRENCY_PATTERN = new RegExp(`^(-?)${CURRENCY_AFFIX}|${CURRENCY_AFFIX}$`, 'gi');
 const PLAIN_PATTERN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d{0,2}))?$/;
