@@ -5,7 +5,7 @@ import type { SlotPattern } from '../records/slot';
 import { findOccurrence } from '../schedule/expand';
 import { hasAttendance } from '../schedule/occurrence';
 import type { Occurrence } from '../schedule/occurrence';
-import { pickSlotPattern } from '../schedule/slots';
+import { isSamePattern, pickSlotPattern } from '../schedule/slots';
 import { getFullName } from '../students/names';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
@@ -38,10 +38,13 @@ export function archiveStudent(
   return edit;
 }
 
-/** Lists the weekly times that the student had when archived. */
+/** Lists the distinct weekly times that the student had when archived. */
 export function listLastSlotPatterns(records: StudentRecords): SlotPattern[] {
   const lastDate = getLastSlotDate(records);
-  return records.slots.filter(({ validTo }) => validTo === lastDate).map(pickSlotPattern);
+  const slots = records.slots.filter(({ validTo }) => validTo === lastDate);
+  return slots
+    .filter((slot) => slot === slots.find((other) => isSamePattern(other, slot)))
+    .map(pickSlotPattern);
 }
 
 /** Reactivates a student with new slots that start today, or after the ended slots if those end later. */

@@ -141,3 +141,11 @@ test('unarchiving on the day of the last lesson does not repeat it', () => {
   );
   expect(listLessonDays(studio, '2027-03')).toEqual([2, 9, 16, 23, 30]);
 });
+
+test('archiving again before the first new lesson offers the weekly time once', () => {
+  const studio = new TestStudio().addStudent();
+  studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-09', '2027-03-10'));
+  studio.applyEdits(unarchiveStudent(studio.getRecords(), [TUESDAY_SLOT], '2027-03-10'));
+  studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-09', '2027-03-10'));
+  expect(listLastSlotPatterns(studio.getRecords())).toEqual([TUESDAY_SLOT]);
+});

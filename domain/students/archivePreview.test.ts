@@ -13,3 +13,9 @@ it.each([
 it('includes the lessons of future months in the closing balance', () => {
   expect(previewArchive(records, '2027-04-13', '2027-03-16').closingBalance).toBe(28_000);
 });
+
+it('reports a sent invoice that loses lessons', () => {
+  const studio = new TestStudio().addStudent();
+  studio.issueInvoice('2027-03');
+  expect(previewArchive(studio.getRecords(), '2027-03-16', '2027-03-16').needsReissue).toBe(true);
+});

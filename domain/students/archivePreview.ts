@@ -1,3 +1,4 @@
+import { causesReissue } from '../billing/effects';
 import { getLedger } from '../billing/ledger';
 import { addDays, MIN_DATE } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
@@ -17,6 +18,7 @@ export interface ArchivePreview {
   closingBalance: Amount;
   /** The rolled-over lessons that become waived, oldest first. */
   waivedLessons: Occurrence[];
+  needsReissue: boolean;
 }
 
 /** Returns the date of the latest lesson that has started, or yesterday if none has. */
@@ -45,5 +47,6 @@ export function previewArchive(
       .filter((write) => write.collection === 'occurrences' && write.fields.cancelOutcome)
       .flatMap(({ id }) => findOccurrence(records, id) ?? [])
       .sort(compareOccurrences),
+    needsReissue: causesReissue(records, [edit], today),
   };
 }

@@ -6,11 +6,11 @@ import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calend
 import type { CalendarDate, Month } from '../../../domain/dates/calendar';
 import { listMonthWeeks } from '../../../domain/schedule/monthWeeks';
 import { Banner, Chip, IconButton, Screen, Stepper, TopInset } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import type { TeacherTabProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { spacing, useIsLargeText } from '../../theme';
-import { useVisibleStudio } from '../payments/useVisibleStudio';
 import { SyncBanner } from '../sync/SyncBanner';
 import type { MonthPaging } from './gestures/useMonthSwipe';
 import { WeekdayHeader } from './grid/WeekdayHeader';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
+import { EffectsBanner } from '../../components/EffectsBanner';
 import { FormAmountField } from '../../components/form';
 import { Card, Field, FormScreen, SegmentedControl, useDiscardGuard } from '../../components/ui';
 import type { Option } from '../../components/ui';
@@ -9,7 +10,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { useStudio } from '../../store/studioHooks';
-import { EffectsBanner } from '../payments/form/EffectsBanner';
 import { StudentField } from '../payments/StudentField';
 import { DaySchedule } from './form/DaySchedule';
 import { LessonTimeFields } from './form/LessonTimeFields';

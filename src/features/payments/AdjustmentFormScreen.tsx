@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { findAdjustment } from '../../../domain/billing/recordLookup';
 import { NotFoundScreen } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import type { ScreenProps } from '../../navigation/types';
 import { AdjustmentForm } from './form/AdjustmentForm';
-import { useInitialRecord } from './form/useInitialRecord';
 
 export function AdjustmentFormScreen({ route }: ScreenProps<'AdjustmentForm'>): ReactElement {
   const { adjustmentId, studentId, month } = route.params ?? {};

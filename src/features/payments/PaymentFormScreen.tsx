@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { findPayment } from '../../../domain/billing/recordLookup';
 import { NotFoundScreen } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import type { ScreenProps } from '../../navigation/types';
 import { EditPaymentForm } from './form/EditPaymentForm';
 import { NewPaymentForm } from './form/NewPaymentForm';
 import { RefundDetails } from './form/RefundDetails';
-import { useInitialRecord } from './form/useInitialRecord';
 
 export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactElement {
   const { paymentId, ...prefill } = route.params ?? {};

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { clampMonth } from '../../../domain/billing/ledger';
 import { getMonth } from '../../../domain/dates/calendar';
 import { Button, EmptyState, TabScreen } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import type { TeacherTabProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
 import { spacing } from '../../theme';
@@ -10,7 +11,6 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { BillingMonthStepper } from './BillingMonthStepper';
 import { MonthFigures } from './overview/MonthFigures';
 import { OtherActions } from './overview/OtherActions';
-import { useVisibleStudio } from './useVisibleStudio';
 
 /** In a shorter window the figures would push the main button out of view, so it moves to the footer. */
 const MIN_INLINE_BUTTON_WINDOW_HEIGHT = 780;

@@ -6,20 +6,20 @@ import * as z from 'zod/mini';
 import { findPayment } from '../../../domain/billing/recordLookup';
 import { getEarlier } from '../../../domain/dates/calendar';
 import { getRefundableAmount, refundPayment } from '../../../domain/edits/paymentCommands';
+import { requireRecords } from '../../../domain/edits/requireRecords';
 import { toAmountText } from '../../../domain/money/amount';
 import type { Payment } from '../../../domain/records/payment';
 import { FormAmountField } from '../../components/form';
 import { Banner, Card, FormScreen, NotFoundScreen, useDiscardGuard } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import { useSaveEdits } from '../../components/useSaveEdits';
 import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { PaymentDetailFields } from './form/PaymentDetailFields';
 import { formatPaymentSummary } from './form/paymentSummaryText';
-import { requireRecords } from './form/requireRecords';
 import { createPositiveAmountSchema, paymentDetailsSchema } from './form/schemas';
 import { StudentSummary } from './form/StudentSummary';
-import { useInitialRecord } from './form/useInitialRecord';
 
 export function RefundFormScreen({ route }: ScreenProps<'RefundForm'>): ReactElement {
   const payment = useInitialRecord((studio) => findPayment(studio, route.params.paymentId));

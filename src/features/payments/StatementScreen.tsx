@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { buildStatement } from '../../../domain/billing/statement';
 import type { StudentRecords } from '../../../domain/studio/studio';
 import { Button, CardList, EmptyState, NotFoundScreen, StackScreen } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
 import { BalanceCard } from './statement/BalanceCard';
 import { EarlierEntriesRow } from './statement/EarlierEntriesRow';
 import { EntryRow } from './statement/EntryRow';
 import { UpcomingAdjustments } from './statement/UpcomingAdjustments';
-import { useVisibleStudio } from './useVisibleStudio';
 
 /** Earlier entries start folded, so that a statement of several years opens on its latest lines. */
 const RECENT_ENTRY_COUNT = 5;

@@ -4,11 +4,11 @@ import { listHouseholdDebts } from '../../../domain/billing/debts';
 import { formatCount } from '../../../domain/formatters';
 import { sumBy } from '../../../domain/lists';
 import { Banner, CardList, EmptyState, StackScreen } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { DebtRows } from './breakdown/DebtRows';
 import { TotalCard } from './TotalCard';
-import { useVisibleStudio } from './useVisibleStudio';
 
 export function WhoOwesScreen({ navigation }: ScreenProps<'WhoOwes'>): ReactElement {
   const studio = useVisibleStudio();

@@ -11,11 +11,11 @@ import {
 } from '../../../domain/reports/income';
 import { EmptyState, ListCard, ListRow, StackScreen, Stepper } from '../../components/ui';
 import type { Action } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useIsPlanPaid } from '../../store/studioHooks';
 import { useCsvExport } from '../import/useCsvExport';
 import { FIGURE_STYLES } from '../payments/figureStyles';
-import { useVisibleStudio } from '../payments/useVisibleStudio';
 import { IncomeChart } from './IncomeChart';
 import { IncomeTotals } from './IncomeTotals';
 import { LockedReport } from './LockedReport';

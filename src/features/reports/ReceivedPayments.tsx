@@ -8,12 +8,12 @@ import { listMonthPayments } from '../../../domain/reports/income';
 import type { StudentPayment } from '../../../domain/reports/income';
 import { getFullName } from '../../../domain/students/names';
 import { Avatar, CardList, EmptyState, ListRow, Text } from '../../components/ui';
+import { useVisibleStudio } from '../../components/useVisibleStudio';
 import { useFormatters } from '../../store/environmentHooks';
 import { FIGURE_STYLES } from '../payments/figureStyles';
 import { formatNearMonth } from '../payments/lineText';
 import { METHOD_LABELS } from '../payments/methodLabels';
 import { TotalCard } from '../payments/TotalCard';
-import { useVisibleStudio } from '../payments/useVisibleStudio';
 
 function formatEntryCounts(entries: readonly StudentPayment[]): string {
   const refundCount = entries.filter(({ payment }) => payment.amount < 0).length;

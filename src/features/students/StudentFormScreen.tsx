@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { getSiblingPrefill } from '../../../domain/students/prefill';
 import { NotFoundScreen } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import type { ScreenProps } from '../../navigation/types';
-import { useInitialRecord } from '../payments/form/useInitialRecord';
 import { EnrollmentApproval } from './access/EnrollmentApproval';
 import { EditStudentForm } from './form/EditStudentForm';
 import { NewStudentForm } from './form/NewStudentForm';

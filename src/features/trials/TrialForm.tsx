@@ -7,6 +7,7 @@ import { addTrial, updateTrial } from '../../../domain/edits/trialCommands';
 import type { TrialRecords } from '../../../domain/studio/studio';
 import { createNextKeyProps, FormTextField, INPUT_PROPS } from '../../components/form';
 import { Card, FormScreen, Text, useDiscardGuard } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import { useSaveEdits } from '../../components/useSaveEdits';
 import { useFormatters } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
@@ -14,7 +15,6 @@ import { DaySchedule } from '../lessons/form/DaySchedule';
 import { LessonTimeFields } from '../lessons/form/LessonTimeFields';
 import { lessonTimeInputSchema } from '../lessons/form/lessonTimeValues';
 import { endSentence } from '../lessons/moveText';
-import { useInitialRecord } from '../payments/form/useInitialRecord';
 import { InstrumentField } from '../students/InstrumentField';
 import { createTrialInput, trialInputSchema } from './trialValues';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
-import { useInitialRecord } from '../payments/form/useInitialRecord';
 import { TrialForm } from './TrialForm';
 
 export function TrialFormScreen({ route }: ScreenProps<'TrialForm'>): ReactElement {

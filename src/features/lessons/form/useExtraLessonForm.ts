@@ -7,6 +7,7 @@ import type { CalendarDate } from '../../../../domain/dates/calendar';
 import type { Edit } from '../../../../domain/edits/edit';
 import { addExtraLesson } from '../../../../domain/edits/lessonCommands';
 import type { LessonTime } from '../../../../domain/edits/lessonCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import type { Amount } from '../../../../domain/money/amount';
 import { getRateOn } from '../../../../domain/schedule/rates';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
@@ -14,7 +15,6 @@ import type { Studio } from '../../../../domain/studio/studio';
 import { createAmountInputSchema } from '../../../components/form';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
-import { requireRecords } from '../../payments/form/requireRecords';
 import { studentInputSchema } from '../../payments/form/schemas';
 import {
   createLessonTimeInput,

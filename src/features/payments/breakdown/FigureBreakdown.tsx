@@ -7,10 +7,10 @@ import type { Month } from '../../../../domain/dates/calendar';
 import { formatCount } from '../../../../domain/formatters';
 import { sumBy } from '../../../../domain/lists';
 import { CardList, EmptyState } from '../../../components/ui';
+import { useVisibleStudio } from '../../../components/useVisibleStudio';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { FIGURE_STYLES } from '../figureStyles';
 import { TotalCard } from '../TotalCard';
-import { useVisibleStudio } from '../useVisibleStudio';
 import { FigureRows } from './FigureRows';
 
 const EMPTY_TEXTS: Record<Figure, { title: string; hint: string }> = {

@@ -5,8 +5,10 @@ import { FormProvider, useController, useForm, useWatch } from 'react-hook-form'
 import { getMonth } from '../../../../domain/dates/calendar';
 import type { Month } from '../../../../domain/dates/calendar';
 import { deleteAdjustment } from '../../../../domain/edits/adjustmentCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { toAmountText } from '../../../../domain/money/amount';
 import type { Adjustment } from '../../../../domain/records/adjustment';
+import { EffectsBanner } from '../../../components/EffectsBanner';
 import { FormAmountField, FormSegmentedField, FormTextField } from '../../../components/form';
 import { Button, Card, Checkbox, FormScreen, useDiscardGuard } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
@@ -14,9 +16,7 @@ import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { StudentField } from '../StudentField';
 import { buildAdjustmentEdit, createAdjustmentFormSchema } from './adjustmentValues';
-import { EffectsBanner } from './EffectsBanner';
 import { MonthField } from './MonthField';
-import { requireRecords } from './requireRecords';
 import { StudentSummary } from './StudentSummary';
 
 const TYPE_OPTIONS = [

@@ -10,6 +10,7 @@ import {
   listRefunds,
   updatePayment,
 } from '../../../../domain/edits/paymentCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { toAmountText } from '../../../../domain/money/amount';
 import type { Payment } from '../../../../domain/records/payment';
 import { FormAmountField } from '../../../components/form';
@@ -30,7 +31,6 @@ import { usePaymentsMonthSetter } from '../usePaymentsMonthSetter';
 import { MonthField } from './MonthField';
 import { PaymentDetailFields } from './PaymentDetailFields';
 import { formatPaymentSummary } from './paymentSummaryText';
-import { requireRecords } from './requireRecords';
 import { billedDetailsSchema, createPositiveAmountSchema } from './schemas';
 import { StudentSummary } from './StudentSummary';
 

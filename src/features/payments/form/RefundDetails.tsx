@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { deletePayment } from '../../../../domain/edits/paymentCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import type { Payment } from '../../../../domain/records/payment';
 import { Button, ListCard, ListRow, StackScreen, useGoBack } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters } from '../../../store/environmentHooks';
 import { METHOD_LABELS } from '../methodLabels';
 import { formatPaymentSummary } from './paymentSummaryText';
-import { requireRecords } from './requireRecords';
 import { StudentSummary } from './StudentSummary';
 
 /** A refund is bound to its payment's amount and month, so it is deleted rather than edited. */

@@ -3,13 +3,13 @@ import { findLikelyDuplicate } from '../../../../domain/billing/paymentEntry';
 import type { Month } from '../../../../domain/dates/calendar';
 import { recordPayment } from '../../../../domain/edits/paymentCommands';
 import type { PaymentDetails } from '../../../../domain/edits/paymentCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { useConfirm } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { useStudioActions } from '../../../store/studioHooks';
 import type { NewPaymentOutput } from './newPaymentValues';
-import { requireRecords } from './requireRecords';
 
 interface StudentPayment {
   studentId: string;

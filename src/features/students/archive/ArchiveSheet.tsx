@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDateLimits } from '../../../../domain/billing/ledger';
 import { archiveStudent } from '../../../../domain/edits/archiveCommands';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { sumBy } from '../../../../domain/lists';
 import {
   getDefaultLastLessonDate,
@@ -14,7 +15,6 @@ import { Banner, Button, IconBadge, ListRow, Sheet } from '../../../components/u
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
-import { requireRecords } from '../../payments/form/requireRecords';
 
 interface ArchiveSheetProps {
   records: StudentRecords;
@@ -29,7 +29,11 @@ export function ArchiveSheet({ records, onClose }: ArchiveSheetProps): ReactElem
   const [lastLessonDate, setLastLessonDate] = useState(() =>
     getDefaultLastLessonDate(records, now),
   );
-  const { closingBalance, waivedLessons } = previewArchive(records, lastLessonDate, now.date);
+  const { closingBalance, waivedLessons, needsReissue } = previewArchive(
+    records,
+    lastLessonDate,
+    now.date,
+  );
   const settledText = closingBalance < 0 ? 'Paid ahead, to refund' : 'Nothing to pay';
   const waivedDates = waivedLessons.map(({ actualDate }) => formatShortDate(actualDate)).join(', ');
   const waivedAmount = sumBy(waivedLessons, ({ originalFee }) => originalFee);
@@ -74,6 +78,7 @@ export function ArchiveSheet({ records, onClose }: ArchiveSheetProps): ReactElem
           message={`No lesson is left to use the ${formatAmount(waivedAmount)} rolled over from ${waivedDates}, so it is waived instead.`}
         />
       )}
+      {needsReissue && <Banner tone="amber" message="The invoice you sent will need a reissue." />}
       <Button label="Archive" variant="destructive" onPress={confirmArchive} />
       <Button label="Keep active" variant="plain" onPress={onClose} />
     </Sheet>

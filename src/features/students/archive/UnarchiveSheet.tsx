@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { listLastSlotPatterns, unarchiveStudent } from '../../../../domain/edits/archiveCommands';
 import { hasOverlap } from '../../../../domain/students/ownOverlaps';
 import type { StudentRecords } from '../../../../domain/studio/studio';
+import { EffectsBanner } from '../../../components/EffectsBanner';
 import { Banner, Button, Checkbox, Sheet } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { EffectsBanner } from '../../payments/form/EffectsBanner';
 import { OverlapWarning } from '../OverlapWarning';
 import { formatSlot, formatSlotDetails } from '../slotText';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { RecordWrite } from '../../../../domain/edits/edit';
 import { updateStudentFromEntry } from '../../../../domain/students/studentEntry';
 import type { StudentRecords } from '../../../../domain/studio/studio';
+import { EffectsBanner } from '../../../components/EffectsBanner';
 import { useNow } from '../../../store/environmentHooks';
-import { EffectsBanner } from '../../payments/form/EffectsBanner';
 import type { StudentControl } from './formSchema';
 import { useTuitionEntry } from './useStudentForm';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Edit } from '../../../../domain/edits/edit';
+import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { CommandError } from '../../../../domain/result';
 import { findOverlapWeek } from '../../../../domain/students/ownOverlaps';
 import { updateStudentFromEntry } from '../../../../domain/students/studentEntry';
@@ -9,7 +10,6 @@ import { previewEdits } from '../../../../domain/studio/studioIndex';
 import { FormScreen } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
-import { requireRecords } from '../../payments/form/requireRecords';
 import { ChangeEffects } from './ChangeEffects';
 import { ContactCards } from './ContactCards';
 import { getEditValues } from './formValues';

@@ -74,7 +74,7 @@ function LatestRateNote({ control, student }: RateChangeFieldsProps): ReactEleme
 
   return (
     <Banner
-      tone="neutral"
+      tone="violet"
       icon="sell"
       message={message}
       action={{ label: 'Change date', onPress: editDate }}

@@ -5,8 +5,8 @@ import type { FieldErrors, UseFormGetValues, UseFormSetFocus } from 'react-hook-
 import type { StudentEntry, TuitionEntry } from '../../../../domain/students/studentEntry';
 import type { Studio } from '../../../../domain/studio/studio';
 import { useDiscardGuard, useToast } from '../../../components/ui';
+import { useInitialRecord } from '../../../components/useInitialRecord';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { useInitialRecord } from '../../payments/form/useInitialRecord';
 import { createFormSchemas } from './formSchema';
 import type { StudentControl, StudentValues } from './formSchema';
 import type { ValueContext } from './formValues';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { Studio } from '../../../../domain/studio/studio';
-import { useStudioActions } from '../../../store/studioHooks';
+import type { Studio } from '../../domain/studio/studio';
+import { useStudioActions } from '../store/studioHooks';
 
 /**
  * Reads a record once, when the form opens. The form therefore saves only the fields that the

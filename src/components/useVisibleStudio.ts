@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Studio } from '../../../domain/studio/studio';
-import { useStudioActions, useStudioSelector } from '../../store/studioHooks';
+import type { Studio } from '../../domain/studio/studio';
+import { useStudioActions, useStudioSelector } from '../store/studioHooks';
 
 /** Follows the studio while the screen is focused. A covered screen keeps its last snapshot. */
 export function useVisibleStudio(): Studio {

@@ -1,5 +1,5 @@
-import { CommandError } from '../../../../domain/result';
-import type { StudentRecords, Studio } from '../../../../domain/studio/studio';
+import { CommandError } from '../result';
+import type { StudentRecords, Studio } from '../studio/studio';
 
 /**
  * Returns the student's records at the moment of saving. Throws if another phone has deleted the

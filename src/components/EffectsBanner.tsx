@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { causesReissue, listMonthEffects } from '../../../../domain/billing/effects';
-import { formatMonthEffects } from '../../../../domain/billing/effectsText';
-import type { Edit } from '../../../../domain/edits/edit';
-import { Banner } from '../../../components/ui';
-import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { useStudentRecords } from '../../../store/studioHooks';
+import { causesReissue, listMonthEffects } from '../../domain/billing/effects';
+import { formatMonthEffects } from '../../domain/billing/effectsText';
+import type { Edit } from '../../domain/edits/edit';
+import { useFormatters, useToday } from '../store/environmentHooks';
+import { useStudentRecords } from '../store/studioHooks';
+import { Banner } from './ui';
 
 /** States how `edit` would change the student's monthly totals. */
 export function EffectsBanner({

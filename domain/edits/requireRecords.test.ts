@@ -1,5 +1,5 @@
-import { deletePayment } from '../../../../domain/edits/paymentCommands';
-import { TestStudio } from '../../../../test/builders/testStudio';
+import { TestStudio } from '../../test/builders/testStudio';
+import { deletePayment } from './paymentCommands';
 import { requireRecords } from './requireRecords';
 
 it('refuses a payment that was deleted after the form opened', () => {
