@@ -8,6 +8,9 @@ interface Fiber {
   return: Fiber | null;
 }
 
+/** Compensates for rounded widths and for letter spacing, which does not shrink. */
+const FIT_MARGIN = 0.97;
+
 /** A filled animation overrides a style without touching the attributes that React owns. */
 const sizeOverrides = new WeakMap<Element, Animation>();
 
@@ -33,15 +36,22 @@ function setTextScale(element: Element, scale: number): void {
   sizeOverrides.set(element, element.animate(keyframe, { fill: 'forwards' }));
 }
 
-function scaleText(element: Element, fontScale: number): void {
-  const props = getTextProps(element);
-  if (!props) return;
-  const { allowFontScaling = true, maxFontSizeMultiplier, adjustsFontSizeToFit } = props;
-  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1;
-  setTextScale(element, scale);
-  if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
-    // Both widths are rounded to whole pixels, and letter spacing does not shrink.
-    setTextScale(element, (0.97 * scale * element.clientWidth) / element.scrollWidth);
+function getTextScale(props: TextProps, fontScale: number): number {
+  const { allowFontScaling = true, maxFontSizeMultiplier } = props;
+  return allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1;
+}
+
+function scaleTexts(elements: Iterable<Element>, fontScale: number): void {
+  const texts = [...elements].flatMap((element) => {
+    const props = getTextProps(element);
+    return props ? [{ element, props, scale: getTextScale(props, fontScale) }] : [];
+  });
+  for (const { element, scale } of texts) setTextScale(element, scale);
+  // Fitting comes second, because the width left for a text depends on its scaled siblings.
+  for (const { element, props, scale } of texts) {
+    if (props.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+      setTextScale(element, (FIT_MARGIN * scale * element.clientWidth) / element.scrollWidth);
+    }
   }
 }
 
@@ -66,9 +76,7 @@ export function emulateFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', reportFontScale);
 
   new MutationObserver((mutations) => {
-    for (const element of new Set(mutations.flatMap(listChangedElements))) {
-      scaleText(element, fontScale);
-    }
+    scaleTexts(new Set(mutations.flatMap(listChangedElements)), fontScale);
   }).observe(document.body, {
     subtree: true,
     childList: true,
