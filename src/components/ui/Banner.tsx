@@ -37,7 +37,7 @@ export function Banner({
   return (
     <View style={[styles.banner, !isLargeText && styles.row, { backgroundColor }]}>
       <View style={[styles.row, styles.content, !isLargeText && styles.flexible]}>
-        <Icon name={icon} size={18} tone={tone} />
+        {!isLargeText && <Icon name={icon} size={18} tone={tone} />}
         <Text role="alert" aria-live="polite" variant="small" tone={tone} style={styles.flexible}>
           {message}
         </Text>

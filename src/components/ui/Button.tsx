@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { createStyles, radii, sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { getTextColor, Text } from './Text';
@@ -22,6 +22,7 @@ export interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof LABEL_TONES;
   size?: 'regular' | 'small';
+  /** Omitted with large text, to leave the label the full width. */
   icon?: IconName;
   isPill?: boolean;
   /** Shows a spinner in place of the label, at the same width, and ignores presses. */
@@ -46,6 +47,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const tone = LABEL_TONES[variant];
 
   function handlePress(): void {
@@ -61,7 +63,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isPill && styles.pill, style]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={20} tone={tone} />}
+        {icon && !isLargeText && <Icon name={icon} size={20} tone={tone} />}
         <Text
           variant={size === 'small' ? 'smallStrong' : 'bodyStrong'}
           tone={tone}

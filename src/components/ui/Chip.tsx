@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   },
   pressableChip: { paddingHorizontal: spacing.md, paddingVertical: 6 },
   label: { flexShrink: 1 },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
 });

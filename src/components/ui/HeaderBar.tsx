@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
   },

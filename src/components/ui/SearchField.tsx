@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeText } from '../../theme';
 import { useInputBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -8,6 +8,7 @@ import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
   accessibilityLabel: string;
+  /** Large text shortens it to "Search". */
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
@@ -15,11 +16,13 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const boxStyle = useInputBoxStyle({});
+  const placeholder = useIsLargeText() ? 'Search' : props.placeholder;
   return (
     <View style={[boxStyle, styles.box]}>
       <Icon name="search" size={22} />
       <TextInput
         {...props}
+        placeholder={placeholder}
         role="searchbox"
         autoCapitalize="none"
         autoCorrect={false}

@@ -58,6 +58,6 @@ export function DaySchedule({ time, occurrenceId }: DayScheduleProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

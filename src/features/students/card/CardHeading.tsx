@@ -22,7 +22,7 @@ export function CardHeading({ student }: { student: Student }): ReactElement {
     <View style={styles.heading}>
       <Avatar name={name} size={60} tone={status === 'archived' ? 'neutral' : undefined} />
       <View style={styles.titles}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="title">
           {name}
         </Text>
         <Text variant="small" tone="secondary">
