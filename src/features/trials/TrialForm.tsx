@@ -64,7 +64,8 @@ export function TrialForm({ records, date }: TrialFormProps): ReactElement {
           control={control}
           name="contact"
           label="Contact"
-          placeholder="Email or phone (optional)"
+          placeholder="Optional"
+          hint="An email address or a phone number."
         />
         <InstrumentField control={control} name="instrument" />
       </Card>

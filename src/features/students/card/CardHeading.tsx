@@ -5,11 +5,12 @@ import type { Student } from '../../../../domain/records/student';
 import { getFullName } from '../../../../domain/students/names';
 import { Avatar, Text } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { joinDetails } from '../slotText';
 
 export function CardHeading({ student }: { student: Student }): ReactElement {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { formatShortDate } = useFormatters();
   const { instrument, grade, school, startDate, status } = student;
   const name = getFullName(student);
@@ -20,7 +21,9 @@ export function CardHeading({ student }: { student: Student }): ReactElement {
 
   return (
     <View style={styles.heading}>
-      <Avatar name={name} size={60} tone={status === 'archived' ? 'neutral' : undefined} />
+      {!isLargeText && (
+        <Avatar name={name} size={60} tone={status === 'archived' ? 'neutral' : undefined} />
+      )}
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {name}
