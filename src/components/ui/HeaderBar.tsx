@@ -4,6 +4,9 @@ import { spacing } from '../../theme';
 import { Text } from './Text';
 import { TopInset } from './TopInset';
 
+/** A longer title, such as a name, is truncated: shrinking it to fit would make it unreadable. */
+const MAX_FITTED_TITLE_LENGTH = 24;
+
 interface HeaderBarProps {
   title?: string;
   left?: ReactNode;
@@ -22,7 +25,7 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
             role="heading"
             variant="subheading"
             numberOfLines={1}
-            adjustsFontSizeToFit
+            adjustsFontSizeToFit={title.length <= MAX_FITTED_TITLE_LENGTH}
             style={styles.title}
           >
             {title}
