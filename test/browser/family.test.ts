@@ -11,6 +11,8 @@ import { createLogin } from './harness/seedAccounts';
 
 jest.setTimeout(LOAD_TIMEOUT_MS);
 
+/** Covers the cold start of an emulated function. */
+const FUNCTION_TIMEOUT_MS = 60_000;
 const HOMEWORK = 'Minuet in G, hands together';
 
 let browser: Browser;
@@ -58,6 +60,7 @@ afterAll(() => Promise.all([browser.close(), closeAdmin()]));
 it('lets a parent join, be approved, see homework and exchange messages with the teacher', async () => {
   const teacher = await openPhone(browser, { studio: createStudio });
   const parent = await openPhone(browser, { studio: 'empty', session: 'signedOut' });
+  for (const { page } of [teacher, parent]) page.setDefaultTimeout(FUNCTION_TIMEOUT_MS);
 
   await joinStudio(parent.page, await createJoinCode(teacher.page));
   await parent.page.getByText('Waiting for approval').waitFor();

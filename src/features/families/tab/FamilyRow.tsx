@@ -68,7 +68,7 @@ export function FamilyRow({ family, students, unreadMessages }: ApprovedFamily):
       title={displayName}
       subtitle={studentNames}
       leading={<Avatar name={displayName.replace(/ family$/, '')} />}
-      trailing={unreadText && <Chip label={unreadText} isSelected />}
+      trailing={unreadText && <Chip label={String(unreadMessages.length)} isSelected />}
       accessibilityLabel={[`Chat with ${displayName}`, studentNames, unreadText]
         .filter(Boolean)
         .join(', ')}

@@ -49,22 +49,24 @@ export function useOverviewLoader(memberships: readonly ApprovedMembership[]): O
   const isForeground = useIsForeground();
   const today = useToday();
   const [result, setResult] = useState<LoadResult | null>(null);
-  // Only the newest request may store its response: an older one may even be another account's.
-  const currentRequest = useRef<object | null>(null);
+  const lastRequestNumber = useRef(0);
+  /** A response up to this number is out of date, and after sign-out even another account's. */
+  const lastStaleNumber = useRef(0);
 
   const loadOverview = useCallback(async () => {
     if (memberships.length === 0) return storeOverview(null);
-    const request = {};
-    currentRequest.current = request;
-    const errorMessage = await functions
+    const requestNumber = ++lastRequestNumber.current;
+    const { studios, errorMessage } = await functions
       .callFunction(getFamilyOverviewCallable, null)
-      .then(({ studios }) => {
-        if (currentRequest.current === request) {
-          storeOverview({ studios: limitOverviewSize(studios), loadedAt: clock.getTimestamp() });
-        }
-        return null;
-      }, getErrorMessage);
-    if (currentRequest.current === request) setResult({ memberships, errorMessage });
+      .then(
+        (overview) => ({ studios: overview.studios, errorMessage: null }),
+        (error: unknown) => ({ studios: null, errorMessage: getErrorMessage(error) }),
+      );
+    if (requestNumber <= lastStaleNumber.current) return;
+    lastStaleNumber.current = requestNumber;
+    if (studios)
+      storeOverview({ studios: limitOverviewSize(studios), loadedAt: clock.getTimestamp() });
+    setResult({ memberships, errorMessage });
   }, [functions, clock, memberships, storeOverview]);
 
   // `today` is a dependency because a new day changes the upcoming lessons and the balance.
@@ -92,7 +94,7 @@ export function useOverviewLoader(memberships: readonly ApprovedMembership[]): O
 
   useEffect(
     () => () => {
-      currentRequest.current = null;
+      lastStaleNumber.current = lastRequestNumber.current;
     },
     [memberships],
   );
