@@ -51,6 +51,20 @@ test('midnight reads as hour 00', () => {
   });
 });
 
+test('a runtime that formats midnight as hour 24 gives the same wall clock', () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+  expect(toLocalDateTime(Date.parse('2027-03-01T00:30:00Z'), 'Africa/Accra')).toEqual({
+    date: '2027-03-01',
+    time: '00:30',
+  });
+  jest.restoreAllMocks();
+});
+
 test.each([
   ['before the spring change', '2027-03-13', '16:00', '2027-03-13T16:00:00-06:00'],
   ['after the spring change', '2027-03-14', '16:00', '2027-03-14T16:00:00-05:00'],

@@ -37,7 +37,8 @@ export function toLocalDateTime(timestamp: number, timeZone: string): LocalDateT
   );
   return {
     date: `${year}-${month}-${day}` as CalendarDate,
-    time: `${hour}:${minute}` as TimeOfDay,
+    // Hermes on Android asks ICU for the hours 1 to 24 even when `hourCycle` is h23.
+    time: `${hour === '24' ? '00' : hour}:${minute}` as TimeOfDay,
   };
 }
 
