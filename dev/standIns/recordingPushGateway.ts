@@ -19,8 +19,12 @@ export interface RecordingPushGateway extends PushGateway {
   setPermission(permission: NotificationPermission): void;
   /** Sets the user's response to the permission prompt. The default is `granted`. */
   setPromptResponse(response: 'granted' | 'denied'): void;
-  /** Lists the reminders that have not fired, earliest first. */
+  /** Lists the reminders that will fire, earliest first. */
   listPending(): LocalReminder[];
+  /** Lists the reminders that have fired and were not dismissed. */
+  listDelivered(): LocalReminder[];
+  /** Simulates Android's force stop: `listScheduled` is unchanged, but no reminder will fire. */
+  deleteAlarms(): void;
   /** Simulates a tap on reminder `id`. A tap before any watcher subscribes launches the app. */
   tapReminder(id: string): void;
 }
@@ -29,20 +33,26 @@ export interface RecordingPushOptions {
   getTimestamp(): number;
   permission: NotificationPermission;
   hasExactAlarmSettings?: boolean;
+  canLoseAlarms?: boolean;
 }
 
 export function createRecordingPushGateway(options: RecordingPushOptions): RecordingPushGateway {
   const calls: PushCall[] = [];
   const remindersById = new Map<string, LocalReminder>();
+  const alarmIds = new Set<string>();
   const taps = createEmitter<ReminderTarget>();
   let permission = options.permission;
   let promptResponse: NotificationPermission = 'granted';
   let launchTarget: ReminderTarget | null = null;
 
-  function listPending(): LocalReminder[] {
+  function listScheduled(): LocalReminder[] {
     return [...remindersById.values()]
       .filter((reminder) => reminder.firesAt > options.getTimestamp())
       .sort((first, second) => first.firesAt - second.firesAt);
+  }
+
+  function listDelivered(): LocalReminder[] {
+    return [...remindersById.values()].filter(({ firesAt }) => firesAt <= options.getTimestamp());
   }
 
   async function recordCall(call: PushCall): Promise<void> {
@@ -51,7 +61,9 @@ export function createRecordingPushGateway(options: RecordingPushOptions): Recor
 
   return {
     calls,
-    listPending,
+    listPending: () => listScheduled().filter(({ id }) => alarmIds.has(id)),
+    listDelivered,
+    deleteAlarms: () => alarmIds.clear(),
     setPermission(value) {
       permission = value;
     },
@@ -74,19 +86,24 @@ export function createRecordingPushGateway(options: RecordingPushOptions): Recor
     async schedule(reminder) {
       calls.push({ method: 'schedule', reminder });
       // iOS drops the excess silently. Throwing makes the overflow visible.
-      const otherCount = listPending().filter(({ id }) => id !== reminder.id).length;
+      const otherCount = listScheduled().filter(({ id }) => id !== reminder.id).length;
       if (otherCount >= IOS_PENDING_NOTIFICATION_LIMIT) {
         throw new Error(
           `Reminder "${reminder.id}" exceeds the limit of ${IOS_PENDING_NOTIFICATION_LIMIT} pending notifications.`,
         );
       }
       remindersById.set(reminder.id, reminder);
+      alarmIds.add(reminder.id);
     },
     async cancel(id) {
       calls.push({ method: 'cancel', id });
       remindersById.delete(id);
     },
-    listScheduled: async () => listPending(),
+    listScheduled: async () => listScheduled(),
+    canLoseAlarms: options.canLoseAlarms ?? false,
+    async dismissDelivered() {
+      for (const { id } of listDelivered()) remindersById.delete(id);
+    },
     watchOpenedReminders(onOpen) {
       const target = launchTarget;
       launchTarget = null;

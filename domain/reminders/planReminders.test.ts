@@ -10,7 +10,13 @@ const MONDAY_NOON = Date.parse('2027-03-08T12:00:00-06:00');
 const formatters = createFormatters({ locale: 'en-US', currency: 'USD', uses24HourClock: true });
 
 function planAt(studio, timestamp = MONDAY_NOON, timerRun = null) {
-  return planReminders({ studio: studio.getStudio(), timerRun, timestamp, formatters });
+  return planReminders({
+    studio: studio.getStudio(),
+    timerRun,
+    timestamp,
+    timeZone: 'America/Chicago',
+    formatters,
+  });
 }
 
 function findAlert(reminders, weekStart) {
@@ -126,4 +132,13 @@ test('the timer’s chimes count toward the limit', () => {
   const reminders = planAt(createBusyStudio(), MONDAY_NOON, timerRun);
   expect(reminders).toHaveLength(MAX_REMINDER_COUNT);
   expect(reminders.flatMap(({ chime }) => chime ?? [])).toEqual(['warning', 'end']);
+});
+
+test('a lesson whose timer started early has no alert', () => {
+  const timerRun = startRun(
+    { occurrenceId: 'mia-0_2027-03-08', lengthMin: 30, chimeMin: 5 },
+    MONDAY_NOON,
+  );
+  const reminders = planAt(new TestStudio().addStudent(), MONDAY_NOON, timerRun);
+  expect(findAlert(reminders, '2027-03-08')).toBeUndefined();
 });

@@ -5,7 +5,6 @@ import { toLocalDateTime, toTimestamp } from '../dates/timeZone';
 import { formatCount } from '../formatters';
 import type { Formatters } from '../formatters';
 import { groupBy } from '../lists';
-import type { Teacher } from '../records/teacher';
 import { findLesson, listLessons } from '../schedule/lessons';
 import type { Lesson } from '../schedule/lessons';
 import type { Studio } from '../studio/studio';
@@ -24,6 +23,8 @@ export interface ReminderContext {
   timerRun: TimerRun | null;
   /** Epoch milliseconds. */
   timestamp: number;
+  /** The zone of the studio's wall clock. The runtime must support it. */
+  timeZone: string;
   formatters: Formatters;
 }
 
@@ -61,12 +62,9 @@ function planChimes({ studio, timerRun, timestamp }: ReminderContext): LocalRemi
 }
 
 /** Plans whole days in time order until more than `maxCount` reminders exist. */
-function planSchedule(
-  { studio, timestamp, formatters }: ReminderContext,
-  maxCount: number,
-): LocalReminder[] {
-  const { teacher } = studio;
-  const today = toLocalDateTime(timestamp, teacher.timeZone).date;
+function planSchedule(context: ReminderContext, maxCount: number): LocalReminder[] {
+  const { studio, timestamp, timeZone } = context;
+  const today = toLocalDateTime(timestamp, timeZone).date;
   const lessons = listLessons(studio, {
     from: today,
     to: addDays(today, LOOKAHEAD_DAY_COUNT),
@@ -75,8 +73,8 @@ function planSchedule(
   for (const [date, dayLessons] of groupBy(lessons, ({ actualDate }) => actualDate)) {
     if (reminders.length > maxCount) break;
     const dayReminders = [
-      ...planMorningList(teacher, date, dayLessons, formatters),
-      ...dayLessons.flatMap((lesson) => planLessonAlert(teacher, lesson, formatters)),
+      ...planMorningList(context, date, dayLessons),
+      ...dayLessons.flatMap((lesson) => planLessonAlert(context, lesson)),
     ];
     reminders.push(...dayReminders.filter(({ firesAt }) => firesAt > timestamp));
   }
@@ -84,19 +82,19 @@ function planSchedule(
 }
 
 function planMorningList(
-  teacher: Teacher,
+  { studio, timeZone, formatters }: ReminderContext,
   date: CalendarDate,
   lessons: readonly Lesson[],
-  { formatTime }: Formatters,
 ): LocalReminder[] {
-  if (!teacher.isMorningListEnabled) return [];
+  const { isMorningListEnabled, morningTime } = studio.teacher;
+  if (!isMorningListEnabled) return [];
   return [
     {
       id: `morning-${date}`,
-      firesAt: toTimestamp({ date, time: teacher.morningTime }, teacher.timeZone),
+      firesAt: toTimestamp({ date, time: morningTime }, timeZone),
       title: `${formatCount(lessons.length, 'lesson')} today`,
       body: lessons
-        .map(({ startTime, fullName }) => `${formatTime(startTime)} ${fullName}`)
+        .map(({ startTime, fullName }) => `${formatters.formatTime(startTime)} ${fullName}`)
         .join('\n'),
       target: { kind: 'day', date },
       chime: null,
@@ -105,18 +103,19 @@ function planMorningList(
 }
 
 function planLessonAlert(
-  { preAlertMin, timeZone }: Teacher,
+  { studio, timerRun, timeZone, formatters }: ReminderContext,
   lesson: Lesson,
-  { formatTime }: Formatters,
 ): LocalReminder[] {
-  if (preAlertMin === null) return [];
+  const { preAlertMin } = studio.teacher;
+  const hasStarted = lesson.id === timerRun?.occurrenceId;
+  if (preAlertMin === null || hasStarted) return [];
   const startsAt = toTimestamp({ date: lesson.actualDate, time: lesson.startTime }, timeZone);
   return [
     {
       id: `lesson-${lesson.id}`,
       firesAt: startsAt - preAlertMin * MILLISECONDS_PER_MINUTE,
       // Android may deliver an alert late, so the text gives the start time and no countdown.
-      title: `${lesson.fullName} at ${formatTime(lesson.startTime)}`,
+      title: `${lesson.fullName} at ${formatters.formatTime(lesson.startTime)}`,
       body: [
         lesson.trialId ? `${lesson.instrument} trial` : lesson.instrument,
         `${lesson.lengthMin} min`,

@@ -67,6 +67,10 @@ export interface PushGateway {
   schedule(reminder: LocalReminder): Promise<void>;
   cancel(id: string): Promise<void>;
   listScheduled(): Promise<LocalReminder[]>;
+  /** Whether a listed reminder may have no alarm or an inexact one until it is scheduled again. */
+  canLoseAlarms: boolean;
+  /** Removes the reminders that have fired from the lock screen and the notification list. */
+  dismissDelivered(): Promise<void>;
   /** Reports each tapped reminder once, including the one that launched the app. */
   watchOpenedReminders(onOpen: (target: ReminderTarget) => void): Unsubscribe;
   openSystemSettings(): Promise<void>;

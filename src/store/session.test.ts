@@ -153,19 +153,29 @@ describe('sign-out', () => {
     expect(phone.getSession().status).toBe('signedOut');
   });
 
-  test('cancels every reminder', async () => {
-    const { device, stores } = await launchTeacherPhone();
-    const firesAt = Date.now() + 60_000;
-    await device.push.schedule({
+  function buildReminder(firesAt: number) {
+    return {
       id: 'a',
       firesAt,
       title: '',
       body: '',
       target: { kind: 'timer' },
       chime: null,
-    });
+    } as const;
+  }
+
+  test('cancels every reminder', async () => {
+    const { device, stores } = await launchTeacherPhone();
+    await device.push.schedule(buildReminder(device.clock.getTimestamp() + 60_000));
     await stores.sessionActions.signOut();
     expect(device.push.listPending()).toEqual([]);
+  });
+
+  test('dismisses the delivered reminders, which name students', async () => {
+    const { device, stores } = await launchTeacherPhone();
+    await device.push.schedule(buildReminder(device.clock.getTimestamp() - 60_000));
+    await stores.sessionActions.signOut();
+    expect(device.push.listDelivered()).toEqual([]);
   });
 
   test('clears the media store', async () => {

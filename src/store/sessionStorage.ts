@@ -49,6 +49,7 @@ export async function clearRemindersAndMedia({
 }: Pick<Services, 'push' | 'mediaStore'>): Promise<void> {
   const reminders = await push.listScheduled();
   await Promise.all([mediaStore.clear(), ...reminders.map(({ id }) => push.cancel(id))]);
+  await push.dismissDelivered();
 }
 
 /** Removes every row of the app, the session row last. */

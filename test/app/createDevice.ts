@@ -19,6 +19,6 @@ export interface AppOptions {
 export const DEFAULT_NOW: LocalDateTime = { date: '2027-03-16', time: '15:52' };
 
 export function createDevice(studio: TestStudio, { now = DEFAULT_NOW, device }: AppOptions) {
-  const timestamp = toTimestamp(now, studio.getStudio().teacher.timeZone);
-  return createFakeDeviceServices({ timestamp, ...device });
+  const timestamp = device?.timestamp ?? toTimestamp(now, studio.getStudio().teacher.timeZone);
+  return createFakeDeviceServices({ ...device, timestamp });
 }

@@ -47,6 +47,7 @@ export interface FakeDeviceOptions {
   /** The default is `undetermined`, as on a new installation. */
   permission?: NotificationPermission;
   hasExactAlarmSettings?: boolean;
+  canLoseAlarms?: boolean;
   region?: Partial<RegionSettings>;
   /** Pass an earlier device's storage to simulate a restart. */
   storage?: MemoryStorage;
@@ -76,6 +77,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
       getTimestamp: clock.getTimestamp,
       permission: options.permission ?? 'undetermined',
       hasExactAlarmSettings: options.hasExactAlarmSettings,
+      canLoseAlarms: options.canLoseAlarms,
     }),
     chimePlayer: createFakeChimePlayer(),
     wakeLock: createFakeWakeLock(),

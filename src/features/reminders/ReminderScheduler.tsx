@@ -6,6 +6,7 @@ import { getRemainingMs } from '../../../domain/timer/timerRun';
 import { useFormatters } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { useStudio } from '../../store/studioHooks';
+import { useSupportedTimeZone } from '../../store/useZonedNow';
 import { useTimerRun } from '../timer/useTimerRun';
 import { createReminderWriter } from './reminderWriter';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -23,6 +24,7 @@ export function ReminderScheduler(): null {
 function useScheduledReminders(): void {
   const { push, clock, lifecycle } = useServices();
   const studio = useStudio();
+  const timeZone = useSupportedTimeZone(studio.teacher.timeZone);
   const formatters = useFormatters();
   const [timerRun] = useTimerRun();
   const { permission, refreshPermission } = useNotificationPermission();
@@ -39,18 +41,21 @@ function useScheduledReminders(): void {
 
   useEffect(() => {
     function updateReminders(): void {
-      const context = { studio, timerRun, formatters, timestamp: clock.getTimestamp() };
+      const context = { studio, timerRun, timeZone, formatters, timestamp: clock.getTimestamp() };
       writer.applyPlan(permission === 'granted' ? planReminders(context) : []);
     }
 
     const timeout = setTimeout(updateReminders, PLAN_DELAY_MS);
     // Timers stop in the background, so leaving the foreground updates at once. Returning refills.
-    const unsubscribe = lifecycle.watchIsForeground(updateReminders);
+    const unsubscribe = lifecycle.watchIsForeground((isForeground) => {
+      if (isForeground) writer.invalidateAlarms();
+      updateReminders();
+    });
     return () => {
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [studio, timerRun, formatters, permission, clock, lifecycle, writer]);
+  }, [studio, timerRun, timeZone, formatters, permission, clock, lifecycle, writer]);
 }
 
 function useOpenedReminders(): void {

@@ -5,6 +5,8 @@ import type { PushGateway } from '../../services/device';
 export interface ReminderWriter {
   /** Makes the scheduled reminders equal `planned`, superseding any unfinished update. */
   applyPlan(planned: readonly LocalReminder[]): void;
+  /** Reports that the user may have changed the system's alarms, for example in its settings. */
+  invalidateAlarms(): void;
   /** Stops the unfinished update, so that nothing is scheduled after a sign-out. */
   abortUpdate(): void;
 }
@@ -13,16 +15,18 @@ export interface ReminderWriter {
 export function createReminderWriter(push: PushGateway): ReminderWriter {
   let latestPlan: readonly LocalReminder[] | null = null;
   let lastUpdate = Promise.resolve();
+  let areAlarmsStale = push.canLoseAlarms;
 
   async function writePlan(planned: readonly LocalReminder[]): Promise<void> {
     if (planned !== latestPlan) return;
     const { idsToCancel, remindersToSchedule } = diffReminders(await push.listScheduled(), planned);
     // Cancelling first keeps the pending count within the iOS limit.
     await Promise.all(idsToCancel.map((id) => push.cancel(id)));
-    for (const reminder of remindersToSchedule) {
+    for (const reminder of areAlarmsStale ? planned : remindersToSchedule) {
       if (planned !== latestPlan) return;
       await push.schedule(reminder);
     }
+    if (planned === latestPlan) areAlarmsStale = false;
   }
 
   return {
@@ -30,6 +34,9 @@ export function createReminderWriter(push: PushGateway): ReminderWriter {
       latestPlan = planned;
       // The next edit or return to the foreground repeats a failed update.
       lastUpdate = lastUpdate.then(() => writePlan(planned)).catch(() => undefined);
+    },
+    invalidateAlarms() {
+      areAlarmsStale = push.canLoseAlarms;
     },
     abortUpdate() {
       latestPlan = null;

@@ -5,16 +5,23 @@ import { TestStudio } from '../../../test/builders/testStudio';
 
 const NEXT_ALERT_ID = 'lesson-mia-0_2027-03-22';
 
-function renderStudio(permission) {
-  return renderApp({ studio: new TestStudio().addStudent(), device: { permission } });
+function renderStudio(permission, { device = {}, teacher = {} } = {}) {
+  return renderApp({
+    studio: new TestStudio(teacher).addStudent(),
+    device: { permission, ...device },
+  });
 }
 
 function listPendingIds({ device }) {
   return device.push.listPending().map(({ id }) => id);
 }
 
-async function renderWithReminders() {
-  const app = await renderStudio('granted');
+function findAlertTimestamp({ device }) {
+  return device.push.listPending().find(({ id }) => id === NEXT_ALERT_ID)?.firesAt;
+}
+
+async function renderWithReminders(options = {}) {
+  const app = await renderStudio('granted', options);
   await waitFor(() => expect(listPendingIds(app)).toContain(NEXT_ALERT_ID));
   return app;
 }
@@ -48,6 +55,44 @@ test('revoking the permission cancels the reminders', async () => {
   app.device.push.setPermission('denied');
   await reopenApp(app);
   await waitFor(() => expect(listPendingIds(app)).toEqual([]));
+});
+
+test('granting the permission in the system settings schedules the reminders', async () => {
+  const app = await renderStudio('denied');
+  app.device.push.setPermission('granted');
+  await reopenApp(app);
+  await waitFor(() => expect(listPendingIds(app)).toContain(NEXT_ALERT_ID));
+});
+
+test('a launch restores the alarms that a force stop deleted', async () => {
+  const app = await renderWithReminders({ device: { canLoseAlarms: true } });
+  await app.restart(app.device.push.deleteAlarms);
+  await waitFor(() => expect(listPendingIds(app)).toContain(NEXT_ALERT_ID));
+});
+
+test('returning to the foreground renews the alarms', async () => {
+  const app = await renderWithReminders({ device: { canLoseAlarms: true } });
+  app.device.push.deleteAlarms();
+  await reopenApp(app);
+  await waitFor(() => expect(listPendingIds(app)).toContain(NEXT_ALERT_ID));
+});
+
+test('changing the studio’s time zone moves the alerts', async () => {
+  const app = await renderWithReminders({ teacher: { timeZone: 'America/New_York' } });
+  await openRoute('StudioSettings');
+  await press('Use it');
+  await press('Save');
+  await waitFor(() =>
+    expect(findAlertTimestamp(app)).toBe(Date.parse('2027-03-23T15:45:00-05:00')),
+  );
+});
+
+test('a studio time zone that the phone lacks plans in the phone’s zone', async () => {
+  const app = await renderWithReminders({
+    teacher: { timeZone: 'America/Unknown' },
+    device: { timestamp: Date.parse('2027-03-16T15:52:00-05:00') },
+  });
+  expect(findAlertTimestamp(app)).toBe(Date.parse('2027-03-23T15:45:00-05:00'));
 });
 
 test('an unchanged schedule causes no further calls', async () => {

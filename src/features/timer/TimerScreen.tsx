@@ -10,6 +10,7 @@ import { Button, EmptyState, Icon, SegmentedControl, StackScreen, Text } from '.
 import { useFormatters } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { useTeacher } from '../../store/studioHooks';
+import { useSupportedTimeZone } from '../../store/useZonedNow';
 import { spacing, ThemeProvider } from '../../theme';
 import { PreviousHomework } from '../lessons/PreviousHomework';
 import { useLesson } from '../lessons/useLesson';
@@ -50,7 +51,7 @@ interface RunningTimerProps {
 function RunningTimer({ run, lesson, onChange }: RunningTimerProps): ReactElement {
   const { navigate } = useNavigation();
   const { clock } = useServices();
-  const { timeZone } = useTeacher();
+  const timeZone = useSupportedTimeZone(useTeacher().timeZone);
   const { formatTime } = useFormatters();
   const finishTimer = useFinishTimer();
   const isPaused = run.pausedAt !== null;

@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -138,6 +139,16 @@ describe('scheduling', () => {
     ]);
 
     expect(await createPushGateway().listScheduled()).toEqual([LESSON_ALERT]);
+  });
+
+  test('reports that only Android can lose alarms', () => {
+    expect(createPushGateway().canLoseAlarms).toBe(isAndroid);
+  });
+
+  test('dismisses the delivered notifications', async () => {
+    await createPushGateway().dismissDelivered();
+
+    expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
   });
 });
 

@@ -50,6 +50,10 @@ export function createPushGateway(): PushGateway {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.flatMap((request) => getReminder(request) ?? []);
     },
+    // expo-notifications lists its own records, not Android's alarms. A force stop or a revoked
+    // exact-alarm permission deletes the alarms, and a later grant leaves earlier ones inexact.
+    canLoseAlarms: Platform.OS === 'android',
+    dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
     watchOpenedReminders: createOpenedReminderWatcher(),
     openSystemSettings: () => Linking.openSettings(),
     // The setting exists from Android 12 (API level 31).

@@ -5,12 +5,13 @@ import { formatCount } from '../../../../domain/formatters';
 import { Button, IconBadge, ListCard, ListRow } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudioSelector, useTeacher } from '../../../store/studioHooks';
+import { useSupportedTimeZone } from '../../../store/useZonedNow';
 import { useUndoImport } from '../useUndoImport';
 
 /** Offers Undo for the latest import, for as long as it can be undone. */
 export function LatestImportCard(): ReactElement | null {
   const latestImport = useStudioSelector(findLatestImport);
-  const { timeZone } = useTeacher();
+  const timeZone = useSupportedTimeZone(useTeacher().timeZone);
   const { formatShortDate } = useFormatters();
   const undoImport = useUndoImport();
   if (!latestImport || latestImport.blockingStudent) return null;

@@ -8,6 +8,7 @@ import { Button, Text, useToast } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { useTeacher } from '../../../store/studioHooks';
+import { useSupportedTimeZone } from '../../../store/useZonedNow';
 import { spacing } from '../../../theme';
 
 interface JoinCodeRowProps {
@@ -17,7 +18,8 @@ interface JoinCodeRowProps {
 
 export function JoinCodeRow({ joinCode, firstName }: JoinCodeRowProps): ReactElement {
   const { sharing } = useServices();
-  const { studioName, timeZone } = useTeacher();
+  const { studioName, timeZone: studioTimeZone } = useTeacher();
+  const timeZone = useSupportedTimeZone(studioTimeZone);
   const showToast = useToast();
   const { code, expiresAt } = joinCode;
   const expiryText = useFormatters().formatShortDate(toLocalDateTime(expiresAt, timeZone).date);
