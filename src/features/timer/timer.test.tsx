@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { actAsync, openRoute, press } from '../../../test/app/drivers';
+import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
 import { advanceTime, enableFakeTimers, MINUTE_MS } from '../../../test/app/fakeTime';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
@@ -89,6 +89,17 @@ test('Stop opens Notes with attendance preset', async () => {
   await startTimer();
   await press('Stop and write notes');
   expect(await screen.findByRole('radio', { name: 'Attended' })).toBeChecked();
+});
+
+test('the end presets attendance in Notes that are already open, and keeps their text', async () => {
+  const app = await startTimer();
+  await press('Back');
+  await openRoute('LessonNotes', { occurrenceId: 'mia-0_2027-03-15' });
+  await typeText('Covered', 'Scales');
+  await lockPhone(app, 29);
+  await advanceTime(MINUTE_MS);
+  expect(screen.getByRole('radio', { name: 'Attended' })).toBeChecked();
+  expect(screen.getByLabelText('Covered')).toHaveDisplayValue('Scales');
 });
 
 test('the screen stays awake only while the timer runs', async () => {
