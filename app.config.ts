@@ -73,7 +73,8 @@ export function createAppConfig(assetsPath: string): ExpoConfig {
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
       'expo-font',
-      'expo-localization',
+      // The text is English, and the calendar's hit test counts columns from the left.
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
     ],
   });

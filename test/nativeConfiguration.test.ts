@@ -53,3 +53,14 @@ test('iOS requests neither the microphone nor any other protected resource', () 
 test('iOS declares no background mode', () => {
   expect(nativeConfig.ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
 });
+
+test('Android does not mirror the layout for a right-to-left language', () => {
+  expect(nativeConfig.android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+    _: 'false',
+  });
+});
+
+test('iOS does not mirror the layout for a right-to-left language', () => {
+  expect(nativeConfig.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
