@@ -37,13 +37,14 @@ async function createEnvironment(): Promise<SimulationEnvironment> {
       return createTime ? createTime.seconds * 1e6 + createTime.nanoseconds / 1000 : null;
     },
     yieldControl: () => setTimeout(20),
-    advanceTime: () => setTimeout(400),
+    advanceTime: () => setTimeout(200),
   };
 }
 
 afterAll(closeClients);
 
-test.concurrent.each(Array.from({ length: HISTORY_COUNT }, (_, seed) => seed))(
+// The emulator's commits slow down with each open listener, so the histories run one at a time.
+test.each(Array.from({ length: HISTORY_COUNT }, (_, seed) => seed))(
   'the history with seed %i loses no edit under the real rules',
   async (seed) => {
     // A first sync under faults can outlast the steps here, which would leave no edit to check.

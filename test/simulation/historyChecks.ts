@@ -56,7 +56,7 @@ export async function checkHistory(
   return { commitCount: commitRanks.size, noticeCount: notices.length };
 }
 
-function assertEqualStudios(actual: Studio | null, expected: Studio) {
+export function assertEqualStudios(actual: Studio | null, expected: Studio) {
   assert.deepEqual(JSON.parse(serializeStudio(actual)), JSON.parse(serializeStudio(expected)));
 }
 

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createRandom } from '../../dev/demo/random';
 import type { Random } from '../../dev/demo/random';
 import { buildStudio } from '../../domain/studio/studioIndex';
@@ -5,11 +6,12 @@ import { drawRandomEdit } from '../builders/randomEdits';
 import { TestStudio } from '../builders/testStudio';
 import type { SimulationEnvironment } from './environment';
 import { FaultSource } from './faults';
-import { checkHistory, serializeStudio } from './historyChecks';
+import { assertEqualStudios, checkHistory, serializeStudio } from './historyChecks';
 import { SimulatedPhone } from './simulatedPhone';
 
 const STEP_COUNT = 40;
-const MAX_SETTLE_ROUND_COUNT = 150;
+/** Outlasts the longest retry delay. Only rounds in which no edit leaves a queue count. */
+const MAX_STALLED_ROUND_COUNT = 400;
 const TODAY = '2027-03-31';
 
 /** Four students on the free plan, so that additions on both phones soon meet the limit. */
@@ -87,7 +89,12 @@ async function settlePhones(
   faults: FaultSource,
 ) {
   for (const phone of phones) phone.setIsOnline(true);
-  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round += 1) {
+  let lowestPendingEditCount = Infinity;
+  for (
+    let stalledRoundCount = 0;
+    stalledRoundCount < MAX_STALLED_ROUND_COUNT;
+    stalledRoundCount += 1
+  ) {
     faults.releaseDelays();
     for (const phone of phones) {
       if (phone.isKilled()) await phone.restart();
@@ -95,12 +102,19 @@ async function settlePhones(
     }
     await environment.advanceTime();
     const states = phones.map((phone) => phone.getStudioState());
-    if (states.some(({ studio, pendingEditCount }) => !studio || pendingEditCount > 0)) continue;
+    const pendingEditCount = states.reduce((sum, state) => sum + state.pendingEditCount, 0);
+    if (states.some(({ studio }) => !studio)) continue;
+    if (pendingEditCount < lowestPendingEditCount) {
+      lowestPendingEditCount = pendingEditCount;
+      stalledRoundCount = 0;
+    }
+    if (pendingEditCount > 0) continue;
     const expected = serializeStudio(buildStudio(await environment.readRecords()));
     if (states.every(({ studio }) => serializeStudio(studio) === expected)) return;
   }
-  const counts = phones.map((phone) => phone.getStudioState().pendingEditCount);
-  throw new Error(
-    `The phones did not converge. Their pendingEditCount is ${counts.join(' and ')}.`,
-  );
+  const serverStudio = buildStudio(await environment.readRecords());
+  for (const { studio, pendingEditCount } of phones.map((phone) => phone.getStudioState())) {
+    assert.equal(pendingEditCount, 0, `A phone stalled with pendingEditCount ${pendingEditCount}.`);
+    assertEqualStudios(studio, serverStudio);
+  }
 }

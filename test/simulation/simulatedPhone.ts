@@ -22,6 +22,7 @@ interface AppProcess {
   client: SimulatedClient;
   device: FakeDeviceServices;
   isKilled: boolean;
+  isSigningIn: boolean;
 }
 
 /** A phone that runs the real stores. Only its storage rows survive a kill. */
@@ -66,7 +67,7 @@ export class SimulatedPhone {
       },
       createId: () => `${this.name}${this.actionCount}`,
     });
-    const process: AppProcess = { stores, client, device, isKilled: false };
+    const process: AppProcess = { stores, client, device, isKilled: false, isSigningIn: false };
     storage.beforeWrite = async (key) => {
       await this.faults.drawDelay(0.05);
       process.isKilled ||= this.faults.drawFault(0.02);
@@ -103,14 +104,20 @@ export class SimulatedPhone {
 
   /** Starts to sign in again if the sign-in has expired. It fails while offline. */
   renewSignIn() {
-    const { session, sessionActions } = this.process.stores;
-    const state = session.getState();
+    const { process } = this;
+    const session = process.stores.session.getState();
+    const isExpired =
+      session.status === 'signedOut' || (session.status === 'teacher' && session.isExpired);
+    if (!isExpired || process.isSigningIn) return;
     const { email, password } = this.environment.login;
-    if (state.status === 'signedOut') {
-      sessionActions.signIn(email, password).catch(assertIsExpectedError);
-    } else if (state.status === 'teacher' && state.isExpired) {
-      sessionActions.renewSignIn(password).catch(assertIsExpectedError);
-    }
+    process.isSigningIn = true;
+    // The session's own action adds only a wait, whose timeout would outlive a killed process.
+    void process.client.services.auth
+      .signIn(email, password)
+      .catch(assertIsExpectedError)
+      .finally(() => {
+        process.isSigningIn = false;
+      });
   }
 
   /** Starts a save without awaiting it, so that later steps interleave with its storage write. */
