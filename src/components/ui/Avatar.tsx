@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsLargeText } from '../../theme';
 import type { Tone } from '../../theme';
 import { ToneCircle } from './IconBadge';
 import { Text } from './Text';
@@ -26,7 +27,14 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-export function Avatar({ name, size = 40, tone = getAvatarTone(name) }: AvatarProps): ReactElement {
+/** Renders nothing with large text, to leave the name beside it the full width. */
+export function Avatar({
+  name,
+  size = 40,
+  tone = getAvatarTone(name),
+}: AvatarProps): ReactElement | null {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
     <ToneCircle tone={tone} size={size}>
       <Text

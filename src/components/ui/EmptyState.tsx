@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { Tone } from '../../theme';
 import type { Action } from './action';
 import { Button } from './Button';
@@ -26,9 +26,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={104} />
+    <View style={[styles.container, isLargeText && styles.compact]}>
+      <IconBadge icon={icon} tone={tone} size={isLargeText ? 64 : 104} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -54,6 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  texts: { gap: spacing.sm, maxWidth: 320 },
+  compact: { gap: spacing.lg, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  texts: { gap: spacing.sm, maxWidth: 328 },
   actions: { alignItems: 'center', gap: spacing.sm },
 });

@@ -14,11 +14,12 @@ interface HeaderBarProps {
 }
 
 export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement {
+  const slotStyle = [styles.slot, !!right && styles.wideSlot];
   return (
     <TopInset>
       <View style={styles.bar}>
         <View style={styles.side}>
-          <View style={styles.slot}>{left}</View>
+          <View style={slotStyle}>{left}</View>
         </View>
         {!!title && (
           <Text
@@ -32,7 +33,7 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
           </Text>
         )}
         <View style={[styles.side, styles.right]}>
-          <View style={[styles.slot, styles.right]}>{right}</View>
+          <View style={[slotStyle, styles.right]}>{right}</View>
         </View>
       </View>
     </TopInset>
@@ -49,7 +50,8 @@ const styles = StyleSheet.create({
   },
   // Slots of equal width centre the title; a wider slot pushes it over and never overlaps it.
   side: { flexGrow: 1, flexDirection: 'row' },
-  slot: { flexDirection: 'row', alignItems: 'center', minWidth: 76 },
+  slot: { flexDirection: 'row', alignItems: 'center', minWidth: spacing.xxl },
+  wideSlot: { minWidth: 72 },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,7 +1,9 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing, typography, useTheme } from '../../theme';
+import { fonts, radii, spacing, typography, useTheme } from '../../theme';
 import type { Action } from './action';
+import { BAR_FONT_SCALE } from './FontScaleLimit';
 import { Icon } from './Icon';
 
 export interface MenuItem extends Required<Action> {
@@ -15,6 +17,9 @@ export function useActionMenu(): ShowActionMenu {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, scheme } = useTheme();
   const bottomInset = useSafeAreaInsets().bottom;
+  // Android's rows have a fixed height and take no `maxFontSizeMultiplier`.
+  const fontSize =
+    typography.body.fontSize * Math.min(1, BAR_FONT_SCALE / useWindowDimensions().fontScale);
 
   return ({ title, items }) => {
     const icons = items.map(({ label, icon, isDestructive }) => (
@@ -29,7 +34,7 @@ export function useActionMenu(): ShowActionMenu {
         destructiveButtonIndex: items.flatMap((item, index) => (item.isDestructive ? [index] : [])),
         userInterfaceStyle: scheme,
         destructiveColor: colors.tones.red.text,
-        textStyle: { ...typography.body, color: colors.text },
+        textStyle: { fontFamily: fonts.regular, fontSize, color: colors.text },
         titleTextStyle: { ...typography.smallStrong, color: colors.secondaryText },
         containerStyle: {
           paddingTop: spacing.sm,

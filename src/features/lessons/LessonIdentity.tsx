@@ -14,17 +14,14 @@ interface LessonIdentityProps {
 
 /** The avatar and name of whoever takes `lesson`. */
 export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const isStacked = isLargeText || hasLongName(lesson);
+  const isStacked = useIsLargeText() || hasLongName(lesson);
   return (
     <View style={styles.row}>
-      {!isLargeText && (
-        <Avatar
-          name={lesson.fullName}
-          size={sizes.touchTarget}
-          tone={lesson.studentId === null ? 'violet' : undefined}
-        />
-      )}
+      <Avatar
+        name={lesson.fullName}
+        size={sizes.touchTarget}
+        tone={lesson.studentId === null ? 'violet' : undefined}
+      />
       <View style={styles.titles}>
         <Text variant="bodyStrong">{lesson.fullName}</Text>
         <Text variant="small" tone="secondary">

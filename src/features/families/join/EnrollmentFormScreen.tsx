@@ -75,7 +75,7 @@ export function EnrollmentFormScreen({
         control={control}
         name="instrument"
         label="Instrument"
-        placeholder="Piano, voice, guitar…"
+        placeholder="Piano, voice…"
         {...createNextKeyProps(() => setFocus('parentName'))}
       />
       <FormTextField

@@ -5,12 +5,11 @@ import type { Student } from '../../../../domain/records/student';
 import { getFullName } from '../../../../domain/students/names';
 import { Avatar, Text } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../slotText';
 
 export function CardHeading({ student }: { student: Student }): ReactElement {
   const today = useToday();
-  const isLargeText = useIsLargeText();
   const { formatShortDate } = useFormatters();
   const { instrument, grade, school, startDate, status } = student;
   const name = getFullName(student);
@@ -21,9 +20,7 @@ export function CardHeading({ student }: { student: Student }): ReactElement {
 
   return (
     <View style={styles.heading}>
-      {!isLargeText && (
-        <Avatar name={name} size={60} tone={status === 'archived' ? 'neutral' : undefined} />
-      )}
+      <Avatar name={name} size={60} tone={status === 'archived' ? 'neutral' : undefined} />
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {name}
