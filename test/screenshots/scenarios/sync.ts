@@ -2,10 +2,13 @@ import type { Page } from 'playwright-core';
 import { LOOPBACK_HOST, PORTS } from '../../../dev/emulators';
 import { saveLessonNotes } from '../../../domain/edits/lessonCommands';
 import { recordPayment } from '../../../domain/edits/paymentCommands';
+import { COLLECTION_NAMES } from '../../../domain/records/collections';
 import type { QueuedEdit } from '../../../src/sync/queuedEdit';
 import { getAccountKeyPrefix, serializeRow } from '../../../src/sync/storageFormat';
 import { TestStudio } from '../../builders/testStudio';
 import type { Scenario, ScenarioContext } from '../scenario';
+
+const CACHE_TIMEOUT_MS = 20_000;
 
 /** The seeded studios do not have this student, so the rules refuse these edits. */
 function buildRefusedEdits(): QueuedEdit[] {
@@ -54,8 +57,30 @@ async function restartWithRow(
   await openApp();
 }
 
+/** The studio shows before its cache is stored, and a restart in between repeats the first sync. */
+async function waitForStoredCache({ page, teacherId }: ScenarioContext) {
+  await page.getByRole('tab', { name: 'Today' }).waitFor();
+  const key = `${getAccountKeyPrefix(teacherId)}cache/cursors`;
+  const deadline = Date.now() + CACHE_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const cursorsRow = await page.evaluate(
+      (rowKey) =>
+        new Promise<string | undefined>((resolve) => {
+          const request = indexedDB.open('ledgerline');
+          request.onsuccess = () => {
+            const read = request.result.transaction('values').objectStore('values').get(rowKey);
+            read.onsuccess = () => resolve(read.result);
+          };
+        }),
+      key,
+    );
+    if (COLLECTION_NAMES.every((name) => cursorsRow?.includes(`"${name}"`))) return;
+  }
+  throw new Error(`Row ${key} was incomplete after ${CACHE_TIMEOUT_MS} ms.`);
+}
+
 async function restartWithQueue(context: ScenarioContext) {
-  await context.page.getByRole('tab', { name: 'Today' }).waitFor();
+  await waitForStoredCache(context);
   await restartWithRow(context, 'queue/0', { segmentKeys: [], edits: buildRefusedEdits() });
 }
 
