@@ -25,8 +25,7 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
           <Text
             role="heading"
             variant="subheading"
-            numberOfLines={1}
-            adjustsFontSizeToFit={title.length <= MAX_FITTED_TITLE_LENGTH}
+            align="center" numberOfLines={2}={title.length <= MAX_FITTED_TITLE_LENGTH}
             style={styles.title}
           >
             {title}

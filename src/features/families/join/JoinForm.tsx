@@ -63,6 +63,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
         autoCorrect={false}
         autoComplete="off"
         {...(isSignedOut ? createNextKeyProps(() => setFocus('email')) : submitKeyProps)}
+        maxFontSizeMultiplier={1.5}
         style={styles.code}
       />
       {isSignedOut && (
