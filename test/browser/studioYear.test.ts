@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Browser, Page } from 'playwright-core';
+import type { Login } from '../../dev/demo/seedStudio';
 import {
   addMonths,
   countDaysBetween,
@@ -10,7 +11,7 @@ import {
 } from '../../domain/dates/calendar';
 import type { Month } from '../../domain/dates/calendar';
 import { buildRosterCsv } from '../builders/importPreview';
-import { closeAdmin } from '../emulator/admin';
+import { closeAdmin, getAdminAuth, getAdminFirestore } from '../emulator/admin';
 import { listInboxMessages, readAttachedPdfs } from '../emulator/inbox';
 import { launchChromium } from './harness/chromium';
 import { chooseFile, openImport } from './harness/importSteps';
@@ -33,8 +34,7 @@ function countTuesdays(month: Month) {
   return Math.floor(countDaysBetween(firstTuesday, getMonthEnd(month)) / 7) + 1;
 }
 
-async function signUp(page: Page) {
-  const { email, password } = createLogin('teacher');
+async function signUp(page: Page, { email, password }: Login) {
   await pressButton(page, 'Start a studio');
   await page.getByRole('textbox', { name: 'Studio name' }).fill(STUDIO_NAME);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -53,6 +53,20 @@ async function upgradeFromPreview(page: Page) {
     .waitFor();
   await pressButton(page, 'Back');
   await limitNotice.waitFor({ state: 'detached' });
+}
+
+/** While the import syncs, a banner appears on each tab and can move a row from under a click. */
+async function waitForImportSync({ email }: Login) {
+  const { uid } = await getAdminAuth().getUserByEmail(email);
+  await new Promise<void>((resolve, reject) => {
+    const unsubscribe = getAdminFirestore()
+      .doc(`teachers/${uid}`)
+      .onSnapshot((teacher) => {
+        if (teacher.get('activeStudentIds').length < STUDENT_COUNT) return;
+        unsubscribe();
+        resolve();
+      }, reject);
+  });
 }
 
 /** The current month may have no Tuesday left, whereas the next one always has lessons. */
@@ -80,17 +94,19 @@ beforeAll(async () => {
 afterAll(() => Promise.all([browser.close(), closeAdmin()]));
 
 it('takes a new teacher from sign-up through an upgrade and a 40-row import to sent invoices', async () => {
+  const login = createLogin('teacher');
   const emailDomain = `${randomUUID()}.example.com`;
   const { page, today, consoleProblems } = await openPhone(browser, {
     studio: 'empty',
     session: 'signedOut',
   });
 
-  await signUp(page);
+  await signUp(page, login);
   await openImport(page);
   await chooseFile(page, buildRosterCsv(STUDENT_COUNT, emailDomain));
   await upgradeFromPreview(page);
   await pressButton(page, `Import ${STUDENT_COUNT} students`);
+  await waitForImportSync(login);
   await pressButton(page, 'See your students');
   await page.getByText(`Active · ${STUDENT_COUNT}`).waitFor();
   await sendNextMonthInvoices(page);
