@@ -4,9 +4,6 @@ import { spacing } from '../../theme';
 import { Text } from './Text';
 import { TopInset } from './TopInset';
 
-/** A longer title, such as a name, is truncated: shrinking it to fit would make it unreadable. */
-const MAX_FITTED_TITLE_LENGTH = 24;
-
 interface HeaderBarProps {
   title?: string;
   left?: ReactNode;
@@ -25,7 +22,8 @@ export function HeaderBar({ title, left, right }: HeaderBarProps): ReactElement 
           <Text
             role="heading"
             variant="subheading"
-            align="center" numberOfLines={2}={title.length <= MAX_FITTED_TITLE_LENGTH}
+            align="center"
+            numberOfLines={2}
             style={styles.title}
           >
             {title}
