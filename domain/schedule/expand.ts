@@ -20,29 +20,31 @@ import { getFirstWeek, getPatternDate, getSlotPattern } from './slots';
 /** Lists the student's lessons whose `actualDate` is in `range`, in time order. */
 export function expandOccurrences(records: StudentRecords, range: DateRange): Occurrence[] {
   const { student, slots } = records;
-  const firstWeek = getWeekStart(range.from);
+  const { from, to } = range;
+  const firstWeek = getWeekStart(from);
   const occurrences: Occurrence[] = [];
-  const storedIds = new Set<string>();
+  const storedRecords = records.occurrences.filter(
+    ({ weekStart, actualDate }) =>
+      isBetween(weekStart, firstWeek, to) || isBetween(actualDate, from, to),
+  );
 
-  for (const record of records.occurrences) {
-    const isWeekInRange = isBetween(record.weekStart, firstWeek, range.to);
-    if (!isWeekInRange && !isBetween(record.actualDate, range.from, range.to)) continue;
-    storedIds.add(record.id);
+  for (const record of storedRecords) {
     const occurrence = resolveRecord(records, record);
-    if (occurrence && isBetween(occurrence.actualDate, range.from, range.to)) {
-      occurrences.push(occurrence);
-    }
+    if (occurrence && isBetween(occurrence.actualDate, from, to)) occurrences.push(occurrence);
   }
 
   for (const slot of slots) {
-    const lastDate = getEarlier(slot.validTo ?? range.to, range.to);
+    const storedWeeks = new Set(
+      storedRecords.filter(({ slotId }) => slotId === slot.id).map(({ weekStart }) => weekStart),
+    );
+    const lastDate = getEarlier(slot.validTo ?? to, to);
     const lastDay = toDayNumber(lastDate);
     const firstDay = toDayNumber(getLater(getFirstWeek(slot, student.startDate), firstWeek));
     for (let dayNumber = firstDay; dayNumber <= lastDay; dayNumber += 7) {
       const weekStart = fromDayNumber(dayNumber);
-      if (storedIds.size > 0 && storedIds.has(createOccurrenceId(slot.id, weekStart))) continue;
+      if (storedWeeks.has(weekStart)) continue;
       const occurrence = createSlotOccurrence(student, slot, weekStart, undefined);
-      if (isBetween(occurrence.actualDate, range.from, lastDate)) occurrences.push(occurrence);
+      if (isBetween(occurrence.actualDate, from, lastDate)) occurrences.push(occurrence);
     }
   }
 

@@ -6,6 +6,7 @@ import type { Student } from '../records/student';
 type Rates = Pick<Student, 'ratePerLesson' | 'rateHistory'>;
 
 export function getRateOn(rates: Rates, scheduledDate: CalendarDate): Amount {
+  if (rates.rateHistory.length === 0) return rates.ratePerLesson;
   return (rates.rateHistory.find((entry) => scheduledDate < entry.beforeDate) ?? rates)
     .ratePerLesson;
 }

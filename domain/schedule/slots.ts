@@ -7,6 +7,8 @@ import type { StudentRecords } from '../studio/studio';
 
 /** Returns the weekday, time, length and location of `slot` in the week of the Monday `weekStart`. */
 export function getSlotPattern(slot: Slot, weekStart: CalendarDate): SlotPattern {
+  // Expansion calls this for every lesson, and most slots have no revision.
+  if (slot.revisions.length === 0) return slot;
   return slot.revisions.find((revision) => weekStart < revision.beforeWeek) ?? slot;
 }
 

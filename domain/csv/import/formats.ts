@@ -86,16 +86,20 @@ export function resolveFormats(detection: FormatDetection, answers: FormatAnswer
 function listFormattedValues(table: Table, mapping: ColumnMapping): FormattedValues {
   const columns = indexColumns(mapping);
 
-  function listCells(...fields: ImportField[]): string[] {
-    return fields.flatMap((field) => listColumnCells(table, columns[field])).map(toValueText);
+  function listDistinctCells(...fields: ImportField[]): string[] {
+    const cells = fields.flatMap((field) => listColumnCells(table, columns[field]));
+    return [...new Set(cells)].map(toValueText);
   }
 
   return {
-    dates: listCells('startDate', 'nextLesson').map((text) => ({ text, ...readDate(text) })),
-    amountTexts: listCells('rate', 'openingBalance'),
+    dates: listDistinctCells('startDate', 'nextLesson').map((text) => ({
+      text,
+      ...readDate(text),
+    })),
+    amountTexts: listDistinctCells('rate', 'openingBalance'),
     times: [
-      ...listCells('lessonDay', 'lessonTime'),
-      ...listCells('nextLesson').map((text) => splitDateTime(text).timeText),
+      ...listDistinctCells('lessonDay', 'lessonTime'),
+      ...listDistinctCells('nextLesson').map((text) => splitDateTime(text).timeText),
     ].flatMap(listClockTimes),
   };
 }

@@ -15,6 +15,8 @@ import { createTitles } from './table';
 import type { Table, TableRow } from './table';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
+/** Papa Parse's `preview` counts rows, and a stray quote makes one row of the whole text. */
+const DELIMITER_SAMPLE_LENGTH = 32_000;
 /** A cell of only these characters is a blank, a rule or a code fence. */
 const FILLER_PATTERN = /^[\s\-–—_=*`]*$/;
 const TOTAL_LABEL_PATTERN = /\b(?:sub)?totals?\b|^sum:?$/i;
@@ -27,7 +29,7 @@ export function readTable(sourceText: string): ParseResult<Table> {
   if (sourceText.length > MAX_BYTE_COUNT) return { isValid: false, message: TOO_LARGE_MESSAGE };
   // Papa Parse takes one kind of line end, and reads a quote after a space as text.
   const text = sourceText.replace(/\r\n?/g, '\n').replace(/([,;]) "(?!")/g, '$1"');
-  const delimiter = chooseDelimiter(text);
+  const delimiter = chooseDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
   const { data, errors } = Papa.parse<string[]>(
     delimiter === '\t' ? escapeLiteralQuotes(text) : text,
     {
