@@ -1,6 +1,5 @@
-import Constants from 'expo-constants';
 import { browserLocalPersistence, type Persistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import type { Clock } from '../src/services/device';
 import { systemClock } from '../src/services/expo/clock';
 import { createDeviceServices } from '../src/services/expo/createDeviceServices';
@@ -41,10 +40,10 @@ function createBrowserRuntime(): Runtime {
 }
 
 function createPhoneRuntime(): Runtime {
-  const hostUri = Constants.expoConfig?.hostUri;
-  if (!hostUri) throw new Error('hostUri is missing. Load the dev entry from `npm run dev`.');
+  // A debug build has no Expo manifest and so no `hostUri`, but it has the URL of its bundle.
+  const { scriptURL } = NativeModules.SourceCode.getConstants();
   return {
-    emulatorHost: new URL(`http://${hostUri}`).hostname,
+    emulatorHost: new URL(scriptURL).hostname,
     persistence: createPhonePersistence(),
     device: createDeviceServices(),
     hasFakeStore: true,
