@@ -67,7 +67,7 @@ export class CollectionPuller {
 
   /**
    * A silent listener may only be disconnected, so it cannot settle the cursor. A new subscription
-   * after the overlap does, which spares the next launch from reading the overlap.
+   * after the overlap does, so the next launch does not read the overlap.
    */
   private scheduleSettling(): void {
     clearTimeout(this.settleTimeout);

@@ -60,7 +60,7 @@ export class RecordCache {
     }
 
     if (droppedKeys.length > 0) {
-      // A cursor must never outlive the shards that it vouches for.
+      // The cursor is removed first, because it would skip the records of a removed shard.
       await this.storage.setItem(this.cursorsKey, serializeRow(cursors));
       await removeRows(this.storage, droppedKeys);
     }

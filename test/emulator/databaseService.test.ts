@@ -25,16 +25,24 @@ function createTeacher() {
   return createTeacherClient(studio.listRecords());
 }
 
-function push({ services, uid }: SignedInClient, writes: RecordWrite[], editId = randomUUID()) {
+function pushWrites(
+  { services, uid }: SignedInClient,
+  writes: RecordWrite[],
+  editId = randomUUID(),
+) {
   return services.database.pushWrites(uid, writes, editId);
 }
 
 function pushStudentFields(client: SignedInClient, id: string, fields: object) {
-  return push(client, [{ collection: 'students', id, fields }]);
+  return pushWrites(client, [{ collection: 'students', id, fields }]);
 }
 
 /** Subscribes and waits for the first report. */
-async function watch(client: SignedInClient, collection: CollectionName, afterSyncedAt = 0) {
+async function watchCollection(
+  client: SignedInClient,
+  collection: CollectionName,
+  afterSyncedAt = 0,
+) {
   const observer = new RecordingObserver<PulledRecord[]>();
   client.services.database.watchCollection(client.uid, collection, afterSyncedAt, observer);
   await observer.waitForValue();
@@ -60,7 +68,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('watchCollection', () => {
   test('reports every record, then only the changed one', async () => {
     const teacher = await createTeacher();
-    const observer = await watch(teacher, 'students');
+    const observer = await watchCollection(teacher, 'students');
     await pushStudentFields(teacher, 'mia', { grade: '5' });
     await observer.waitForValue(hasField('grade', '5'));
     const reportedIds = observer.values.map((report) => report.map(({ record }) => record.id));
@@ -69,14 +77,14 @@ describe('watchCollection', () => {
 
   test.each(['students', 'teachers'] as const)('%s up to the cursor are omitted', async (name) => {
     const teacher = await createTeacher();
-    const cursor = getCursor(await watch(teacher, name));
-    expect((await watch(teacher, name, cursor)).values).toEqual([[]]);
-    expect((await watch(teacher, name, cursor - 1)).values[0]).not.toEqual([]);
+    const cursor = getCursor(await watchCollection(teacher, name));
+    expect((await watchCollection(teacher, name, cursor)).values).toEqual([[]]);
+    expect((await watchCollection(teacher, name, cursor - 1)).values[0]).not.toEqual([]);
   });
 
   test('reports a change to the teacher document', async () => {
     const teacher = await createTeacher();
-    const observer = await watch(teacher, 'teachers');
+    const observer = await watchCollection(teacher, 'teachers');
     await grantPlan(teacher.uid);
     await observer.waitForValue(hasField('plan', 'pro'));
     expect(listRecords(observer.values)).toMatchObject([{ plan: 'free' }, { plan: 'pro' }]);
@@ -85,11 +93,11 @@ describe('watchCollection', () => {
   test('reports the whole record after a merge into one that is older than the cursor', async () => {
     const firstPhone = await createTeacher();
     const lesson = studio.getLesson('2027-03-02');
-    await push(firstPhone, saveLessonNotes(lesson, { covered: 'Bach' }).writes);
-    const cursor = getCursor(await watch(firstPhone, 'occurrences'));
+    await pushWrites(firstPhone, saveLessonNotes(lesson, { covered: 'Bach' }).writes);
+    const cursor = getCursor(await watchCollection(firstPhone, 'occurrences'));
     const secondPhone = await signInClient(firstPhone.login);
-    const observer = await watch(secondPhone, 'occurrences', cursor);
-    await push(secondPhone, saveLessonNotes(lesson, { homework: 'Scales' }).writes);
+    const observer = await watchCollection(secondPhone, 'occurrences', cursor);
+    await pushWrites(secondPhone, saveLessonNotes(lesson, { homework: 'Scales' }).writes);
     await observer.waitForValue(hasField('homework', 'Scales'));
     expect(listRecords(observer.values)).toMatchObject([{ covered: 'Bach', homework: 'Scales' }]);
   });
@@ -97,7 +105,7 @@ describe('watchCollection', () => {
   test('a refused write is never reported, and the change behind it precedes later ones', async () => {
     const teacher = await createTeacher();
     const secondPhone = await signInClient(teacher.login);
-    const observer = await watch(teacher, 'students');
+    const observer = await watchCollection(teacher, 'students');
     teacher.goOffline();
     const outcome = pushStudentFields(teacher, 'mia', { school: 'Refused', familyId: 'forged' });
     await pushStudentFields(secondPhone, 'mia', { grade: '5' });
@@ -116,14 +124,16 @@ describe('watchCollection', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const teacher = await createTeacher();
     await getRecordRef(teacher.uid, 'students', 'leo').update({ firstName: FieldValue.delete() });
-    const observer = await watch(teacher, 'students');
+    const observer = await watchCollection(teacher, 'students');
     expect(listRecords(observer.values)).toMatchObject([{ id: 'mia' }]);
     expect(warn).toHaveBeenCalledTimes(1);
   });
 
   test('reports an error for another teacher’s studio', async () => {
     const [teacher, otherTeacher] = await Promise.all([createTeacher(), createTeacher()]);
-    await expect(watch({ ...teacher, uid: otherTeacher.uid }, 'students')).rejects.toMatchObject({
+    await expect(
+      watchCollection({ ...teacher, uid: otherTeacher.uid }, 'students'),
+    ).rejects.toMatchObject({
       code: 'refused',
     });
   });
@@ -140,7 +150,7 @@ describe('pushWrites', () => {
 
   test('applies no write of a refused batch', async () => {
     const teacher = await createTeacher();
-    const outcome = await push(teacher, [
+    const outcome = await pushWrites(teacher, [
       { collection: 'students', id: 'mia', fields: { grade: '5' } },
       { collection: 'students', id: 'leo', fields: { firstName: '' } },
     ]);
@@ -167,17 +177,17 @@ describe('pushWrites', () => {
     const teacher = await createTeacher();
     const writes: RecordWrite[] = [{ collection: 'students', id: 'mia', fields: { grade: '5' } }];
     const editId = randomUUID();
-    await push(teacher, writes, editId);
-    expect(await push(teacher, writes, editId)).toBe('refused');
+    await pushWrites(teacher, writes, editId);
+    expect(await pushWrites(teacher, writes, editId)).toBe('refused');
     expect(await teacher.services.database.fetchCommitTime(teacher.uid, editId)).toBe(
-      getCursor(await watch(teacher, 'students')),
+      getCursor(await watchCollection(teacher, 'students')),
     );
   });
 });
 
 test('reconnect keeps a pending write and does not repeat reported records', async () => {
   const teacher = await createTeacher();
-  const observer = await watch(teacher, 'students');
+  const observer = await watchCollection(teacher, 'students');
   teacher.goOffline();
   const outcome = pushStudentFields(teacher, 'mia', { grade: '5' });
   await teacher.services.database.reconnect();
@@ -231,7 +241,10 @@ describe('watchStudentChanges', () => {
     await observer.waitForValue();
     const dates = ['2027-03-02', '2027-03-09', '2027-03-02'] as const;
     for (const [index, date] of dates.entries()) {
-      await push(teacher, saveLessonNotes(studio.getLesson(date), { homework: `${index}` }).writes);
+      await pushWrites(
+        teacher,
+        saveLessonNotes(studio.getLesson(date), { homework: `${index}` }).writes,
+      );
       await observer.waitForValue(() => observer.values.length >= index + 2);
     }
     expect(observer.values).toHaveLength(dates.length + 1);

@@ -65,17 +65,17 @@ async function runStep(
   random: Random,
   createId: () => string,
 ) {
-  const roll = random.drawInteger(1, 100);
+  const percentile = random.drawInteger(1, 100);
   const { studio } = phone.getStudioState();
-  if (phone.isKilled() || roll <= 4) await phone.restart();
-  else if (roll <= 10) phone.setIsOnline(false, random.drawBoolean(0.5));
-  else if (roll <= 22) phone.setIsOnline(true);
-  else if (roll <= 24) await phone.expireSignIn();
-  else if (roll <= 30) phone.renewSignIn();
-  else if (roll <= 38 || !studio) await environment.advanceTime();
-  else if (roll <= 43) phone.saveEdits(phone.undoEdits);
+  if (phone.isKilled() || percentile <= 4) await phone.restart();
+  else if (percentile <= 10) phone.setIsOnline(false, random.drawBoolean(0.5));
+  else if (percentile <= 22) phone.setIsOnline(true);
+  else if (percentile <= 24) await phone.expireSignIn();
+  else if (percentile <= 30) phone.renewSignIn();
+  else if (percentile <= 38 || !studio) await environment.advanceTime();
+  else if (percentile <= 43) phone.saveEdits(phone.undoEdits);
   else {
-    const length = roll <= 52 ? 3 : 1;
+    const length = percentile <= 52 ? 3 : 1;
     phone.saveEdits(
       Array.from({ length }, () => drawRandomEdit({ studio, today: TODAY, random, createId })),
     );
