@@ -19,13 +19,14 @@ import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
 import { createLogin } from './harness/seedAccounts';
 import { pressButton } from './harness/settings';
 
-const SEND_TIMEOUT_MS = 180_000;
+/** Covers a Cloud Function's cold start, and the delivery of all the invoices. */
+const FUNCTION_TIMEOUT_MS = 180_000;
 const STUDENT_COUNT = 40;
 const STUDIO_NAME = 'Elm Street Piano';
 /** Each student of `buildRosterCsv` has one lesson at this rate every Tuesday. */
 const RATE_DOLLARS = 40;
 
-jest.setTimeout(LOAD_TIMEOUT_MS + SEND_TIMEOUT_MS);
+jest.setTimeout(LOAD_TIMEOUT_MS + FUNCTION_TIMEOUT_MS);
 
 let browser: Browser;
 
@@ -40,6 +41,7 @@ async function signUp(page: Page, { email, password }: Login) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await pressButton(page, 'Create studio');
+  await page.getByRole('tab', { name: 'Today' }).waitFor({ timeout: FUNCTION_TIMEOUT_MS });
 }
 
 async function upgradeFromPreview(page: Page) {
@@ -50,7 +52,7 @@ async function upgradeFromPreview(page: Page) {
   await page
     .getByText(/^Active until/)
     .last()
-    .waitFor();
+    .waitFor({ timeout: FUNCTION_TIMEOUT_MS });
   await pressButton(page, 'Back');
   await limitNotice.waitFor({ state: 'detached' });
 }
@@ -77,7 +79,7 @@ async function sendNextMonthInvoices(page: Page) {
   await pressButton(page, 'Next month');
   await pressButton(page, `Send ${STUDENT_COUNT} invoices`);
   await pressButton(page, 'Send now');
-  await page.getByText(`${STUDENT_COUNT} invoices sent`).waitFor({ timeout: SEND_TIMEOUT_MS });
+  await page.getByText(`${STUDENT_COUNT} invoices sent`).waitFor({ timeout: FUNCTION_TIMEOUT_MS });
 }
 
 async function listReceivedInvoices(recipient: string) {
