@@ -106,6 +106,8 @@ export const scenarios: Scenario[] = [
     name: 'long names and thread',
     studio: createLongTextStudio,
     async run({ page, capture, teacherId }) {
+      await openFamilies(page);
+      await page.getByText('See plans').waitFor();
       await grantPlan(teacherId);
       await seedFamily(createLogin('parent'), teacherId, {
         familyId: 'long',
@@ -118,7 +120,6 @@ export const scenarios: Scenario[] = [
         })),
       });
       await seedRecords(teacherId, { families: [buildPendingFamily('student0', LONG_EMAIL)] });
-      await openFamilies(page);
       await page.getByText(LONG_EMAIL).waitFor();
       await capture('long-names');
       await clickButton(page, /^Chat with/);
