@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { takeDaysOff } from '../../../domain/edits/daysOffCommands';
 import { markAttendance } from '../../../domain/edits/lessonCommands';
 import { openRoute, openTab, press } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
@@ -76,4 +77,15 @@ it('moves the last day along with a later first day, and cannot save without les
   expect(screen.getByLabelText('Last day')).toHaveTextContent(/Apr 1, 2027/);
   expect(screen.getByText('No lessons to cancel')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+it('restores the lessons of a break that was saved earlier', async () => {
+  const studio = createStudio();
+  const daysOff = { studentId: null, from: '2027-03-16', to: '2027-03-29' } as const;
+  studio.applyEdits(...takeDaysOff(studio.getStudio(), daysOff, 'rollover'));
+  await openTwoWeekBreak(studio);
+  await press('Restore 4 cancelled lessons');
+  await press('Restore');
+  expect(await screen.findByText('4 lessons restored.')).toBeOnTheScreen();
+  expect(screen.queryAllByLabelText(/cancelled$/).length).toBe(0);
 });

@@ -19,6 +19,7 @@ import { useStudio } from '../../store/studioHooks';
 import { StudentField } from '../payments/StudentField';
 import { daysOffFormSchema, toDaysOff } from './daysOff/daysOffForm';
 import { DaysOffPreview } from './daysOff/DaysOffPreview';
+import { RestoreLessonsButton } from './daysOff/RestoreLessonsButton';
 
 const SCOPE_OPTIONS = [
   { value: 'studio', label: 'Whole studio' },
@@ -57,7 +58,8 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
     () => toDaysOff({ scope, studentId, from, to }),
     [scope, studentId, from, to],
   );
-  const lessonCount = daysOff && groupDaysOffLessons(studio, daysOff).scheduled.length;
+  const lessons = daysOff && groupDaysOffLessons(studio, daysOff);
+  const lessonCount = lessons?.scheduled.length;
   const { minDate, maxDate } = getDateLimits(today);
 
   function setDate(name: 'from' | 'to', value: CalendarDate): void {
@@ -123,6 +125,9 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
         />
       </Card>
       {daysOff && <DaysOffPreview studio={studio} daysOff={daysOff} outcome={outcome} />}
+      {!!lessons?.cancelled.length && (
+        <RestoreLessonsButton cancelledLessons={lessons.cancelled} onRestored={() => leaveForm()} />
+      )}
     </FormScreen>
   );
 }
