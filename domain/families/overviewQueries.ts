@@ -53,6 +53,11 @@ export function listUnpaidInvoices(studio: StudioOverview): InvoiceOverview[] {
     .sort((first, second) => compareStrings(first.dueOn, second.dueOn));
 }
 
+/** Each child has their own ledger, so a sibling's prepayment does not settle a debt. */
+export function hasDebt(studio: StudioOverview): boolean {
+  return studio.children.some(({ balance }) => balance > 0);
+}
+
 export function getFamilyInvoiceStatus(
   { status, dueOn }: InvoiceOverview,
   today: CalendarDate,

@@ -9,6 +9,7 @@ import {
 import { ParentChatScreen } from '../features/parent/ParentChatScreen';
 import { ParentHomeScreen } from '../features/parent/ParentHomeScreen';
 import { ParentInvoicesScreen } from '../features/parent/ParentInvoicesScreen';
+import { useIsOnline } from '../store/environmentHooks';
 import { createTabOptions, TAB_SCREEN_OPTIONS, TabBar } from './TabBar';
 import type { ParentTabParams } from './types';
 
@@ -19,6 +20,9 @@ export function ParentTabs(): ReactElement {
   const memberships = useApprovedMemberships();
   const overviewLoader = useOverviewLoader(memberships);
   const unreadMessages = useUnreadMessages(memberships, 'parent');
+  const isOnline = useIsOnline();
+  // A parent cannot listen to payments, so opening a tab that shows amounts reloads them.
+  const reloadListeners = isOnline ? { tabPress: overviewLoader.loadOverview } : undefined;
   return (
     <OverviewLoaderContext value={overviewLoader}>
       <UnreadMessagesContext value={unreadMessages}>
@@ -30,11 +34,13 @@ export function ParentTabs(): ReactElement {
             name="ParentHome"
             component={ParentHomeScreen}
             options={createTabOptions('Home', 'home')}
+            listeners={reloadListeners}
           />
           <Tabs.Screen
             name="ParentInvoices"
             component={ParentInvoicesScreen}
             options={createTabOptions('Invoices', 'receipt-long')}
+            listeners={reloadListeners}
           />
           <Tabs.Screen
             name="ParentChat"

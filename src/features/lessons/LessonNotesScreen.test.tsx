@@ -3,6 +3,7 @@ import type { Edit } from '../../../domain/edits/edit';
 import { cancelOccurrence, saveLessonNotes } from '../../../domain/edits/lessonCommands';
 import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
+import { createChenStudio } from '../../../test/builders/familyStudio';
 import { TestStudio } from '../../../test/builders/testStudio';
 import { SAVE_FAILURE_MESSAGE } from '../../components/useSaveEdits';
 
@@ -30,6 +31,13 @@ function expectServerRecord({ backend, teacher }: RenderedApp, expectedFields: o
     ),
   );
 }
+
+it('tells the teacher that a linked family reads the notes', async () => {
+  const chenStudio = createChenStudio();
+  await renderApp({ studio: chenStudio });
+  await openRoute('LessonNotes', { occurrenceId: chenStudio.getLesson('2027-03-16').id });
+  expect(screen.getByText('Mia’s family can read both notes.')).toBeOnTheScreen();
+});
 
 it('saves the text with the preset attendance', async () => {
   const app = await renderNotes('attended');

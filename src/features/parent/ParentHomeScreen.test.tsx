@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getFamilyOverviewCallable } from '../../../domain/api/families';
 import { saveLessonNotes } from '../../../domain/edits/lessonCommands';
-import { actAsync, press } from '../../../test/app/drivers';
+import { actAsync, openTab, press } from '../../../test/app/drivers';
 import {
   registerFamilyHandlers,
   renderParentApp,
@@ -53,8 +53,16 @@ describe('an approved family', () => {
   });
 
   it('sees an overpayment as paid ahead', async () => {
-    await renderParentApp({ prepareBackend: (backend) => recordPayment(backend, 45_000) });
-    await expectLabel(/^Paid ahead, \$50,/);
+    const studio = createChenStudio();
+    studio.recordPayment(25_000, '2027-03', 'mia');
+    studio.recordPayment(20_000, '2027-03', 'leo');
+    await renderParentApp({ studio });
+    await expectLabel('Paid ahead, $50, Counts toward coming lessons');
+  });
+
+  it('sees one child’s debt beside a sibling’s prepayment', async () => {
+    await renderParentApp({ prepareBackend: (backend) => recordPayment(backend, 40_000) });
+    await expectLabel('Balance due, $0, $200 due for Leo, $200 paid ahead for Mia');
   });
 
   it('opens a child’s lessons and notes', async () => {
@@ -157,6 +165,14 @@ describe('the overview', () => {
     recordPayment(backend, 4000);
     await actAsync(() => device.lifecycle.setIsForeground(true));
     expect(screen.getByText('$360')).toBeOnTheScreen();
+  });
+
+  it('reloads on returning to the Home tab', async () => {
+    const { backend } = await renderParentApp();
+    await openTab('Chat');
+    recordPayment(backend, 4000);
+    await openTab('Home');
+    await expectText('$360');
   });
 
   it('reloads on a pull', async () => {

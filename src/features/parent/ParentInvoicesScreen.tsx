@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { listFamilyInvoices } from '../../../domain/families/overviewQueries';
+import { hasDebt, listFamilyInvoices } from '../../../domain/families/overviewQueries';
 import { Card, CardList, EmptyState, TabScreen, Text } from '../../components/ui';
 import { FamilyInvoiceRow } from './invoices/FamilyInvoiceRow';
 import { NoStudioState } from './overview/NoStudioState';
@@ -12,7 +12,7 @@ export function ParentInvoicesScreen(): ReactElement {
   const refreshControl = useRefreshControl();
   const hasSeveralStudios = studios.length > 1;
   const payableStudios = studios.filter(
-    ({ balance, paymentInstructions }) => balance > 0 && paymentInstructions !== '',
+    (studio) => hasDebt(studio) && studio.paymentInstructions !== '',
   );
 
   const header = (

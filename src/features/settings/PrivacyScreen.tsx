@@ -13,7 +13,7 @@ const SECTIONS: readonly { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'visibility',
     title: 'Who sees what',
-    text: 'Only the teacher sees the studio. An approved family sees its own children’s details, lessons, notes and invoices, and its own chat. The enrollment form shows only the studio’s name.',
+    text: 'Only the teacher sees the studio. An approved family sees its own children’s details, lessons, notes, balance and invoices, and its own chat. The teacher sees a parent’s email. The enrollment form shows only the studio’s name.',
   },
   {
     icon: 'cloud',

@@ -41,6 +41,13 @@ test.each([
   ).toBeOnTheScreen();
 });
 
+test('a plan that expires at midnight is active until the previous day', async () => {
+  const planExpiresAt = Date.parse('2099-01-01T00:00-06:00');
+  await openSubscription(new TestStudio({ plan: 'pro', planExpiresAt }));
+
+  expect(screen.getByText('Active until Dec 31, 2098')).toBeOnTheScreen();
+});
+
 test('a refused purchase shows the reason', async () => {
   const { billing } = await openSubscription();
   billing.purchase.mockRejectedValue(new ServiceError('refused', { message: 'Card declined.' }));

@@ -1,8 +1,8 @@
 import { toLocalDateTime } from '../../../domain/dates/timeZone';
 import { countActiveStudents, FREE_STUDENT_LIMIT } from '../../../domain/studio/plan';
 import { useFormatters } from '../../store/environmentHooks';
-import { useServices } from '../../store/StoresProvider';
 import { useIsPlanPaid, useStudioSelector, useTeacher } from '../../store/studioHooks';
+import { useSupportedTimeZone } from '../../store/useZonedNow';
 
 export interface PlanSummary {
   status: 'free' | 'paid' | 'expired';
@@ -11,8 +11,8 @@ export interface PlanSummary {
 }
 
 export function usePlanSummary(): PlanSummary {
-  const { planExpiresAt } = useTeacher();
-  const { timeZone } = useServices().region;
+  const { planExpiresAt, timeZone: studioTimeZone } = useTeacher();
+  const timeZone = useSupportedTimeZone(studioTimeZone);
   const isPlanPaid = useIsPlanPaid();
   const studentCount = useStudioSelector(countActiveStudents);
   const { formatDate } = useFormatters();
@@ -24,7 +24,8 @@ export function usePlanSummary(): PlanSummary {
         : `${studentCount} of ${FREE_STUDENT_LIMIT} students`;
     return { status: 'free', description };
   }
-  const dateText = formatDate(toLocalDateTime(planExpiresAt, timeZone).date);
+  // `planExpiresAt` is exclusive: a plan that expires at midnight ends on the previous day.
+  const dateText = formatDate(toLocalDateTime(planExpiresAt - 1, timeZone).date);
   return isPlanPaid
     ? { status: 'paid', description: `Active until ${dateText}` }
     : { status: 'expired', description: `Pro ended on ${dateText}` };

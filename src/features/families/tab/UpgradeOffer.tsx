@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconBadge, ListCard, ListRow, TabScreen, Button, Text } from '../../../components/ui';
+import { Button, IconBadge, ListCard, ListRow, TabScreen, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { SyncBanner } from '../../sync/SyncBanner';
 
@@ -39,7 +39,7 @@ export function UpgradeOffer(): ReactElement {
           Keep parents in the loop
         </Text>
         <Text tone="secondary" align="center">
-          With the paid plan, your families get their own side of Ledgerline.
+          With Pro, your families get their own side of Ledgerline.
         </Text>
       </View>
       <ListCard>

@@ -15,6 +15,7 @@ import {
   useGoBack,
 } from '../../../components/ui';
 import type { Option } from '../../../components/ui';
+import { useStudentRecords } from '../../../store/studioHooks';
 import { spacing } from '../../../theme';
 import { LessonSummaryCard } from '../LessonSummaryCard';
 import { usePreviousHomework } from '../usePreviousHomework';
@@ -35,6 +36,7 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
   const goBack = useGoBack();
   const editor = useNotesEditor(lesson, presetStatus);
   const previousHomework = usePreviousHomework(lesson);
+  const hasFamily = Boolean(useStudentRecords(lesson.studentId)?.student.familyId);
   const [isSaving, setIsSaving] = useState(false);
   const extendedHomework = [editor.homework, previousHomework?.text].filter(Boolean).join('\n');
   const canReuseHomework =
@@ -74,6 +76,7 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
         <TextField
           multiline
           label="Homework"
+          hint={hasFamily ? `${lesson.firstName}’s family can read both notes.` : undefined}
           placeholder="What to practice next"
           maxLength={MAX_LENGTH.lessonNotes}
           value={editor.homework}

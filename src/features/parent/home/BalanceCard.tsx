@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StudioOverview } from '../../../../domain/families/overview';
-import { listUnpaidInvoices } from '../../../../domain/families/overviewQueries';
+import { hasDebt, listUnpaidInvoices } from '../../../../domain/families/overviewQueries';
 import { Button, Card, IconBadge, Text } from '../../../components/ui';
 import { useZonedNow } from '../../../store/useZonedNow';
 import { spacing } from '../../../theme';
@@ -51,7 +51,7 @@ export function BalanceCard({ studio }: { studio: StudioOverview }): ReactElemen
           onPress={openInvoices}
         />
       )}
-      {unpaidInvoices.length === 0 && balance <= 0 && (
+      {unpaidInvoices.length === 0 && !hasDebt(studio) && (
         <IconBadge icon="check" tone="green" size={48} />
       )}
     </Card>

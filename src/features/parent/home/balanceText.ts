@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../../domain/dates/calendar';
 import type { StudioOverview } from '../../../../domain/families/overview';
-import { listUnpaidInvoices } from '../../../../domain/families/overviewQueries';
+import { hasDebt, listUnpaidInvoices } from '../../../../domain/families/overviewQueries';
 import type { Formatters } from '../../../../domain/formatters';
 import { sumBy } from '../../../../domain/lists';
 
@@ -10,6 +10,15 @@ export function listBalanceCaptions(
   today: CalendarDate,
   { formatAmount, formatMonthName, formatShortDate }: Formatters,
 ): string[] {
+  if (hasDebt(studio) && studio.children.some(({ balance }) => balance < 0)) {
+    return studio.children
+      .filter(({ balance }) => balance !== 0)
+      .map(({ firstName, balance }) =>
+        balance > 0
+          ? `${formatAmount(balance)} due for ${firstName}`
+          : `${formatAmount(-balance)} paid ahead for ${firstName}`,
+      );
+  }
   if (studio.balance === 0) return ['You’re all paid up'];
   if (studio.balance < 0) return ['Counts toward coming lessons'];
   const invoices = listUnpaidInvoices(studio);

@@ -36,7 +36,7 @@ export function FamilyAccessCard({ student }: { student: Student }): ReactElemen
         </View>
       ) : (
         <Text variant="small" tone="secondary">
-          Let {student.firstName}’s family see lessons, homework and invoices, and chat with you.
+          Let {student.firstName}’s family see lessons, your notes and invoices, and chat with you.
         </Text>
       )}
       {pendingFamilies.map(({ id, displayName }) => (
