@@ -6,6 +6,9 @@ import { issuedJoinCodeSchema } from './families';
 /** The HTTP function that serves the enrollment form at `{functionUrl}/{token}`. */
 export const ENROLLMENT_FUNCTION_NAME = 'enroll';
 
+export const ENROLLMENT_CLOSED_MESSAGE =
+  'This link isn’t taking requests right now. Ask the teacher about lessons.';
+
 /** `functionUrl` is the public URL of `ENROLLMENT_FUNCTION_NAME`. */
 export function buildEnrollmentUrl(functionUrl: string, token: string): string {
   return `${functionUrl}/${token}`;
@@ -62,9 +65,9 @@ export const submitEnrollmentCallable = defineCallable({
 });
 
 /**
- * Emails the request's parent a code for `studentId` that needs no second approval. Requires a paid
- * plan, and the student must have reached the server. Repeating the call returns the same code and
- * sends no second email.
+ * Emails the request's parent a code for `studentId` that needs no second approval, and erases the
+ * request's personal data. Requires a paid plan, and the student must have reached the server.
+ * Repeating the call returns the same code and sends no second email.
  */
 export const approveEnrollmentCallable = defineCallable({
   name: 'approveEnrollment',

@@ -8,6 +8,7 @@ import {
   setEnrollmentLinkCallable,
   submitEnrollmentCallable,
 } from '../../domain/api/enrollment';
+import { removeFamilyAccessCallable } from '../../domain/api/families';
 import { formatJoinCode } from '../../domain/families/joinCode';
 import { submitEnrollment } from '../../functions/src/enrollment/submitEnrollment';
 import { getThrottleRef } from '../../functions/src/shared/rateLimit';
@@ -17,6 +18,7 @@ import { closeClients, createClient, createParentClient, signUpClient } from '..
 import type { SignedInClient, TestClient } from '../emulator/clients';
 import {
   addEnrollmentRequest,
+  approveRequest,
   buildEnrollmentForm,
   callAs,
   createPaidTeacher,
@@ -26,6 +28,7 @@ import {
   readStudentFamilyId,
   redeemCode,
   REFUSED,
+  requestAccess,
 } from './familyFixtures';
 
 let teacher: SignedInClient;
@@ -146,6 +149,24 @@ describe('approveEnrollment', () => {
 
     expect(await redeemCode(await signUpClient(), code)).toMatchObject({ status: 'pending' });
     expect(await readStudentFamilyId(teacher)).toBe(familyId);
+  });
+
+  test('the unused code does not restore access that the teacher removed', async () => {
+    const { code } = await approveEnrollment((await addEnrollmentRequest(teacher)).id);
+    const parent = await requestAccess(teacher);
+    await approveRequest(teacher, parent.familyId);
+    await callAs(teacher, removeFamilyAccessCallable, { familyId: parent.familyId });
+
+    expect(await redeemCode(parent, code)).toMatchObject({ status: 'pending' });
+    expect(await readStudentFamilyId(teacher)).toBeNull();
+  });
+
+  test('leaves a tombstone without personal data', async () => {
+    await approveEnrollment((await addEnrollmentRequest(teacher)).id);
+
+    expect(await listEnrollmentRequests(teacher)).toMatchObject([
+      { status: 'approved', isDeleted: true, parentName: '', parentEmail: '', studentName: '' },
+    ]);
   });
 
   test('a repeated call returns the same code and sends no second email', async () => {

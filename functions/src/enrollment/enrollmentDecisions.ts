@@ -51,14 +51,7 @@ export function rejectEnrollment(
     if (request.status === 'approved') {
       throw createRefusedError('This request has already been approved.');
     }
-    updateRecord(transaction, teacher.id, 'enrollmentRequests', requestId, {
-      status: 'rejected',
-      parentName: '',
-      parentEmail: '',
-      studentName: '',
-      instrument: '',
-      isDeleted: true,
-    });
+    closeRequest(transaction, teacher.id, requestId, 'rejected');
     return null;
   });
 }
@@ -84,11 +77,28 @@ async function recordApproval(
     studentId,
     enrollmentRequestId: requestId,
   });
-  updateRecord(transaction, teacher.id, 'enrollmentRequests', requestId, { status: 'approved' });
+  closeRequest(transaction, teacher.id, requestId, 'approved');
   const invitation = { ...joinCode, isEmailSent: false };
   if (sentEmails.isExhausted) return { invitation, email: null };
   sentEmails.recordEvent();
   return { invitation, email: buildInvitationEmail(teacher, request, joinCode.code) };
+}
+
+/** Leaves a tombstone without personal data, since no screen shows or deletes a decided request. */
+function closeRequest(
+  transaction: Transaction,
+  teacherId: string,
+  requestId: string,
+  status: 'approved' | 'rejected',
+): void {
+  updateRecord(transaction, teacherId, 'enrollmentRequests', requestId, {
+    status,
+    parentName: '',
+    parentEmail: '',
+    studentName: '',
+    instrument: '',
+    isDeleted: true,
+  });
 }
 
 async function readInvitation(
@@ -101,7 +111,7 @@ async function readInvitation(
     .where('enrollmentRequestId', '==', requestId)
     .where('studentId', '==', studentId);
   const [document] = (await transaction.get(query)).docs;
-  if (!document) throw createRefusedError('This request was already approved for another student.');
+  if (!document) throw createRefusedError('This request has already been approved.');
   const { expiresAt, isEmailSent } = document.data();
   return { code: document.id, expiresAt, isEmailSent };
 }

@@ -1,3 +1,4 @@
+import { ENROLLMENT_CLOSED_MESSAGE } from '../../../domain/api/enrollment';
 import type { EnrollmentForm } from '../../../domain/api/enrollment';
 import { escapeHtml } from '../../../domain/html';
 import { MAX_LENGTH } from '../../../domain/records/fields';
@@ -81,8 +82,8 @@ export function renderSuccessPage(studioName: string): string {
   );
 }
 
-export function renderClosedPage(message: string): string {
-  return renderResultPage('paused', 'Enrollment is closed', message);
+export function renderClosedPage(): string {
+  return renderResultPage('paused', 'Enrollment is closed', ENROLLMENT_CLOSED_MESSAGE);
 }
 
 function renderField(field: Field, { values, errors }: FormPage): string {

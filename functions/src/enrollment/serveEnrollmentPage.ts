@@ -10,7 +10,7 @@ import { findEnrollingTeacher } from './enrollmentLinks';
 import { renderClosedPage, renderFormPage, renderSuccessPage } from './pages';
 import type { FormPage } from './pages';
 import { PAGE_STYLE } from './pageStyle';
-import { CLOSED_MESSAGE, createEnrollmentRequest, THROTTLED_MESSAGE } from './submitEnrollment';
+import { createEnrollmentRequest, THROTTLED_MESSAGE } from './submitEnrollment';
 
 const STYLE_HASH = createHash('sha256').update(PAGE_STYLE).digest('base64');
 
@@ -28,7 +28,7 @@ export async function serveEnrollmentPage(request: Request, response: Response):
   const token = posix.basename(request.path);
   const teacher = await findEnrollingTeacher(token);
   if (!teacher) {
-    response.status(404).send(renderClosedPage(CLOSED_MESSAGE));
+    response.status(404).send(renderClosedPage());
     return;
   }
   const { studioName } = teacher;
@@ -52,7 +52,7 @@ async function submitForm(page: FormPage, response: Response): Promise<void> {
     const { status } = await createEnrollmentRequest(page.token, form.data);
     // After the redirect, reloading the page does not submit the form again.
     if (status === 'created') response.redirect(303, '?sent');
-    else if (status === 'closed') response.status(404).send(renderClosedPage(CLOSED_MESSAGE));
+    else if (status === 'closed') response.status(404).send(renderClosedPage());
     else response.status(429).send(renderFormPage({ ...page, notice: THROTTLED_MESSAGE }));
   } catch (error) {
     logError('createEnrollmentRequest failed.', error);

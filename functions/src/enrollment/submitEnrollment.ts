@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
+import { ENROLLMENT_CLOSED_MESSAGE } from '../../../domain/api/enrollment';
 import type { EnrollmentForm } from '../../../domain/api/enrollment';
 import { MILLISECONDS_PER_MINUTE } from '../../../domain/dates/time';
 import { createRefusedError, createThrottledError } from '../shared/errors';
@@ -15,8 +16,6 @@ const SUBMISSION_LIMIT: RateLimit = {
   windowMs: 60 * MILLISECONDS_PER_MINUTE,
 };
 
-export const CLOSED_MESSAGE =
-  'This link isn’t taking requests right now. Ask the teacher about lessons.';
 export const THROTTLED_MESSAGE =
   'This studio has had a lot of requests. Please try again in an hour.';
 
@@ -53,7 +52,7 @@ export async function submitEnrollment({
   const result = await createEnrollmentRequest(token, form);
   switch (result.status) {
     case 'closed':
-      throw createRefusedError(CLOSED_MESSAGE);
+      throw createRefusedError(ENROLLMENT_CLOSED_MESSAGE);
     case 'throttled':
       throw createThrottledError(THROTTLED_MESSAGE);
     case 'created':

@@ -8,7 +8,7 @@ import type { Caller } from '../shared/createCallable';
 import { createRefusedError } from '../shared/errors';
 import { linkStudent, readFamilyState, revokeAccess, writeFamilyState } from './familyState';
 import type { FamilyState } from './familyState';
-import { requireStudent } from './joinCodes';
+import { listPreapprovedCodeRefs, requireStudent } from './joinCodes';
 
 export function approveJoinRequest(approval: JoinRequestApproval, caller: Caller): Promise<null> {
   const { familyId, studentId } = approval;
@@ -21,6 +21,7 @@ export function approveJoinRequest(approval: JoinRequestApproval, caller: Caller
     }
 
     const student = await requireStudent(transaction, teacher.id, studentId);
+    const preapprovedCodeRefs = await listPreapprovedCodeRefs(transaction, teacher.id, studentId);
     const replacedFamilyId = getReplacedFamilyId(student, familyId);
     if (replacedFamilyId !== null) {
       if (replacedFamilyId !== approval.replacedFamilyId) {
@@ -33,6 +34,8 @@ export function approveJoinRequest(approval: JoinRequestApproval, caller: Caller
       writeFamilyState(transaction, teacher, { ...replacedState, access });
     }
     linkStudent(transaction, teacher, state, student);
+    // Otherwise an unused enrollment code would restore access after `removeFamilyAccess`.
+    for (const ref of preapprovedCodeRefs) transaction.update(ref, { enrollmentRequestId: null });
     return null;
   });
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { IssuedJoinCode } from '../../../domain/api/families';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../../../domain/dates/time';
 import {
@@ -62,6 +62,22 @@ export function issueJoinCode(
     isEmailSent: false,
   });
   return { code, expiresAt };
+}
+
+/** Lists the student's unused codes that need no second approval. */
+export async function listPreapprovedCodeRefs(
+  transaction: Transaction,
+  teacherId: string,
+  studentId: string,
+): Promise<DocumentReference<JoinCode>[]> {
+  const query = getJoinCodesRef()
+    .where('teacherId', '==', teacherId)
+    .where('studentId', '==', studentId)
+    .where('usedAt', '==', null);
+  const { docs } = await transaction.get(query);
+  return docs
+    .filter((document) => document.data().enrollmentRequestId !== null)
+    .map(({ ref }) => ref);
 }
 
 /** Returns the student, or throws if it is deleted or has not reached the server. */

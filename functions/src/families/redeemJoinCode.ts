@@ -51,15 +51,17 @@ export async function redeemJoinCode(
     if (joinCode.usedAt !== null) {
       throw createRefusedError('That code has already been used. Ask your teacher for a new one.');
     }
-    if (joinCode.expiresAt <= Date.now())
+    if (joinCode.expiresAt <= Date.now()) {
       throw createRefusedError('Code expired, ask your teacher');
+    }
 
     const result = await joinStudio(transaction, caller, profile, joinCode);
     transaction.update(codeRef, { usedAt: Date.now() });
     return result;
   });
-  if (!redemption)
+  if (!redemption) {
     throw createRefusedError('We don’t recognize that code. Check it and try again.');
+  }
   return redemption;
 }
 

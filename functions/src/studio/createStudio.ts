@@ -38,10 +38,10 @@ export async function createStudio(settings: StudioSettings, caller: Caller): Pr
 
 function assertSupportedRegion({ timeZone, currency }: StudioSettings): void {
   if (!isTimeZone(timeZone)) {
-    throw createRefusedError('We don’t recognise that time zone. Check your phone’s settings.');
+    throw createRefusedError('We don’t recognize that time zone. Check your phone’s settings.');
   }
   if (!Intl.supportedValuesOf('currency').includes(currency)) {
-    throw createRefusedError('We don’t recognise that currency. Check your phone’s region.');
+    throw createRefusedError('We don’t recognize that currency. Check your phone’s region.');
   }
 }
 

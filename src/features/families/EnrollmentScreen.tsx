@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { getEnrollmentStudioCallable } from '../../../domain/api/enrollment';
+import {
+  ENROLLMENT_CLOSED_MESSAGE,
+  getEnrollmentStudioCallable,
+} from '../../../domain/api/enrollment';
 import { EmptyState, ErrorState, LoadingState, StackScreen, useGoBack } from '../../components/ui';
 import { getErrorMessage } from '../../components/useServerAction';
 import type { ScreenProps } from '../../navigation/types';
@@ -50,7 +53,7 @@ function EnrollmentLink({ token }: { token: string }): ReactElement {
           icon="pause"
           tone="neutral"
           title="Enrollment is closed"
-          hint="This link isn’t taking requests right now. Ask the teacher about lessons."
+          hint={ENROLLMENT_CLOSED_MESSAGE}
           action={{ label: 'Go back', onPress: goBack }}
         />
       )}
