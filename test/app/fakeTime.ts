@@ -16,6 +16,7 @@ export function enableFakeTimers() {
   });
 }
 
+/** Runs the due timeouts in one batch, so that a countdown renders once and not once per second. */
 export async function advanceTime(milliseconds: number) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  await act(async () => jest.advanceTimersByTime(milliseconds));
 }
