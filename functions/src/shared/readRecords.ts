@@ -61,12 +61,6 @@ export async function queryRecords<Name extends RecordSubcollectionName>(
   return runRecordQuery(collection, query, transaction);
 }
 
-/** Reads every record of the studio. Prefer `loadStudentRecords` where one student is enough. */
-export async function loadStudio(teacher: Teacher, transaction?: Transaction): Promise<Studio> {
-  const recordLists = await queryRecordLists(teacher.id, STUDIO_COLLECTIONS, null, transaction);
-  return buildStudio({ ...recordLists, teachers: [teacher] });
-}
-
 /** Returns undefined if the student is absent or deleted. */
 export async function loadStudentRecords(
   teacherId: string,
@@ -75,7 +69,7 @@ export async function loadStudentRecords(
 ): Promise<StudentRecords | undefined> {
   const [student, recordLists] = await Promise.all([
     readRecord(teacherId, 'students', studentId, transaction),
-    queryRecordLists(teacherId, STUDENT_COLLECTIONS, [studentId], transaction),
+    queryRecordLists(teacherId, [studentId], transaction),
   ]);
   if (!student) return undefined;
   return new StudioIndex({ ...recordLists, students: [student] }).buildStudentRecords(studentId);
@@ -91,22 +85,19 @@ export async function loadStudentGroup(
       'students',
       getCollectionRef(teacher.id, 'students').where(FieldPath.documentId(), 'in', studentIds),
     ),
-    queryRecordLists(teacher.id, STUDENT_COLLECTIONS, studentIds),
+    queryRecordLists(teacher.id, studentIds),
   ]);
   return buildStudio({ ...recordLists, students, teachers: [teacher] }).students;
 }
 
-/** Reads the records of `studentIds`, or every record if `studentIds` is null. */
 async function queryRecordLists(
   teacherId: string,
-  collections: readonly RecordSubcollectionName[],
-  studentIds: readonly string[] | null,
+  studentIds: readonly string[],
   transaction?: Transaction,
 ): Promise<RecordLists> {
   const entries = await Promise.all(
-    collections.map(async (collection) => {
-      const ref = getCollectionRef(teacherId, collection);
-      const query = studentIds ? ref.where('studentId', 'in', studentIds) : ref;
+    STUDENT_COLLECTIONS.map(async (collection) => {
+      const query = getCollectionRef(teacherId, collection).where('studentId', 'in', studentIds);
       return [collection, await runRecordQuery(collection, query, transaction)];
     }),
   );
