@@ -16,7 +16,6 @@ export interface MonthCharges {
   adjustments: readonly Adjustment[];
   tuitionAmount: Amount;
   rolloverAmount: Amount;
-  adjustmentAmount: Amount;
   /** The earlier credits that this month uses, oldest first. */
   credits: readonly Credit[];
   creditsApplied: Amount;
@@ -95,7 +94,6 @@ export function chargeMonth(
     adjustments,
     tuitionAmount,
     rolloverAmount,
-    adjustmentAmount,
     credits,
     creditsApplied,
     totalAmount,

@@ -10,23 +10,15 @@ interface CheckboxProps {
   hint?: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({
-  label,
-  hint,
-  value,
-  onChange,
-  isDisabled,
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, hint, value, onChange }: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
       accessibilityLabel={label}
       accessibilityHint={hint}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

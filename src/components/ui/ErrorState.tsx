@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Action } from './action';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -8,7 +7,6 @@ interface ErrorStateProps {
   /** Shows the neutral offline look in place of the error look. */
   isOffline?: boolean;
   onRetry?(): void;
-  secondaryAction?: Action;
 }
 
 export function ErrorState({
@@ -16,7 +14,6 @@ export function ErrorState({
   isOffline = false,
   title = isOffline ? 'You’re offline' : 'That didn’t load',
   onRetry,
-  secondaryAction,
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
@@ -25,7 +22,6 @@ export function ErrorState({
       title={title}
       hint={message}
       action={onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }}
-      secondaryAction={secondaryAction}
     />
   );
 }

@@ -10,7 +10,6 @@ import { useGoBack } from './useGoBack';
 interface FormScreenProps extends ScreenProps {
   title: string;
   onSave(): void;
-  saveLabel?: string;
   cancelLabel?: string;
   isSaving?: boolean;
   isSaveDisabled?: boolean;
@@ -20,7 +19,6 @@ interface FormScreenProps extends ScreenProps {
 export function FormScreen({
   title,
   onSave,
-  saveLabel = 'Save',
   cancelLabel = 'Cancel',
   isSaving,
   isSaveDisabled,
@@ -36,7 +34,7 @@ export function FormScreen({
           left={<Button label={cancelLabel} variant="plain" onPress={goBack} />}
           right={
             <Button
-              label={saveLabel}
+              label="Save"
               isLoading={isSaving}
               isDisabled={isSaveDisabled}
               onPress={onSave}
