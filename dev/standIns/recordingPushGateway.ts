@@ -6,7 +6,7 @@ import type {
 } from '../../src/services/device';
 import { createEmitter } from './emitter';
 
-export const IOS_PENDING_NOTIFICATION_LIMIT = 64;
+const IOS_PENDING_NOTIFICATION_LIMIT = 64;
 
 export type PushCall =
   | { method: 'register' | 'openSystemSettings' | 'openExactAlarmSettings' }

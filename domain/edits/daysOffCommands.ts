@@ -9,7 +9,7 @@ import type { Edit } from './edit';
 import { cancelOccurrence } from './lessonCommands';
 
 /** Covers a summer break, and keeps a large studio's edits within one row of the device's storage. */
-export const MAX_DAYS_OFF = 120;
+const MAX_DAYS_OFF = 120;
 
 export interface DaysOff extends DateRange {
   /** Null selects the whole studio, trials included. */

@@ -6,7 +6,7 @@ export const JOIN_CODE_LENGTH = 8;
 export const JOIN_CODE_VALID_DAYS = 7;
 
 /** Converts `text` to upper case and removes whitespace and hyphens. */
-export function normalizeJoinCode(text: string): string {
+function normalizeJoinCode(text: string): string {
   return text.replace(/[\s-]/g, '').toUpperCase();
 }
 

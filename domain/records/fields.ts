@@ -18,8 +18,8 @@ export const MAX_LENGTH = {
   message: 2000,
 } as const;
 
-export const MIN_LESSON_LENGTH_MIN = 15;
-export const MAX_LESSON_LENGTH_MIN = 180;
+const MIN_LESSON_LENGTH_MIN = 15;
+const MAX_LESSON_LENGTH_MIN = 180;
 
 export const idSchema = z.string().check(z.regex(/^[\w-]+$/), z.maxLength(MAX_LENGTH.id));
 export const dateSchema = z.custom<CalendarDate>(isCalendarDate, 'Choose a date.');

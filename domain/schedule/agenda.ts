@@ -7,7 +7,7 @@ import { listDayLessons, listLessons } from './lessons';
 import type { Lesson } from './lessons';
 
 /** Lessons older than this many days are no longer offered for attendance. */
-export const ATTENDANCE_WINDOW_DAYS = 14;
+const ATTENDANCE_WINDOW_DAYS = 14;
 
 /** The search widens in steps, because a year of lessons is slow to expand. */
 const SEARCH_WINDOW_DAYS = [7, 60, 366];

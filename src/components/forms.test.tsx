@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { updateSettings } from '../../domain/edits/settingsCommands';
-import { timeSchema } from '../../domain/records/fields';
+import { createRequiredTextSchema, timeSchema } from '../../domain/records/fields';
 import { CommandError } from '../../domain/result';
 import {
   actAsync,
@@ -16,7 +16,7 @@ import {
 import { allowConsoleMessage } from '../../test/app/consoleGuard';
 import { renderApp } from '../../test/app/renderApp';
 import { useTeacher } from '../store/studioHooks';
-import { createRequiredInputSchema, FormSelectField, FormTextField, FormTimeField } from './form';
+import { createTrimmedInputSchema, FormSelectField, FormTextField, FormTimeField } from './form';
 import { Button, FormScreen, useActionMenu, useDiscardGuard } from './ui';
 import { SAVE_FAILURE_MESSAGE, useSaveEdits } from './useSaveEdits';
 
@@ -27,7 +27,7 @@ jest.mock('../features/settings/StudioSettingsScreen', () => ({
 }));
 
 const formSchema = z.object({
-  studioName: createRequiredInputSchema(80, 'Type a name.'),
+  studioName: createTrimmedInputSchema(createRequiredTextSchema(80, 'Type a name.')),
   morningTime: timeSchema,
   preAlertMin: z.nullable(z.literal([10, 15, 30])),
 });

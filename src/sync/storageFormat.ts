@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/device';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Every key of the app starts with this prefix. Firebase Auth keeps its own keys beside them. */
 export const APP_KEY_PREFIX = 'ledgerline/';

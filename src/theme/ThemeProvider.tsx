@@ -13,7 +13,7 @@ export interface Theme {
   shadows: { card: string; raised: string };
 }
 
-export const THEMES: Record<ColorScheme, Theme> = {
+const THEMES: Record<ColorScheme, Theme> = {
   light: {
     scheme: 'light',
     colors: LIGHT_COLORS,

@@ -16,7 +16,7 @@ export interface AppOptions {
 }
 
 /** A Tuesday in a month with five Tuesdays, shortly before the default student's lesson. */
-export const DEFAULT_NOW: LocalDateTime = { date: '2027-03-16', time: '15:52' };
+const DEFAULT_NOW: LocalDateTime = { date: '2027-03-16', time: '15:52' };
 
 export function createDevice(studio: TestStudio, { now = DEFAULT_NOW, device }: AppOptions) {
   const timestamp = device?.timestamp ?? toTimestamp(now, studio.getStudio().teacher.timeZone);

@@ -10,10 +10,7 @@ import { PAID_PLAN } from './plans';
 import { TestStudio, TUESDAY_SLOT } from './testStudio';
 
 /** 16 March 2027 at 15:00 in the default studio's zone. */
-export const FAMILY_TIMESTAMP = toTimestamp(
-  { date: '2027-03-16', time: '15:00' },
-  'America/Chicago',
-);
+const FAMILY_TIMESTAMP = toTimestamp({ date: '2027-03-16', time: '15:00' }, 'America/Chicago');
 
 export function buildFamily(overrides: Partial<Family> = {}): Family {
   return {

@@ -20,14 +20,6 @@ const STUDENT_COLLECTIONS = [
   'invoices',
 ] as const;
 
-const STUDIO_COLLECTIONS = [
-  'students',
-  ...STUDENT_COLLECTIONS,
-  'trialLessons',
-  'families',
-  'enrollmentRequests',
-] as const;
-
 export async function readUserProfile(
   uid: string,
   transaction?: Transaction,

@@ -1,10 +1,14 @@
-import { emailSchema, lessonLengthSchema } from '../../../domain/records/fields';
+import {
+  createRequiredTextSchema,
+  emailSchema,
+  lessonLengthSchema,
+} from '../../../domain/records/fields';
 import {
   createAmountInputSchema,
   createIntegerInputSchema,
   createNullableInputSchema,
   createOptionalInputSchema,
-  createRequiredInputSchema,
+  createTrimmedInputSchema,
 } from './inputSchemas';
 import type { InputSchema } from './inputSchemas';
 
@@ -13,11 +17,15 @@ function getFirstMessage(schema: InputSchema<unknown>, text: string) {
 }
 
 it('refuses required text that is only spaces', () => {
-  expect(getFirstMessage(createRequiredInputSchema(10, 'Type it.'), '  ')).toBe('Type it.');
+  expect(
+    getFirstMessage(createTrimmedInputSchema(createRequiredTextSchema(10, 'Type it.')), '  '),
+  ).toBe('Type it.');
 });
 
 it('trims text before checking its length', () => {
-  expect(createRequiredInputSchema(3, 'Type it.').parse('  Mia ')).toBe('Mia');
+  expect(createTrimmedInputSchema(createRequiredTextSchema(3, 'Type it.')).parse('  Mia ')).toBe(
+    'Mia',
+  );
 });
 
 it('reads blank optional text as null', () => {

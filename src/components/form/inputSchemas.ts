@@ -1,11 +1,7 @@
 import * as z from 'zod/mini';
 import { parseAmount } from '../../../domain/money/amount';
 import type { Amount, AmountSyntax } from '../../../domain/money/amount';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  emailSchema,
-} from '../../../domain/records/fields';
+import { createTextSchema, emailSchema } from '../../../domain/records/fields';
 
 /** Parses the text of an input into `Output`. */
 export type InputSchema<Output> = z.ZodMiniType<Output, string>;
@@ -26,10 +22,6 @@ export function createNullableInputSchema<Output>(
     z.transform((text) => text || null),
   );
   return z.pipe(textOrNullSchema, z.nullable(schema));
-}
-
-export function createRequiredInputSchema(maxLength: number, message: string): InputSchema<string> {
-  return createTrimmedInputSchema(createRequiredTextSchema(maxLength, message));
 }
 
 export function createOptionalInputSchema(maxLength: number): InputSchema<string | null> {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 const AVATAR_TONES: readonly Tone[] = ['blue', 'green', 'amber', 'violet', 'red'];
 
 /** Returns the first character of the first and last words of `name`. */
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const [first = '', ...others] = name
     .trim()
     .split(/\s+/)

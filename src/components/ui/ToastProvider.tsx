@@ -19,7 +19,7 @@ export interface Toast {
 /** Replaces the visible toast, if any. Null only hides it. */
 export type ShowToast = (toast: Toast | null) => void;
 
-export const TOAST_DURATION_MS = { brief: 4000, extended: 8000 } as const;
+const TOAST_DURATION_MS = { brief: 4000, extended: 8000 } as const;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import { useDelayedFlag } from './useDelayedFlag';
 
 /** A sync that ends sooner shows nothing, so an ordinary save does not shift the layout. */
-export const SYNCING_DELAY_MS = 2000;
+const SYNCING_DELAY_MS = 2000;
 
 function describeOffline(pendingEditCount: number): string {
   if (pendingEditCount === 0) return 'You’re offline.';
