@@ -8,6 +8,7 @@ import {
   renderParentApp,
   setMembership,
 } from '../../../test/app/familyDrivers';
+import { advanceTime, enableFakeTimers, MINUTE_MS } from '../../../test/app/fakeTime';
 import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import {
   buildChenOverview,
@@ -33,6 +34,8 @@ function recordPayment(backend: MemoryBackend, amount: number) {
 function pullToRefresh() {
   return actAsync(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('an approved family', () => {
   it('sees the balance, the next lesson and the homework', async () => {
@@ -141,6 +144,13 @@ describe('a change of membership', () => {
 });
 
 describe('the overview', () => {
+  it('loads once for a launch', async () => {
+    enableFakeTimers();
+    const { backend } = await renderParentApp();
+    await advanceTime(MINUTE_MS);
+    expect(backend.functionCalls).toHaveLength(1);
+  });
+
   it('is readable after an offline restart', async () => {
     const app = await renderParentApp();
     await expectLabel(MIA_CARD);

@@ -72,18 +72,26 @@ export function useOverviewLoader(memberships: readonly ApprovedMembership[]): O
   // `today` is a dependency because a new day changes the upcoming lessons and the balance.
   useEffect(() => {
     if (!isOnline || !isForeground) return;
-    void loadOverview();
-    let timeout: ReturnType<typeof setTimeout> | undefined;
     const students = memberships.flatMap(({ teacherId, studentIds }) =>
       studentIds.map((studentId) => ({ teacherId, studentId })),
     );
+    if (students.length === 0) {
+      void loadOverview();
+      return;
+    }
+    // One load after every listener's first signal misses no change. The timeout covers a listener
+    // that is slow or fails.
+    const pendingStudents = new Set(students);
+    let timeout = setTimeout(loadOverview, CHANGE_DEBOUNCE_MS);
     const stopSubscriptions = startSubscriptions<(typeof students)[number], void>(
       students,
       ({ teacherId, studentId }, observer) =>
         database.watchStudentChanges(teacherId, studentId, observer),
-      () => {
+      (_signal, student) => {
         clearTimeout(timeout);
-        timeout = setTimeout(loadOverview, CHANGE_DEBOUNCE_MS);
+        const isFirstSignal = pendingStudents.delete(student);
+        if (isFirstSignal && pendingStudents.size === 0) void loadOverview();
+        else timeout = setTimeout(loadOverview, CHANGE_DEBOUNCE_MS);
       },
     );
     return () => {
