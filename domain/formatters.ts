@@ -140,3 +140,8 @@ export function formatCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the non-empty `parts` with middle dots. */
+export function joinDetails(parts: readonly (string | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

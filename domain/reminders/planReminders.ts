@@ -2,7 +2,7 @@ import { addDays } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { MILLISECONDS_PER_MINUTE } from '../dates/time';
 import { toLocalDateTime, toTimestamp } from '../dates/timeZone';
-import { formatCount } from '../formatters';
+import { formatCount, joinDetails } from '../formatters';
 import type { Formatters } from '../formatters';
 import { groupBy } from '../lists';
 import { findLesson, listLessons } from '../schedule/lessons';
@@ -116,13 +116,11 @@ function planLessonAlert(
       firesAt: startsAt - preAlertMin * MILLISECONDS_PER_MINUTE,
       // Android may deliver an alert late, so the text gives the start time and no countdown.
       title: `${lesson.fullName} at ${formatters.formatTime(lesson.startTime)}`,
-      body: [
+      body: joinDetails([
         lesson.trialId ? `${lesson.instrument} trial` : lesson.instrument,
         `${lesson.lengthMin} min`,
         lesson.location,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
       target: { kind: 'lesson', occurrenceId: lesson.id },
       chime: null,
     },

@@ -1,4 +1,5 @@
 import { isRolledOver } from '../../../domain/billing/charges';
+import { joinDetails } from '../../../domain/formatters';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { isExtraLesson } from '../../../domain/schedule/occurrence';
 import type { Occurrence } from '../../../domain/schedule/occurrence';
@@ -40,7 +41,7 @@ export function getLessonAppearance(lesson: Occurrence): LessonAppearance {
 export function formatLessonSubject(lesson: Lesson): string {
   if (lesson.trialId !== null) return `${lesson.instrument} trial`;
   if (isExtraLesson(lesson)) return `${lesson.instrument} · Extra lesson`;
-  return [lesson.instrument, lesson.location].filter(Boolean).join(' · ');
+  return joinDetails([lesson.instrument, lesson.location]);
 }
 
 export function getLessonNoun({ trialId }: Occurrence): 'lesson' | 'trial' {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getMonth } from '../../../domain/dates/calendar';
 import type { Month } from '../../../domain/dates/calendar';
-import { formatCount } from '../../../domain/formatters';
+import { formatCount, joinDetails } from '../../../domain/formatters';
 import { sumBy } from '../../../domain/lists';
 import { listMonthPayments } from '../../../domain/reports/income';
 import type { StudentPayment } from '../../../domain/reports/income';
@@ -70,7 +70,7 @@ function PaymentRow({ student, payment }: StudentPayment): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<Avatar name={name} />}
       value={formatters.formatAmount(amount)}
       hasChevron={false}

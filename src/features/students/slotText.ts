@@ -1,10 +1,6 @@
 import type { Formatters } from '../../../domain/formatters';
+import { joinDetails } from '../../../domain/formatters';
 import type { SlotPattern } from '../../../domain/records/slot';
-
-/** Joins the non-empty `parts` with middle dots. */
-export function joinDetails(parts: readonly (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Returns "Tue 4:00 PM", with non-breaking spaces. */
 export function formatShortSlot(

@@ -4,7 +4,7 @@ import type {
   ImportedStudent,
   ImportPreview,
 } from '../../../../domain/csv/import/preview';
-import { formatCount } from '../../../../domain/formatters';
+import { formatCount, joinDetails } from '../../../../domain/formatters';
 import type { Formatters } from '../../../../domain/formatters';
 
 const FIELD_NOUNS: Record<DefaultableField, string> = {
@@ -78,10 +78,6 @@ export function listStudentLines(
     lessonLines: lessonLines.length > 0 ? lessonLines : ['No weekly lesson'],
     detailLines: detailLines.filter(Boolean),
   };
-}
-
-function joinDetails(parts: readonly (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 function joinWords(words: readonly string[]): string {

@@ -5,6 +5,7 @@ import type {
   FamilyInvoice,
   FamilyInvoiceStatus,
 } from '../../../../domain/families/overviewQueries';
+import { joinDetails } from '../../../../domain/formatters';
 import { getFullName } from '../../../../domain/students/names';
 import { Avatar, Chip, ListRow } from '../../../components/ui';
 import { useZonedNow } from '../../../store/useZonedNow';
@@ -33,13 +34,11 @@ export function FamilyInvoiceRow(props: FamilyInvoiceRowProps): ReactElement {
   const title = formatMonth(billMonth);
   const amountText = formatAmount(document.total);
   const pendingText = pendingAmount === document.total ? '' : `${formatAmount(pendingAmount)} `;
-  const subtitle = [
+  const subtitle = joinDetails([
     child.firstName,
     showsStudioName && studio.studioName,
     pendingAmount > 0 && `${pendingText}due ${formatShortDate(dueOn)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <ListRow

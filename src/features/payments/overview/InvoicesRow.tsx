@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Month } from '../../../../domain/dates/calendar';
-import { formatCount } from '../../../../domain/formatters';
+import { formatCount, joinDetails } from '../../../../domain/formatters';
 import { summarizeInvoices } from '../../../../domain/invoices/summary';
 import type { Studio } from '../../../../domain/studio/studio';
 import { Chip, IconBadge, ListRow } from '../../../components/ui';
@@ -12,9 +12,10 @@ export function InvoicesRow({ studio, month }: { studio: Studio; month: Month })
   const { sentCount, draftCount, reissueCount } = summarizeInvoices(studio, month, useToday());
   const issuedCount = sentCount + reissueCount;
   const subtitle =
-    [issuedCount > 0 && `${issuedCount} sent`, draftCount > 0 && formatCount(draftCount, 'draft')]
-      .filter(Boolean)
-      .join(' · ') || 'Nothing to bill';
+    joinDetails([
+      issuedCount > 0 && `${issuedCount} sent`,
+      draftCount > 0 && formatCount(draftCount, 'draft'),
+    ]) || 'Nothing to bill';
   const reissueText = reissueCount > 0 && `${reissueCount} to reissue`;
   return (
     <ListRow

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../../domain/formatters';
 import { CURRENCY_NAMES } from '../../../../domain/money/currencyNames';
 import type { Option } from '../../../components/ui';
 
@@ -5,6 +6,6 @@ import type { Option } from '../../../components/ui';
 export function listCurrencyOptions(currentCode: string): Option<string>[] {
   return [...new Set([...Object.keys(CURRENCY_NAMES), currentCode])].sort().map((code) => ({
     value: code,
-    label: [code, CURRENCY_NAMES[code]].filter(Boolean).join(' · '),
+    label: joinDetails([code, CURRENCY_NAMES[code]]),
   }));
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../../domain/formatters';
 import { normalizeText } from '../../../../domain/students/names';
 import { TIME_ZONES_BY_COUNTRY } from './timeZonesByCountry';
 
@@ -39,7 +40,7 @@ export function searchTimeZones(query: string): TimeZoneEntry[] {
         .map((timeZone) => ({
           timeZone,
           city: getCityName(timeZone),
-          area: [country, COMMON_NAMES[timeZone]].filter(Boolean).join(' · '),
+          area: joinDetails([country, COMMON_NAMES[timeZone]]),
         })),
     )
     .filter(({ city, area }) => ` ${normalizeText(`${city} ${area}`)}`.includes(wordPrefix));

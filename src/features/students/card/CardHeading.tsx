@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getYear } from '../../../../domain/dates/calendar';
+import { joinDetails } from '../../../../domain/formatters';
 import type { Student } from '../../../../domain/records/student';
 import { getFullName } from '../../../../domain/students/names';
 import { Avatar, Text } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../slotText';
 
 export function CardHeading({ student }: { student: Student }): ReactElement {
   const today = useToday();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { joinDetails } from '../../../../domain/formatters';
 import { getRateOn } from '../../../../domain/schedule/rates';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
 import { getFullName } from '../../../../domain/students/names';
@@ -11,7 +12,7 @@ import { Avatar, IconBadge, ListCard, ListRow } from '../../../components/ui';
 import type { RootStackParams } from '../../../navigation/types';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useStudioSelector } from '../../../store/studioHooks';
-import { formatSlot, formatSlotDetails, joinDetails } from '../slotText';
+import { formatSlot, formatSlotDetails } from '../slotText';
 import { ParentRow } from './ParentRow';
 
 export function DetailsCard({ records }: { records: StudentRecords }): ReactElement {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../../domain/formatters';
 import { isMoved } from '../../../../domain/schedule/occurrence';
 import { listUpcomingLessons } from '../../../../domain/students/upcoming';
 import type { StudentRecords } from '../../../../domain/studio/studio';
@@ -8,7 +9,6 @@ import { Card, Chip, Divider, ListRow } from '../../../components/ui';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
 import { getLessonAppearance, LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
-import { joinDetails } from '../slotText';
 
 const LESSON_COUNT = 3;
 

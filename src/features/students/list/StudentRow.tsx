@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { getLedger } from '../../../../domain/billing/ledger';
+import { joinDetails } from '../../../../domain/formatters';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
 import { getFullName } from '../../../../domain/students/names';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Avatar, Chip, ListRow } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { formatShortSlot, joinDetails } from '../slotText';
+import { formatShortSlot } from '../slotText';
 
 const MAX_LISTED_SLOT_COUNT = 2;
 /** The longest name and amount due, in characters together, that fit side by side at 360 points. */
