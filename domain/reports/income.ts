@@ -80,8 +80,10 @@ export function getReportYears(
   };
 }
 
-function listPaymentYears(studio: Studio): number[] {
-  return [...groupPaymentsByMonth(studio.students).keys()].map(getYear);
+/** Lists the calendar years that have a payment or refund, latest first. */
+export function listPaymentYears(studio: Studio): number[] {
+  const years = new Set([...groupPaymentsByMonth(studio.students).keys()].map(getYear));
+  return [...years].sort((first, second) => second - first);
 }
 
 const groupPaymentsByMonth = memoizeByObject(

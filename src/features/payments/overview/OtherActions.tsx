@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listPaymentYears } from '../../../../domain/billing/recordLookup';
 import type { Month } from '../../../../domain/dates/calendar';
+import { listPaymentYears } from '../../../../domain/reports/income';
 import { IconBadge, ListCard, ListRow, useActionMenu, useToast } from '../../../components/ui';
 import { useStudioActions } from '../../../store/studioHooks';
 import { useCsvExport } from '../../import/useCsvExport';
