@@ -1,6 +1,5 @@
+import { MILLISECONDS_PER_HOUR } from '../../domain/dates/time';
 import type { FamilySeed } from './seedStudio';
-
-const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** The Chen family of the demo studio, with a conversation that ends shortly before `timestamp`. */
 export function createDemoFamily(timestamp: number): FamilySeed {

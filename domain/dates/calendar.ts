@@ -1,3 +1,5 @@
+import { MILLISECONDS_PER_DAY } from './time';
+
 /** A wall-clock date, `YYYY-MM-DD`. String order equals chronological order. */
 export type CalendarDate = `${number}-${number}-${number}`;
 
@@ -10,8 +12,6 @@ export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 export const MIN_DATE: CalendarDate = '1950-01-01';
 export const MAX_DATE: CalendarDate = '2099-12-31';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Schedule expansion converts the same few thousand dates for every student.
 const datesByDayNumber = new Map<number, CalendarDate>();

@@ -11,6 +11,8 @@ export interface LocalDateTime {
 
 export const MINUTES_PER_DAY = 1440;
 export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_HOUR = 60 * MILLISECONDS_PER_MINUTE;
+export const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
 
 export function isTimeOfDay(value: unknown): value is TimeOfDay {
   return typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);

@@ -1,9 +1,7 @@
 import { memoizeByKey } from '../memoize';
 import type { CalendarDate } from './calendar';
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from './time';
+import { MILLISECONDS_PER_DAY } from './time';
 import type { LocalDateTime, TimeOfDay } from './time';
-
-const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 const getZoneFormatter = memoizeByKey(
   (timeZone: string) =>

@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '../../domain/dates/time';
 import { updateSettings } from '../../domain/edits/settingsCommands';
 import {
   installFakeTimers,
@@ -22,7 +23,7 @@ test('now advances each minute', async () => {
 test('now catches up on returning to the foreground', async () => {
   const { device, stores } = await launchTeacherPhone();
   device.lifecycle.setIsForeground(false);
-  device.clock.advanceBy(86_400_000);
+  device.clock.advanceBy(MILLISECONDS_PER_DAY);
   device.lifecycle.setIsForeground(true);
   expect(stores.environment.getState().now.date).toBe('2027-04-01');
 });

@@ -2,10 +2,11 @@ import { deleteApp, getApps } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdmin } from '../../dev/demo/seedStudio';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates/time';
 import type { Teacher } from '../../domain/records/teacher';
 import { updateRecord } from '../../functions/src/shared/writeRecords';
 
-const MILLISECONDS_PER_YEAR = 365 * 86_400_000;
+const MILLISECONDS_PER_YEAR = 365 * MILLISECONDS_PER_DAY;
 
 /** Returns the emulator's Firestore with the rules bypassed. `functions/src/shared` uses the same instance. */
 export function getAdminFirestore() {

@@ -1,13 +1,13 @@
+import { MILLISECONDS_PER_MINUTE } from '../../domain/dates/time';
 import type { LocalReminder } from '../../src/services/device';
 import { createFakeDeviceServices } from './deviceServices';
 
 const START = Date.UTC(2027, 2, 16, 12);
-const MINUTE = 60_000;
 
 function buildReminder(minuteCount: number): LocalReminder {
   return {
     id: `reminder-${minuteCount}`,
-    firesAt: START + minuteCount * MINUTE,
+    firesAt: START + minuteCount * MILLISECONDS_PER_MINUTE,
     title: 'Lesson',
     body: '',
     target: { kind: 'timer' },
@@ -29,9 +29,9 @@ afterEach(() => jest.useRealTimers());
 test('the clock advances with fake timers', () => {
   const { clock } = createFakeDeviceServices({ timestamp: START });
 
-  jest.advanceTimersByTime(MINUTE);
+  jest.advanceTimersByTime(MILLISECONDS_PER_MINUTE);
 
-  expect(clock.getTimestamp()).toBe(START + MINUTE);
+  expect(clock.getTimestamp()).toBe(START + MILLISECONDS_PER_MINUTE);
 });
 
 test('a 65th pending reminder is rejected', async () => {
@@ -51,7 +51,7 @@ test('a reminder can be replaced at the limit', async () => {
 test('a fired reminder is no longer scheduled', async () => {
   const { push, clock } = await createDeviceWithReminders(2);
 
-  clock.advanceBy(MINUTE);
+  clock.advanceBy(MILLISECONDS_PER_MINUTE);
 
   expect(await push.listScheduled()).toEqual([buildReminder(2)]);
 });

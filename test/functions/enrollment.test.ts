@@ -9,6 +9,7 @@ import {
   submitEnrollmentCallable,
 } from '../../domain/api/enrollment';
 import { removeFamilyAccessCallable } from '../../domain/api/families';
+import { MILLISECONDS_PER_HOUR } from '../../domain/dates/time';
 import { formatJoinCode } from '../../domain/families/joinCode';
 import { submitEnrollment } from '../../functions/src/enrollment/submitEnrollment';
 import { getThrottleRef } from '../../functions/src/shared/rateLimit';
@@ -115,7 +116,7 @@ describe('submitEnrollment', () => {
   });
 
   test('ignores requests older than an hour', async () => {
-    const enrollmentRequests = Array(10).fill(Date.now() - 3_600_000);
+    const enrollmentRequests = Array(10).fill(Date.now() - MILLISECONDS_PER_HOUR);
     await getThrottleRef(teacher.uid).set({ enrollmentRequests });
     await expect(submitForm(await enableLink(teacher))).resolves.toBeDefined();
   });

@@ -1,5 +1,6 @@
 import { seedRecords } from '../../dev/demo/seedStudio';
 import { createJoinCodeCallable } from '../../domain/api/families';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates/time';
 import { getJoinCodesRef } from '../../functions/src/families/joinCodes';
 import { getThrottleRef } from '../../functions/src/shared/rateLimit';
 import { queryRecords, readRecord, readUserProfile } from '../../functions/src/shared/readRecords';
@@ -21,8 +22,6 @@ import {
   REFUSED,
   requestAccess,
 } from './familyFixtures';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 async function guessWrongCodes(parent: TestClient, guessCount: number) {
   for (let index = 0; index < guessCount; index += 1) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { verifyPurchaseCallable } from '../../domain/api/subscription';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates/time';
 import { runPlanCommand } from '../../functions/src/subscription/planCommand';
 import { closeClients, createTeacherClient, signUpClient } from '../emulator/clients';
 import type { SignedInClient } from '../emulator/clients';
@@ -8,7 +9,7 @@ import { createFakeReceipt } from '../fakes/receiptVerifier';
 import { callAs, REFUSED } from './familyFixtures';
 
 const FREE_PLAN = { plan: 'free', planExpiresAt: null };
-const NEXT_WEEK = Date.now() + 7 * 86_400_000;
+const NEXT_WEEK = Date.now() + 7 * MILLISECONDS_PER_DAY;
 
 let teacher: SignedInClient;
 

@@ -2,6 +2,7 @@ import { getLocalMailSettings } from '../../../dev/mail/localMailSettings';
 import { startSmtpServer } from '../../../dev/mail/smtpServer';
 import type { LocalServer, ReceivedMessage } from '../../../dev/mail/smtpServer';
 import type { DeliveryMethod } from '../../../domain/api/invoices';
+import { MILLISECONDS_PER_DAY } from '../../../domain/dates/time';
 import { cancelOccurrence } from '../../../domain/edits/lessonCommands';
 import { extractPdfLines } from '../../../test/builders/pdfText';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -16,7 +17,6 @@ import { sendInvoices } from './sendInvoices';
 jest.mock('firebase-functions/logger');
 
 const NOW = Date.parse('2027-03-01T18:00:00Z');
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 let studio: TestStudio;
 let teacher: SignedInClient;

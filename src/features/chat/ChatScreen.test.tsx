@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { markThreadReadCallable } from '../../../domain/api/chat';
+import { MILLISECONDS_PER_DAY } from '../../../domain/dates/time';
 import type { Message } from '../../../domain/records/message';
 import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
 import { listRequests, registerFamilyHandlers } from '../../../test/app/familyDrivers';
@@ -9,8 +10,6 @@ import { renderApp } from '../../../test/app/renderApp';
 import { EXPIRED_PLAN } from '../../../test/builders/plans';
 import { buildMessage, buildMessages, createChenStudio } from '../../../test/builders/familyStudio';
 import { ServiceError } from '../../services/serviceError';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 async function renderChat(messages: Message[] = [], studio = createChenStudio()) {
   const app = await renderApp({
