@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { getDateLimits } from '../../../domain/billing/ledger';
 import { addDays, getMonth } from '../../../domain/dates/calendar';
+import { findRelativeDayName } from '../../../domain/dates/dayText';
 import { listDayLessons } from '../../../domain/schedule/lessons';
 import { EmptyState, ListCard, SectionTitle, StackScreen, Stepper } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
@@ -8,7 +9,6 @@ import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
 import { LessonRow } from '../lessons/LessonRow';
 import { SyncBanner } from '../sync/SyncBanner';
-import { findRelativeDayName } from '../today/todayText';
 import { formatLessonCounts } from './dayText';
 import { ADD_MENU_LABEL, useAddMenu } from './useAddMenu';
 

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CalendarDate } from '../../../domain/dates/calendar';
+import { formatRelativeDay } from '../../../domain/dates/dayText';
 import { toLocalDateTime } from '../../../domain/dates/timeZone';
 import type { Message } from '../../../domain/records/message';
 import { Chip, Text } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
 import { createStyles, radii, spacing } from '../../theme';
-import { formatRelativeDay } from './dayText';
 
 interface MessageRowProps {
   message: Message;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { findRelativeDayName } from '../../../domain/dates/dayText';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { IconBadge, ListRow, Touchable } from '../../components/ui';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { sizes } from '../../theme';
 import { LESSON_APPEARANCES } from '../lessons/lessonAppearance';
 import { useMarkAttendance } from '../lessons/useMarkAttendance';
-import { findRelativeDayName } from './todayText';
 
 const STATUSES = ['attended', 'absent'] as const;
 

@@ -1,5 +1,3 @@
-import { addDays } from '../../../domain/dates/calendar';
-import type { CalendarDate } from '../../../domain/dates/calendar';
 import { fromMinuteOfDay, toMinuteOfDay } from '../../../domain/dates/time';
 import type { LocalDateTime, TimeOfDay } from '../../../domain/dates/time';
 import { formatCount } from '../../../domain/formatters';
@@ -35,13 +33,6 @@ export function formatCountdown(lesson: Lesson, now: LocalDateTime): string {
   return minuteCount > 0
     ? `Up next · in ${formatDuration(minuteCount)}`
     : `Now · ${formatDuration(minuteCount + lesson.lengthMin)} left`;
-}
-
-/** Returns "Today", "Tomorrow", "Yesterday", or null for any other `date`. */
-export function findRelativeDayName(date: CalendarDate, today: CalendarDate): string | null {
-  if (date === today) return 'Today';
-  if (date === addDays(today, 1)) return 'Tomorrow';
-  return date === addDays(today, -1) ? 'Yesterday' : null;
 }
 
 function formatDuration(minuteCount: number): string {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { findRelativeDayName } from '../../../domain/dates/dayText';
 import { findFirstLessonAfter } from '../../../domain/schedule/agenda';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
-import { findRelativeDayName } from './todayText';
 
 /** Returns the first lesson after today. `timeText` is "tomorrow at 4:00 PM" or names the date. */
 export function useUpcomingLesson(): { lesson: Lesson; timeText: string } | null {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
+import { formatRelativeDay } from '../../../../domain/dates/dayText';
 import type {
   ChildOverview,
   LessonNote,
@@ -20,7 +21,6 @@ import {
 import { useFormatters } from '../../../store/environmentHooks';
 import { useZonedNow } from '../../../store/useZonedNow';
 import { spacing } from '../../../theme';
-import { formatRelativeDay } from '../../chat/dayText';
 import { LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
 import { TimeZoneNote } from '../TimeZoneNote';
 import { UpcomingLessonList } from './UpcomingLessonList';

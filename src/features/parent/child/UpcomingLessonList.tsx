@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
+import { formatRelativeDay } from '../../../../domain/dates/dayText';
 import type { LessonOverview } from '../../../../domain/families/overview';
 import { Chip, ListCard, ListRow, SectionTitle } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
-import { formatRelativeDay } from '../../chat/dayText';
 import { LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
 import type { LessonAppearance } from '../../lessons/lessonAppearance';
 

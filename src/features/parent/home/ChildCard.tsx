@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findRelativeDayName } from '../../../../domain/dates/dayText';
 import type {
   ChildOverview,
   LessonOverview,
@@ -15,7 +16,6 @@ import { Avatar, Card, Chip, Icon, NoteBox, Text } from '../../../components/ui'
 import { useFormatters } from '../../../store/environmentHooks';
 import { useZonedNow } from '../../../store/useZonedNow';
 import { spacing } from '../../../theme';
-import { findRelativeDayName } from '../../today/todayText';
 
 const CHIP_COUNT = 3;
 
