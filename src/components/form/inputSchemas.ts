@@ -33,6 +33,9 @@ export const emailInputSchema: InputSchema<string> = z.pipe(
   emailSchema,
 );
 
+/** An empty string means that no student is selected. */
+export const studentInputSchema = z.string().check(z.minLength(1, 'Choose a student.'));
+
 /** Reads digits only. `schema` validates the number, and words the error for any other text. */
 export function createIntegerInputSchema(
   schema: z.ZodMiniType<number, number>,

@@ -16,7 +16,7 @@ import { useSaveEdits } from '../../components/useSaveEdits';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
-import { StudentField } from '../payments/StudentField';
+import { StudentField } from '../students/StudentField';
 import { daysOffFormSchema, toDaysOff } from './daysOff/daysOffForm';
 import { DaysOffPreview } from './daysOff/DaysOffPreview';
 import { RestoreLessonsButton } from './daysOff/RestoreLessonsButton';

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useServices } from '../../store/StoresProvider';
 import { useStudio } from '../../store/studioHooks';
-import { StudentField } from '../payments/StudentField';
+import { StudentField } from '../students/StudentField';
 import { DaySchedule } from './form/DaySchedule';
 import { LessonTimeFields } from './form/LessonTimeFields';
 import { useExtraLessonForm } from './form/useExtraLessonForm';

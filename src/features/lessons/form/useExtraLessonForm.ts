@@ -12,10 +12,9 @@ import type { Amount } from '../../../../domain/money/amount';
 import { getRateOn } from '../../../../domain/schedule/rates';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
 import type { Studio } from '../../../../domain/studio/studio';
-import { createAmountInputSchema } from '../../../components/form';
+import { createAmountInputSchema, studentInputSchema } from '../../../components/form';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
-import { studentInputSchema } from '../../payments/form/schemas';
 import {
   createLessonTimeInput,
   DEFAULT_LENGTH_MIN,

@@ -14,7 +14,7 @@ import { Button, Card, Checkbox, FormScreen, useDiscardGuard } from '../../../co
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
-import { StudentField } from '../StudentField';
+import { StudentField } from '../../students/StudentField';
 import { buildAdjustmentEdit, createAdjustmentFormSchema } from './adjustmentValues';
 import { MonthField } from './MonthField';
 import { StudentSummary } from './StudentSummary';

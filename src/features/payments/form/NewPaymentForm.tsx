@@ -12,7 +12,7 @@ import { Card, Checkbox, Columns, FormScreen, useDiscardGuard } from '../../../c
 import type { FieldProps } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
-import { StudentField } from '../StudentField';
+import { StudentField } from '../../students/StudentField';
 import { usePaymentsMonthSetter } from '../usePaymentsMonthSetter';
 import { MonthField } from './MonthField';
 import type { PaymentPrefill } from './newPaymentValues';

@@ -6,8 +6,8 @@ import type { Amount, AmountSyntax } from '../../../../domain/money/amount';
 import { adjustmentSchema } from '../../../../domain/records/adjustment';
 import type { Adjustment } from '../../../../domain/records/adjustment';
 import { monthSchema } from '../../../../domain/records/fields';
-import { createTrimmedInputSchema } from '../../../components/form';
-import { createPositiveAmountSchema, studentInputSchema } from './schemas';
+import { createTrimmedInputSchema, studentInputSchema } from '../../../components/form';
+import { createPositiveAmountSchema } from './schemas';
 
 /** `amount` has no sign, because the decimal keypad of iOS has no minus key. */
 export interface AdjustmentValues<AmountValue> {

@@ -8,9 +8,13 @@ import { toAmountText } from '../../../../domain/money/amount';
 import type { Amount, AmountSyntax } from '../../../../domain/money/amount';
 import { monthSchema } from '../../../../domain/records/fields';
 import type { Studio } from '../../../../domain/studio/studio';
-import { createAmountInputSchema, createNullableInputSchema } from '../../../components/form';
+import {
+  createAmountInputSchema,
+  createNullableInputSchema,
+  studentInputSchema,
+} from '../../../components/form';
 import type { RootStackParams } from '../../../navigation/types';
-import { billedDetailsSchema, createPositiveAmountSchema, studentInputSchema } from './schemas';
+import { billedDetailsSchema, createPositiveAmountSchema } from './schemas';
 
 export type PaymentPrefill = Omit<NonNullable<RootStackParams['PaymentForm']>, 'paymentId'>;
 

@@ -5,9 +5,6 @@ import { PAYMENT_METHODS } from '../../../../domain/records/payment';
 import { createAmountInputSchema, createOptionalInputSchema } from '../../../components/form';
 import type { InputSchema } from '../../../components/form';
 
-/** An empty string stands for no student. */
-export const studentInputSchema = z.string().check(z.minLength(1, 'Choose a student.'));
-
 /** The fields of `PaymentDetailFields`, which payments and refunds share. */
 export const paymentDetailsSchema = z.object({
   paidOn: dateSchema,

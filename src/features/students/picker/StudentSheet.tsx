@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { listPayableStudents } from '../../../domain/billing/payableStudents';
-import type { StudentBalance } from '../../../domain/billing/payableStudents';
-import { getFullName } from '../../../domain/students/names';
-import { searchRoster } from '../../../domain/students/roster';
-import { Avatar, Chip, ListRow, SearchField, Sheet, Text } from '../../components/ui';
-import { useFormatters, useToday } from '../../store/environmentHooks';
-import { useStudio } from '../../store/studioHooks';
-import { spacing } from '../../theme';
+import { listPayableStudents } from '../../../../domain/billing/payableStudents';
+import type { StudentBalance } from '../../../../domain/billing/payableStudents';
+import { getFullName } from '../../../../domain/students/names';
+import { searchRoster } from '../../../../domain/students/roster';
+import { Avatar, Chip, ListRow, SearchField, Sheet, Text } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { useStudio } from '../../../store/studioHooks';
+import { spacing } from '../../../theme';
 
 /** A fixed share of the window keeps the search field still while the results change. */
 const LIST_HEIGHT_FRACTION = 0.55;

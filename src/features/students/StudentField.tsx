@@ -4,7 +4,7 @@ import { usePickerState } from '../../components/form';
 import { PickerField } from '../../components/ui';
 import type { FieldProps } from '../../components/ui';
 import { useStudentRecords } from '../../store/studioHooks';
-import { StudentSheet } from './StudentSheet';
+import { StudentSheet } from './picker/StudentSheet';
 
 interface StudentFieldProps extends Partial<FieldProps> {
   /** A student id. Null or an unknown id shows the placeholder. */
