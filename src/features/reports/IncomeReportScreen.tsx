@@ -14,7 +14,7 @@ import type { Action } from '../../components/ui';
 import { useVisibleStudio } from '../../components/useVisibleStudio';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useIsPlanPaid } from '../../store/studioHooks';
-import { useCsvExport } from '../import/useCsvExport';
+import { useCsvExport } from '../export/useCsvExport';
 import { FIGURE_STYLES } from '../payments/figureStyles';
 import { IncomeChart } from './IncomeChart';
 import { IncomeTotals } from './IncomeTotals';

@@ -4,7 +4,7 @@ import { Avatar, IconBadge, ListCard, ListRow, SectionTitle } from '../../compon
 import { useSaveEdits } from '../../components/useSaveEdits';
 import type { ScreenProps } from '../../navigation/types';
 import { useTeacher } from '../../store/studioHooks';
-import { useCsvExport } from '../import/useCsvExport';
+import { useCsvExport } from '../export/useCsvExport';
 import { usePlanSummary } from '../subscription/usePlanSummary';
 import { CHIME_OPTIONS } from '../timer/chimeOptions';
 import { ProfileCard } from './ProfileCard';

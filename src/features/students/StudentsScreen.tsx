@@ -3,7 +3,7 @@ import { EmptyState, FloatingAddButton, TabScreen, useActionMenu } from '../../c
 import type { MenuItem } from '../../components/ui';
 import type { TeacherTabProps } from '../../navigation/types';
 import { useStudioSelector } from '../../store/studioHooks';
-import { useCsvExport } from '../import/useCsvExport';
+import { useCsvExport } from '../export/useCsvExport';
 import { SyncBanner } from '../sync/SyncBanner';
 import { RosterList } from './list/RosterList';
 import { useStudentLimit } from './useStudentLimit';

@@ -4,7 +4,7 @@ import type { Month } from '../../../../domain/dates/calendar';
 import { listPaymentYears } from '../../../../domain/reports/income';
 import { IconBadge, ListCard, ListRow, useActionMenu, useToast } from '../../../components/ui';
 import { useStudioActions } from '../../../store/studioHooks';
-import { useCsvExport } from '../../import/useCsvExport';
+import { useCsvExport } from '../../export/useCsvExport';
 
 export function OtherActions({ month }: { month: Month }): ReactElement {
   const { navigate } = useNavigation();
