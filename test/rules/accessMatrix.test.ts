@@ -12,10 +12,10 @@ import {
   where,
 } from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore';
+import { PAID_PLAN } from '../builders/plans';
 import {
   getFirestoreAs,
   listStudioDocuments,
-  PAID_PLAN,
   seedDocuments,
   setUpRulesEnvironment,
 } from './rulesEnvironment';

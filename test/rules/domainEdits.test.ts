@@ -8,9 +8,10 @@ import { cancelOccurrence, deleteExtraLesson } from '../../domain/edits/lessonCo
 import { addStudent, MAX_OPEN_SLOT_COUNT } from '../../domain/edits/studentCommands';
 import { convertTrial, deleteTrial, updateTrial } from '../../domain/edits/trialCommands';
 import { listLessons } from '../../domain/schedule/lessons';
+import { PAID_PLAN } from '../builders/plans';
 import { drawRandomEdit } from '../builders/randomEdits';
 import { buildNewStudent, TestStudio, TUESDAY_SLOT } from '../builders/testStudio';
-import { PAID_PLAN, seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
+import { seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
 import { buildSampleStudio, LESSON_TIME, TRIAL_PROFILE } from './sampleStudio';
 
 const RANDOM_EDIT_COUNT = 60;

@@ -11,8 +11,9 @@ import { archiveStudent, unarchiveStudent } from '../../domain/edits/archiveComm
 import { addStudent } from '../../domain/edits/studentCommands';
 import type { Teacher } from '../../domain/records/teacher';
 import { FREE_STUDENT_LIMIT } from '../../domain/studio/plan';
+import { EXPIRED_PLAN, PAID_PLAN } from '../builders/plans';
 import { buildNewStudent, TestStudio, TUESDAY_SLOT } from '../builders/testStudio';
-import { EXPIRED_PLAN, PAID_PLAN, seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
+import { seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
 
 const ADD_MIA = addStudent(buildNewStudent());
 const ADD_LEO = addStudent(buildNewStudent({ id: 'leo' }));

@@ -3,11 +3,10 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
 import { MAX_LENGTH } from '../../domain/records/fields';
 import type { Teacher } from '../../domain/records/teacher';
+import { EXPIRED_PLAN, PAID_PLAN } from '../builders/plans';
 import { TestStudio } from '../builders/testStudio';
 import {
-  EXPIRED_PLAN,
   getFirestoreAs,
-  PAID_PLAN,
   seedDocuments,
   seedTeacher,
   setUpRulesEnvironment,

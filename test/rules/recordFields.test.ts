@@ -7,8 +7,9 @@ import { addTrial } from '../../domain/edits/trialCommands';
 import { MAX_AMOUNT } from '../../domain/money/amount';
 import { MAX_LENGTH } from '../../domain/records/fields';
 import { MAX_INVOICE_DUE_DAYS } from '../../domain/records/teacher';
+import { PAID_PLAN } from '../builders/plans';
 import { TUESDAY_SLOT } from '../builders/testStudio';
-import { PAID_PLAN, seedDocuments, seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
+import { seedDocuments, seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
 import { buildSampleStudio, LESSON_ID, LESSON_TIME, TRIAL_PROFILE } from './sampleStudio';
 
 const RECORD_IDS = {

@@ -11,9 +11,6 @@ import { COLLECTION_NAMES } from '../../domain/records/collections';
 import { commitWrites } from '../../src/services/firebase/commitWrites';
 import type { TestStudio } from '../builders/testStudio';
 
-export const PAID_PLAN = { plan: 'pro', planExpiresAt: Date.UTC(2099, 0) } as const;
-export const EXPIRED_PLAN = { plan: 'pro', planExpiresAt: Date.UTC(2020, 0) } as const;
-
 let environment: RulesTestEnvironment;
 
 /** Loads `firestore.rules` into a project of its own for the calling test file. */

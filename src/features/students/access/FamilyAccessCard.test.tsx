@@ -4,20 +4,12 @@ import type { Family } from '../../../../domain/records/family';
 import type { Teacher } from '../../../../domain/records/teacher';
 import { actAsync, openRoute, press } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
+import { buildFamily } from '../../../../test/builders/familyStudio';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../../test/builders/plans';
 import { TestStudio } from '../../../../test/builders/testStudio';
 import { ServiceError } from '../../../services/serviceError';
 
-const FAMILY: Family = {
-  id: 'chen',
-  parentUserSubject: 'parent',
-  parentEmail: 'wei@example.com',
-  displayName: 'Chen family',
-  status: 'approved',
-  joinedVia: 'code',
-  pendingStudentIds: [],
-  isDeleted: false,
-};
+const FAMILY = buildFamily();
 
 async function openCard(plan: Partial<Teacher>, family?: Family) {
   const studio = new TestStudio(plan).addStudent();
