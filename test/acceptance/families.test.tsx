@@ -3,8 +3,7 @@ import { collection, getDocsFromServer, query, where } from 'firebase/firestore'
 import { getFamilyOverviewCallable } from '../../domain/api/families';
 import { addDays, getMonth, getNextWeekday } from '../../domain/dates/calendar';
 import { saveLessonNotes } from '../../domain/edits/lessonCommands';
-import { actAsync, openTab, press, typeText } from '../app/drivers';
-import { expectLabel, expectText } from '../app/paymentDrivers';
+import { actAsync, expectLabel, expectText, openTab, press, typeText } from '../app/drivers';
 import { renderClientApp } from '../app/renderEmulatorApp';
 import { createClient, createLogin, createParentClient } from '../emulator/clients';
 import type { TestClient } from '../emulator/clients';

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { openRoute, openTab, press, typeText } from '../app/drivers';
-import { chooseStudent, expectLabel, expectText } from '../app/paymentDrivers';
+import { expectLabel, expectText, openRoute, openTab, press, typeText } from '../app/drivers';
+import { chooseStudent } from '../app/paymentDrivers';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
 import { getAdminFirestore } from '../emulator/admin';

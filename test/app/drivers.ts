@@ -122,3 +122,12 @@ export async function signUp({ email, password }: { email: string; password: str
   await typeText('Password', password);
   await press('Create studio');
 }
+
+/** Waits for the one visible element whose accessibility label matches. */
+export async function expectLabel(label: string | RegExp) {
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+}
+
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}

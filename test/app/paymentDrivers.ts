@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { openTab, press } from './drivers';
 import { renderApp } from './renderApp';
 import type { TestStudio } from '../builders/testStudio';
@@ -8,15 +7,6 @@ export async function renderPayments(studio: TestStudio) {
   const app = await renderApp({ studio });
   await openTab('Payments');
   return app;
-}
-
-/** Waits for the one visible element whose accessibility label matches. */
-export async function expectLabel(label: string | RegExp) {
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-}
-
-export async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 export async function chooseStudent(name: string) {

@@ -3,9 +3,15 @@ import { FlatList } from 'react-native';
 import { markThreadReadCallable } from '../../../domain/api/chat';
 import { MILLISECONDS_PER_DAY } from '../../../domain/dates/time';
 import type { Message } from '../../../domain/records/message';
-import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
+import {
+  actAsync,
+  expectLabel,
+  expectText,
+  openRoute,
+  press,
+  typeText,
+} from '../../../test/app/drivers';
 import { listRequests, registerFamilyHandlers } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { EXPIRED_PLAN } from '../../../test/builders/plans';
 import { buildMessage, buildMessages, createChenStudio } from '../../../test/builders/familyStudio';

@@ -3,9 +3,8 @@ import {
   getEnrollmentStudioCallable,
   submitEnrollmentCallable,
 } from '../../../domain/api/enrollment';
-import { openLink, press, typeText } from '../../../test/app/drivers';
+import { expectLabel, expectText, openLink, press, typeText } from '../../../test/app/drivers';
 import { listRequests } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { ServiceError } from '../../services/serviceError';
 

@@ -9,9 +9,16 @@ import {
   removeFamilyAccessCallable,
 } from '../../../domain/api/families';
 import type { RecordLists } from '../../../domain/records/collections';
-import { actAsync, chooseMenuItem, openTab, press, toggleSwitch } from '../../../test/app/drivers';
+import {
+  actAsync,
+  chooseMenuItem,
+  expectLabel,
+  expectText,
+  openTab,
+  press,
+  toggleSwitch,
+} from '../../../test/app/drivers';
 import { listRequests } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../test/builders/plans';
 import {

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { redeemJoinCodeCallable } from '../../../domain/api/families';
-import { press, typeText } from '../../../test/app/drivers';
+import { expectLabel, expectText, press, typeText } from '../../../test/app/drivers';
 import { renderParentApp } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildMembership } from '../../../test/builders/familyStudio';
 import { MEMORY_PASSWORD } from '../../../test/fakes/memoryBackend';

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { openRoute, press, selectOption, toggleSwitch, typeText } from '../../../test/app/drivers';
+import {
+  expectText,
+  openRoute,
+  press,
+  selectOption,
+  toggleSwitch,
+  typeText,
+} from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import {
   buildRosterCsv,
@@ -21,10 +28,6 @@ async function previewFile(content: string | Uint8Array, studio?: TestStudio) {
   app.device.filePicker.setNextFile('students.csv', content);
   await press('Choose a CSV file');
   return app;
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 it('previews each student of a file as it will be saved', async () => {

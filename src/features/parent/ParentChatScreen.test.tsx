@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { markThreadReadCallable } from '../../../domain/api/chat';
-import { actAsync, openTab, press, typeText } from '../../../test/app/drivers';
+import {
+  actAsync,
+  expectLabel,
+  expectText,
+  openTab,
+  press,
+  typeText,
+} from '../../../test/app/drivers';
 import { listRequests, renderParentApp, setMembership } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { EXPIRED_PLAN } from '../../../test/builders/plans';
 import {
   buildMembership,

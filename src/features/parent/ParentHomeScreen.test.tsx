@@ -2,14 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getFamilyOverviewCallable } from '../../../domain/api/families';
 import { saveLessonNotes } from '../../../domain/edits/lessonCommands';
-import { actAsync, openTab, press } from '../../../test/app/drivers';
+import { actAsync, expectLabel, expectText, openTab, press } from '../../../test/app/drivers';
 import {
   registerFamilyHandlers,
   renderParentApp,
   setMembership,
 } from '../../../test/app/familyDrivers';
 import { advanceTime, enableFakeTimers, MINUTE_MS } from '../../../test/app/fakeTime';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import {
   buildChenOverview,
   buildMembership,

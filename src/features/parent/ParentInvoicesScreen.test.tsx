@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, press } from '../../../test/app/drivers';
+import { expectLabel, expectText, openTab, press } from '../../../test/app/drivers';
 import { renderParentApp } from '../../../test/app/familyDrivers';
-import { expectLabel, expectText } from '../../../test/app/paymentDrivers';
 import { createChenStudio } from '../../../test/builders/familyStudio';
 
 function createInvoicedStudio() {

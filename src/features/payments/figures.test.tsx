@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addAdjustment } from '../../../domain/edits/adjustmentCommands';
 import { cancelOccurrence } from '../../../domain/edits/lessonCommands';
-import { chooseMenuItem, press } from '../../../test/app/drivers';
-import { expectLabel, expectText, renderPayments } from '../../../test/app/paymentDrivers';
+import { chooseMenuItem, expectLabel, expectText, press } from '../../../test/app/drivers';
+import { renderPayments } from '../../../test/app/paymentDrivers';
 import { TestStudio } from '../../../test/builders/testStudio';
 
 it('invites a studio without students to add one', async () => {

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { archiveStudent } from '../../../domain/edits/archiveCommands';
-import { openRoute, openTab, press, selectOption, typeText } from '../../../test/app/drivers';
 import {
-  chooseStudent,
   expectLabel,
   expectText,
-  renderPayments,
-} from '../../../test/app/paymentDrivers';
+  openRoute,
+  openTab,
+  press,
+  selectOption,
+  typeText,
+} from '../../../test/app/drivers';
+import { chooseStudent, renderPayments } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 import { SAVE_FAILURE_MESSAGE } from '../../components/useSaveEdits';

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { press, typeText } from '../../../test/app/drivers';
-import {
-  chooseStudent,
-  expectLabel,
-  expectText,
-  renderPayments,
-} from '../../../test/app/paymentDrivers';
+import { expectLabel, expectText, press, typeText } from '../../../test/app/drivers';
+import { chooseStudent, renderPayments } from '../../../test/app/paymentDrivers';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
 import type { StudentOverrides } from '../../../test/builders/testStudio';
 

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { archiveStudent } from '../../../domain/edits/archiveCommands';
-import { openRoute, press, selectOption, typeText } from '../../../test/app/drivers';
 import {
-  chooseStudent,
   expectLabel,
   expectText,
-  renderPayments,
-} from '../../../test/app/paymentDrivers';
+  openRoute,
+  press,
+  selectOption,
+  typeText,
+} from '../../../test/app/drivers';
+import { chooseStudent, renderPayments } from '../../../test/app/paymentDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
