@@ -34,8 +34,12 @@ describe('getDefaultBillMonth', () => {
 });
 
 describe('findLikelyDuplicate', () => {
-  function findDuplicate(studio, amount, paidOn, billMonth = '2027-03' as const) {
-    return findLikelyDuplicate(studio.getRecords(), { amount, paidOn, billMonth }, studio.today);
+  function findDuplicate(studio, amount, paidOn) {
+    return findLikelyDuplicate(
+      studio.getRecords(),
+      { amount, paidOn, billMonth: '2027-03' },
+      studio.today,
+    );
   }
 
   it('finds the same amount within three days', () => {

@@ -11,13 +11,9 @@ const DAILY_SLOTS = ([1, 2, 3, 4] as const).flatMap((weekday) => [
   { ...TUESDAY_SLOT, weekday, startTime: '17:00' as const },
 ]);
 
-export function getCurrentDocument(
-  studio: TestStudio,
-  month: Month = '2027-03',
-  studentId = 'mia',
-) {
+export function getCurrentDocument(studio: TestStudio, month: Month = '2027-03') {
   const { teacher } = studio.getStudio();
-  return buildCurrentDocument(teacher, studio.getRecords(studentId), month, studio.today);
+  return buildCurrentDocument(teacher, studio.getRecords(), month, studio.today);
 }
 
 /** Builds the issued March 2027 invoice of the default student. */
@@ -28,8 +24,8 @@ export function buildMarchDocument(student: StudentOverrides = {}, teacher: Part
 }
 
 /** Builds an issued invoice of 38 lessons and 2 adjustments that totals 1,545.00. */
-export function buildFortyLineDocument(teacher: Partial<Teacher> = {}) {
-  const studio = new TestStudio(teacher).addStudent({ slots: DAILY_SLOTS });
+export function buildFortyLineDocument() {
+  const studio = new TestStudio().addStudent({ slots: DAILY_SLOTS });
   addMarchAdjustment(studio, 'Exam fee', 4500);
   addMarchAdjustment(studio, 'Sibling discount', -2000);
   studio.issueInvoice('2027-03');

@@ -44,9 +44,8 @@ export async function requirePaidTeacher(
 export async function requireApprovedFamily(
   caller: Caller,
   teacherId: string,
-  transaction?: Transaction,
 ): Promise<Membership> {
-  const membership = (await readUserProfile(caller.uid, transaction))?.memberships[teacherId];
+  const membership = (await readUserProfile(caller.uid))?.memberships[teacherId];
   if (membership?.status !== 'approved') {
     throw createForbiddenError('You don’t have access to this studio. Ask your teacher.');
   }

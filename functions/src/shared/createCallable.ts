@@ -36,16 +36,13 @@ export function createCallable<Request, Response>(
 export function createPublicCallable<Request, Response>(
   callable: Callable<Request, Response>,
   handler: (request: Request) => Promise<Response>,
-  options: CallableOptions = {},
 ): CloudCallable<Response> {
-  return onCall(getOptions(callable, options), async ({ data }) =>
-    handler(parseRequest(callable, data)),
-  );
+  return onCall(getOptions(callable), async ({ data }) => handler(parseRequest(callable, data)));
 }
 
 function getOptions(
   { timeoutSeconds }: Callable<unknown, unknown>,
-  options: CallableOptions,
+  options: CallableOptions = {},
 ): CallableOptions {
   return timeoutSeconds === undefined ? options : { ...options, timeoutSeconds };
 }

@@ -57,11 +57,10 @@ export async function queryRecords<Name extends RecordSubcollectionName>(
 export async function loadStudentRecords(
   teacherId: string,
   studentId: string,
-  transaction?: Transaction,
 ): Promise<StudentRecords | undefined> {
   const [student, recordLists] = await Promise.all([
-    readRecord(teacherId, 'students', studentId, transaction),
-    queryRecordLists(teacherId, [studentId], transaction),
+    readRecord(teacherId, 'students', studentId),
+    queryRecordLists(teacherId, [studentId]),
   ]);
   if (!student) return undefined;
   return new StudioIndex({ ...recordLists, students: [student] }).buildStudentRecords(studentId);
@@ -85,12 +84,11 @@ export async function loadStudentGroup(
 async function queryRecordLists(
   teacherId: string,
   studentIds: readonly string[],
-  transaction?: Transaction,
 ): Promise<RecordLists> {
   const entries = await Promise.all(
     STUDENT_COLLECTIONS.map(async (collection) => {
       const query = getCollectionRef(teacherId, collection).where('studentId', 'in', studentIds);
-      return [collection, await runRecordQuery(collection, query, transaction)];
+      return [collection, await runRecordQuery(collection, query)];
     }),
   );
   return Object.fromEntries(entries);
