@@ -1,5 +1,5 @@
-import type { Formatters } from '../../../domain/formatters';
 import { joinDetails } from '../../../domain/formatters';
+import type { Formatters } from '../../../domain/formatters';
 import type { SlotPattern } from '../../../domain/records/slot';
 
 /** Returns "Tue 4:00 PM", with non-breaking spaces. */
