@@ -34,7 +34,7 @@ export function createStores(services: StoreServices): Stores {
   const deviceValueStore = createDeviceValueStore(services.storage);
   const sessionController = new SessionController(services, studioStore, deviceValueStore);
 
-  function reconnect(): void {
+  function reconnectDatabase(): void {
     // If this fails, the SDK still reconnects after its own backoff.
     services.database.reconnect().catch(() => undefined);
   }
@@ -44,14 +44,14 @@ export function createStores(services: StoreServices): Stores {
   const subscriptions = [
     studioStore.state.subscribe(({ studio }) => environmentStore.setStudioRegion(studio?.teacher)),
     services.connectivity.watchIsOnline((isOnline) => {
-      if (isOnline && hasConnectivityReport) reconnect();
+      if (isOnline && hasConnectivityReport) reconnectDatabase();
       hasConnectivityReport = true;
       environmentStore.state.setState({ isOnline });
       sessionController.setIsOnline(isOnline);
     }),
     services.lifecycle.watchIsForeground((isForeground) => {
       if (!isForeground) return;
-      reconnect();
+      reconnectDatabase();
       environmentStore.refreshTime();
       sessionController.setIsOnline(environmentStore.state.getState().isOnline);
     }),

@@ -26,7 +26,7 @@ export async function mountApp<BackendClient extends Client>(
   client: BackendClient,
   overrides: Partial<Services> = {},
 ) {
-  async function launch() {
+  async function launchApp() {
     render(<App services={{ ...device, ...client.services, ...overrides }} />);
     await actAsync(() => undefined);
     await waitFor(
@@ -39,7 +39,7 @@ export async function mountApp<BackendClient extends Client>(
     assertAccessibleNames();
   }
 
-  await launch();
+  await launchApp();
 
   return {
     device,
@@ -48,7 +48,7 @@ export async function mountApp<BackendClient extends Client>(
     async restart(whileClosed?: () => unknown) {
       await actAsync(() => screen.unmount());
       await whileClosed?.();
-      await launch();
+      await launchApp();
     },
     goOffline: () =>
       actAsync(() => {

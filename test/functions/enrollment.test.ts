@@ -33,10 +33,10 @@ import {
 } from './familyFixtures';
 
 let teacher: SignedInClient;
-let visitor: TestClient;
+let anonymousClient: TestClient;
 
 function submitForm(token: string, form = buildEnrollmentForm()) {
-  return callAs(visitor, submitEnrollmentCallable, { ...form, token });
+  return callAs(anonymousClient, submitEnrollmentCallable, { ...form, token });
 }
 
 function approveEnrollment(requestId: string, studentId = 'mia') {
@@ -50,7 +50,7 @@ async function listEmails(recipient: string) {
 }
 
 beforeEach(async () => {
-  [teacher, visitor] = await Promise.all([createPaidTeacher(), createClient()]);
+  [teacher, anonymousClient] = await Promise.all([createPaidTeacher(), createClient()]);
 });
 afterAll(closeClients);
 
@@ -68,13 +68,13 @@ describe('the link', () => {
     const token = await enableLink(teacher);
     await closeLink();
 
-    expect(await callAs(visitor, getEnrollmentStudioCallable, { token })).toBeNull();
+    expect(await callAs(anonymousClient, getEnrollmentStudioCallable, { token })).toBeNull();
     await expect(submitForm(token)).rejects.toMatchObject(REFUSED);
     expect(await listEnrollmentRequests(teacher)).toEqual([]);
   });
 
   test.each(['unknown', '', 'a/b', '__id__'])('the token %j has no studio', async (token) => {
-    expect(await callAs(visitor, getEnrollmentStudioCallable, { token })).toBeNull();
+    expect(await callAs(anonymousClient, getEnrollmentStudioCallable, { token })).toBeNull();
   });
 });
 

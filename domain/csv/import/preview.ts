@@ -60,7 +60,7 @@ export function previewImport(
 ): ImportPreview {
   const roster = new NameIndex<Student>();
   for (const { student } of studio.students.values()) roster.add(student);
-  const newcomers = new NameIndex<StudentDraft>();
+  const newDrafts = new NameIndex<StudentDraft>();
   const missingCounts = { rate: 0, lengthMin: 0, instrument: 0 };
   let activeCount = 0;
 
@@ -87,8 +87,8 @@ export function previewImport(
     if (student.status === 'active') activeCount += 1;
     const isOverLimit = student.status === 'active' && activeCount > options.remainingStudentCount;
     if (isOverLimit) student.status = 'archived';
-    const hasNamesake = roster.hasName(draft) || newcomers.hasName(draft);
-    newcomers.add(draft);
+    const hasNamesake = roster.hasName(draft) || newDrafts.hasName(draft);
+    newDrafts.add(draft);
     return { kind: 'ready', draft, student, isOverLimit, hasNamesake };
   });
 

@@ -52,10 +52,10 @@ export function ParentChatScreen(): ReactElement {
 
 function describePausedChat({ contactEmail, contactPhone }: StudioOverview): string {
   const contact = contactEmail ?? contactPhone;
-  const advice = contact
+  const contactHint = contact
     ? `Reach your teacher at ${contact}.`
     : 'You can still read your messages.';
-  return `Chat is paused for this studio. ${advice}`;
+  return `Chat is paused for this studio. ${contactHint}`;
 }
 
 interface StudioSwitcherProps {

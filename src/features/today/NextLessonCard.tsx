@@ -11,7 +11,7 @@ import { formatLessonSubject, LESSON_APPEARANCES } from '../lessons/lessonAppear
 import { LessonIdentity } from '../lessons/LessonIdentity';
 import { PreviousHomework } from '../lessons/PreviousHomework';
 import { StartTimerButton } from '../lessons/StartTimerButton';
-import { formatCountdown } from './todayText';
+import { formatStartCountdown } from './todayText';
 
 const HOMEWORK_LINE_COUNT = 4;
 
@@ -27,7 +27,7 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactElement {
     <Card>
       <View style={styles.header}>
         <Text variant="smallStrong" tone="blue" isTabular>
-          {formatCountdown(lesson, now)}
+          {formatStartCountdown(lesson, now)}
         </Text>
         {balance > 0 && <Chip label={`${formatAmount(balance)} due`} tone="amber" />}
         {!records && <Chip {...LESSON_APPEARANCES.trial} />}

@@ -28,7 +28,7 @@ export function formatDaySummary(
 }
 
 /** Returns "Up next · in 1 hr 8 min", or "Now · 12 min left" once `lesson` has started. */
-export function formatCountdown(lesson: Lesson, now: LocalDateTime): string {
+export function formatStartCountdown(lesson: Lesson, now: LocalDateTime): string {
   const minuteCount = countMinutesUntilStart(lesson, now);
   return minuteCount > 0
     ? `Up next · in ${formatDuration(minuteCount)}`

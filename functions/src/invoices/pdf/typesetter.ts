@@ -58,17 +58,17 @@ export class Typesetter {
     const isTooWide = (line: string): boolean => this.measureWidth(line.trimEnd(), style) > width;
     return text.split(/\r\n?|\n/).flatMap((paragraph) => {
       if (!isTooWide(paragraph)) return [paragraph];
-      const pieces = paragraph
+      const segments = paragraph
         .split(/(?<= )/)
         .flatMap((word) => (isTooWide(word) ? splitGraphemes(word) : [word]));
       const lines: string[] = [];
       let line = '';
-      for (const piece of pieces) {
-        if (line && isTooWide(line + piece)) {
+      for (const segment of segments) {
+        if (line && isTooWide(line + segment)) {
           lines.push(line.trimEnd());
           line = '';
         }
-        line += piece;
+        line += segment;
       }
       return [...lines, line];
     });

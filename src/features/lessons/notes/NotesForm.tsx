@@ -44,14 +44,14 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
     !editor.homework.includes(previousHomework.text) &&
     extendedHomework.length <= MAX_LENGTH.lessonNotes;
 
-  async function submit(): Promise<void> {
+  async function submitNotes(): Promise<void> {
     setIsSaving(true);
     if (await editor.saveNotes()) goBack();
     else setIsSaving(false);
   }
 
   return (
-    <FormScreen title="Lesson notes" cancelLabel="Close" onSave={submit} isSaving={isSaving}>
+    <FormScreen title="Lesson notes" cancelLabel="Close" onSave={submitNotes} isSaving={isSaving}>
       <LessonSummaryCard lesson={lesson}>
         {editor.attendance ? (
           <SegmentedControl
