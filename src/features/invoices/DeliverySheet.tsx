@@ -9,7 +9,7 @@ import { Banner, Button, IconBadge, ListRow, ProgressBar, Sheet } from '../../co
 import { useIsOnline } from '../../store/environmentHooks';
 import { useStudentRecords } from '../../store/studioHooks';
 import { spacing, useTheme } from '../../theme';
-import { formatReportTitle, OUTCOME_MESSAGES } from './deliveryWording';
+import { formatReportTitle, OUTCOME_MESSAGES } from './deliveryText';
 import { OfflineNote } from './OfflineNote';
 import type { DeliveryReport, InvoiceDelivery } from './useInvoiceDelivery';
 

@@ -9,7 +9,7 @@ import { Button, IconButton, useConfirm } from '../../components/ui';
 import { useFormatters, useIsOnline, useToday } from '../../store/environmentHooks';
 import { useStudioActions } from '../../store/studioHooks';
 import { spacing } from '../../theme';
-import { buildConfirmation, formatActionLabel } from './deliveryWording';
+import { buildConfirmation, formatActionLabel } from './deliveryText';
 import { OfflineNote } from './OfflineNote';
 import type { InvoiceDelivery } from './useInvoiceDelivery';
 import { useInvoiceOutput } from './useInvoiceOutput';

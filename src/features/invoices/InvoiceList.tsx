@@ -6,7 +6,7 @@ import { sumBy } from '../../../domain/lists';
 import { CardList, IconBadge, ListCard, ListRow, SectionTitle } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
 import { useTeacher } from '../../store/studioHooks';
-import { findFailureMessage } from './deliveryWording';
+import { findFailureMessage } from './deliveryText';
 import { InvoiceRow } from './InvoiceRow';
 import type { DeliveryReport } from './useInvoiceDelivery';
 

@@ -6,7 +6,7 @@ import type { StudentInvoice } from '../../../domain/invoices/summary';
 import { getFullName } from '../../../domain/students/names';
 import { Avatar, ListRow } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
-import { OUTCOME_MESSAGES } from './deliveryWording';
+import { OUTCOME_MESSAGES } from './deliveryText';
 import { INVOICE_STATUS_CHIPS, InvoiceStatusChip } from './InvoiceStatusChip';
 import { useInvoiceChanges } from './useInvoiceChanges';
 

@@ -13,7 +13,7 @@ import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
 import { BillingMonthStepper } from '../payments/BillingMonthStepper';
 import { DeliverySheet } from './DeliverySheet';
-import { findFailureMessage } from './deliveryWording';
+import { findFailureMessage } from './deliveryText';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceList } from './InvoiceList';
 import { StudentInvoiceDetail } from './StudentInvoiceDetail';

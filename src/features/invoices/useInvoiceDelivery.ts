@@ -7,7 +7,7 @@ import { useToast } from '../../components/ui';
 import { useServerAction } from '../../components/useServerAction';
 import { useServices } from '../../store/StoresProvider';
 import { useStudioActions } from '../../store/studioHooks';
-import { formatReportTitle } from './deliveryWording';
+import { formatReportTitle } from './deliveryText';
 
 export interface DeliveryReport {
   request: SendInvoicesRequest;

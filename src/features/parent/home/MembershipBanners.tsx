@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { listMembershipNotices } from '../../../../domain/families/membershipNotices';
 import { Banner } from '../../../components/ui';
 import { useDeviceValue } from '../../../store/deviceValueHooks';
-import { NOTICE_WORDING } from '../overview/noticeWording';
+import { NOTICE_CONTENT } from '../overview/noticeContent';
 import { useApprovedMemberships, useMemberships } from '../overview/overviewHooks';
 
 const noticeIdsSchema = z.array(z.string());
@@ -23,7 +23,7 @@ export function MembershipBanners(): ReactElement {
   return (
     <>
       {notices.map(({ id, kind, studioName }) => {
-        const { icon, tone, formatMessage } = NOTICE_WORDING[kind];
+        const { icon, tone, formatMessage } = NOTICE_CONTENT[kind];
         const dismissAction = {
           label: 'Dismiss',
           onPress: () => setDismissedIds([...dismissedIds, id]),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { listMembershipNotices } from '../../../../domain/families/membershipNotices';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/ui';
 import { useIsOnline } from '../../../store/environmentHooks';
-import { NOTICE_WORDING } from './noticeWording';
+import { NOTICE_CONTENT } from './noticeContent';
 import { useApprovedMemberships, useMemberships } from './overviewHooks';
 import { useOverviewStatus } from './useOverviewLoader';
 
@@ -25,7 +25,7 @@ export function NoStudioState(): ReactElement {
       />
     );
   }
-  const { formatMessage, ...appearance } = NOTICE_WORDING[notice.kind];
+  const { formatMessage, ...appearance } = NOTICE_CONTENT[notice.kind];
   const actions =
     notice.kind === 'pending'
       ? { secondaryAction: { label: 'Enter another code', onPress: openJoinForm } }

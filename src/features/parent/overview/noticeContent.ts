@@ -2,14 +2,14 @@ import type { MembershipNoticeKind } from '../../../../domain/families/membershi
 import type { IconName } from '../../../components/ui';
 import type { Tone } from '../../../theme';
 
-interface NoticeWording {
+interface NoticeContent {
   icon: IconName;
   tone: Tone;
   title: string;
   formatMessage(studioName: string): string;
 }
 
-export const NOTICE_WORDING: Record<MembershipNoticeKind, NoticeWording> = {
+export const NOTICE_CONTENT: Record<MembershipNoticeKind, NoticeContent> = {
   pending: {
     icon: 'hourglass-top',
     tone: 'amber',
