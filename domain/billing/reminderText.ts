@@ -3,7 +3,7 @@ import { sumBy } from '../lists';
 import type { Teacher } from '../records/teacher';
 import type { StudentBalance } from './payableStudents';
 
-/** Words a payment reminder to one household for `debts`, which must not be empty. */
+/** Formats a payment reminder to one household for `debts`, which must not be empty. */
 export function formatPaymentReminder(
   { studioName, paymentInstructions }: Teacher,
   debts: readonly StudentBalance[],

@@ -20,7 +20,7 @@ export type RecordWrite = { id: string } & (
 
 /** The writes that succeed or fail together. An edit changes the status of at most one student. */
 export interface Edit {
-  /** Names the change in a conflict notice, in the user's words: "Cancel Mia’s lesson". */
+  /** The user-facing label of the change in a conflict notice: "Cancel Mia’s lesson". */
   description: string;
   writes: RecordWrite[];
 }

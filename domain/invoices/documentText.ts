@@ -19,7 +19,7 @@ export interface InvoiceTextRow {
   isCredit: boolean;
 }
 
-/** The wording of one invoice. The HTML, PDF and email layouts only position these strings. */
+/** The display strings of one invoice. The HTML, PDF and email layouts only position these strings. */
 export interface InvoiceText {
   studioName: string;
   contactLines: string[];

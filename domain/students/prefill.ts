@@ -8,7 +8,7 @@ import { resolveSlotlessRecord } from '../schedule/expand';
 import type { TrialRecords } from '../studio/studio';
 import { splitFullName } from './names';
 
-/** What another record already says about a new student. */
+/** A new student's initial values, copied from another record. */
 export interface StudentPrefill {
   profile?: Partial<StudentProfile>;
   slot?: Partial<SlotPattern>;

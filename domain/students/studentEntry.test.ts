@@ -35,7 +35,7 @@ describe('previewFirstBill', () => {
     );
   });
 
-  it('gives null without a weekly lesson', () => {
+  it('returns null without a weekly lesson', () => {
     expect(previewFirstBill({ ...ENTRY, slots: [] }, NOW.date)).toBeNull();
   });
 });

@@ -11,18 +11,18 @@ export interface ServerAction {
    */
   runAction(action: () => Promise<unknown>): Promise<boolean>;
   isPending: boolean;
-  /** Why the last call failed, worded for the user. */
+  /** The user-facing message of the last call's failure. */
   errorMessage: string | null;
   clearError(): void;
 }
 
-/** Returns the user's wording of `error`. An unexpected error's own text is never shown. */
+/** Returns the user-facing message of `error`. An unexpected error's own text is never shown. */
 export function getErrorMessage(error: unknown): string {
   const hasUserMessage = error instanceof ServiceError || error instanceof CommandError;
   return (hasUserMessage ? error : new ServiceError('unknown')).message;
 }
 
-/** Runs calls that need a connection. `showsErrorToast` suits a control with no room for a banner. */
+/** Runs calls that need a connection. `showsErrorToast` is for a control that has no error banner. */
 export function useServerAction({
   showsErrorToast = false,
 }: { showsErrorToast?: boolean } = {}): ServerAction {

@@ -8,7 +8,7 @@ export type ServiceErrorCode =
   | 'weakPassword'
   | 'throttled'
   | 'unauthenticated'
-  /** The server refused the request for a reason that it worded for the user. */
+  /** The server refused the request with a user-facing message. */
   | 'refused'
   | 'unknown';
 

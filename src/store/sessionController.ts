@@ -150,7 +150,7 @@ export class SessionController {
     const isSameUser = previous?.user.uid === uid;
     // The server removes a profile only when it deletes the account.
     if (isSameUser && previous.profile && !account.profile) return this.endSession();
-    // What a failed sign-out left behind is incomplete, and must not be opened.
+    // The data that remains after a failed sign-out is incomplete, and must not be opened.
     if (this.isClearingPending) await this.clearDevice();
     if (previous && !isSameUser) {
       await this.closeAccount();

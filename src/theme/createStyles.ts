@@ -3,7 +3,7 @@ import { memoizeByObject } from '../../domain/memoize';
 import { useTheme } from './ThemeProvider';
 import type { Theme } from './ThemeProvider';
 
-/** Returns a hook that gives the current theme's StyleSheet. `buildStyles` runs once per theme. */
+/** Returns a hook that returns the current theme's StyleSheet. `buildStyles` runs once per theme. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {

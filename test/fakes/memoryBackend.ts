@@ -27,7 +27,7 @@ export interface MemoryClient {
   /** Auth and Functions requests fail, pushes stay pending and listeners pause. */
   goOffline(): void;
   goOnline(): void;
-  /** Signs the client out behind the app's back, as a revoked token does. */
+  /** Signs the client out without a call from the app, as a revoked token does. */
   expireSignIn(): void;
   /** Ends every open listener with an error. */
   failListeners(code?: ServiceErrorCode): void;

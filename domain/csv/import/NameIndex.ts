@@ -26,7 +26,7 @@ interface Namesakes<Entry> {
   byPresence: Map<string, Candidate<Entry>>;
 }
 
-/** Finds a student by name, ignoring case and accents, and tells namesakes apart by their contact. */
+/** Finds a student by name, ignoring case and accents, and distinguishes namesakes by their contact. */
 export class NameIndex<Entry extends Person> {
   private readonly namesakesByName = new Map<string, Namesakes<Entry>>();
 

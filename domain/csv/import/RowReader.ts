@@ -14,7 +14,7 @@ export interface Problem {
 
 export type CellParser<Value> = (text: string) => ParseResult<Value>;
 
-/** People write these in place of an absent value. */
+/** Placeholders that denote an absent value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|tb[acd])$/i;
 const EXPONENT_PATTERN = /^-?\d(?:\.\d+)?e[+-]?\d\d?$/i;
 /** No valid value is longer, and the limit bounds the parsers' backtracking. */

@@ -89,7 +89,7 @@ const TITLE_MATCHERS = IMPORT_FIELDS.map((field) => ({
 const PARENT_PATTERN = new RegExp(`${PARENT}|family|billing`);
 const OTHER_UNIT_PATTERN =
   /\d|hour|\bhr?\b|month|\bmo\b|\bpcm\b|term|semester|quarter|year|annual|block|pack/i;
-/** A title such as "Contact", "Start" or "Lesson" has several meanings, which a value tells apart. */
+/** A title such as "Contact", "Start" or "Lesson" is ambiguous until a cell value resolves it. */
 const VALUE_OVERRIDES: { titleField: ImportField; valuePattern: RegExp; field: ImportField }[] = [
   { titleField: 'parentName', valuePattern: /^\S+@\S+$/, field: 'email' },
   { titleField: 'parentName', valuePattern: /^[\d +().-]{6,}$/, field: 'phone' },
@@ -115,7 +115,7 @@ export function matchTableColumns(table: Table): ColumnMapping {
   return dropRepeatedFields(fields);
 }
 
-/** Gives `field` to the column at `columnIndex`, and takes a non-repeatable field from any other. */
+/** Assigns `field` to the column at `columnIndex`, and removes a non-repeatable field from any other. */
 export function assignColumn(
   mapping: ColumnMapping,
   columnIndex: number,

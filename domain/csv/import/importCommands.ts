@@ -13,7 +13,7 @@ import type { ImportedStudent } from './preview';
 export interface ImportContext {
   /** A new UUID. Every record's id derives from it, so repeating the command adds nothing. */
   importId: string;
-  /** The opening balances land in this date's month. */
+  /** The opening balances are billed in this date's month. */
   billFrom: CalendarDate;
   today: CalendarDate;
   /** Epoch milliseconds. */

@@ -11,7 +11,7 @@ import { updateRecord } from '../shared/writeRecords';
 const TOKEN_BYTE_COUNT = 12;
 const TOKEN_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
 
-/** `enrollmentLinks/{token}` maps a token to its studio. `Teacher.enrollmentLink` says if it is on. */
+/** `enrollmentLinks/{token}` maps a token to its studio. `Teacher.enrollmentLink` holds its state. */
 export function getEnrollmentLinksRef(): CollectionReference {
   return getFirestore().collection('enrollmentLinks');
 }

@@ -13,7 +13,7 @@ export function createTrimmedInputSchema(schema: InputSchema<string>): InputSche
   return z.pipe(trimmedTextSchema, schema);
 }
 
-/** Gives null for blank text, and passes any other text to `schema`, trimmed. */
+/** Outputs null for blank text, and passes any other text to `schema`, trimmed. */
 export function createNullableInputSchema<Output>(
   schema: InputSchema<Output>,
 ): InputSchema<Output | null> {
@@ -36,7 +36,7 @@ export const emailInputSchema: InputSchema<string> = z.pipe(
 /** An empty string means that no student is selected. */
 export const studentInputSchema = z.string().check(z.minLength(1, 'Choose a student.'));
 
-/** Reads digits only. `schema` validates the number, and words the error for any other text. */
+/** Reads digits only. `schema` validates the number, and supplies the error message for any other text. */
 export function createIntegerInputSchema(
   schema: z.ZodMiniType<number, number>,
 ): InputSchema<number> {

@@ -8,7 +8,7 @@ import { Text } from './Text';
 interface SectionTitleProps {
   title: string;
   action?: Action;
-  /** `group` is the quiet label above a card in a list of cards. */
+  /** `group` is the low-emphasis label above a card in a list of cards. */
   variant?: 'heading' | 'group';
 }
 

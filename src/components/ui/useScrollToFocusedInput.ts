@@ -8,7 +8,7 @@ interface ScrollBindings extends Pick<ScrollViewProps, 'onScroll' | 'onFocus' | 
   ref: RefObject<ScrollView | null>;
 }
 
-/** Leaves room for the hint or error below an input. */
+/** The margin for the hint or error below an input. */
 const INPUT_MARGIN = spacing.xxl;
 
 /** Returns ScrollView props that scroll its focused input into view when the keyboard opens. */

@@ -9,7 +9,7 @@ it('signs a new teacher up and opens Today', async () => {
   expect(await screen.findByRole('tab', { name: 'Today' }, { timeout: 40_000 })).toBeSelected();
 });
 
-it('words an unknown email like a wrong password', async () => {
+it('shows the same error for an unknown email as for a wrong password', async () => {
   await renderClientApp(await createClient());
   await signIn(createLogin());
   expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen();

@@ -37,7 +37,7 @@ export const ACCOUNT_FIELD_PROPS = {
   },
 } as const satisfies Record<string, TextFieldProps>;
 
-/** The wording does not reveal whether `email` has an account. */
+/** The message does not reveal whether `email` has an account. */
 export function describePasswordReset(email: string): string {
   return `If ${email} has an account, a reset link is on its way.`;
 }

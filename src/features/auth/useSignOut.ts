@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../components/useServerAction';
 import { useSessionActions } from '../../store/sessionHooks';
 import { useSyncStatus } from '../../store/studioHooks';
 
-/** Returns a function that signs out. Signing out clears the device, so unsent edits ask first. */
+/** Returns a function that signs out. Signing out clears the device, so unsent edits require confirmation. */
 export function useSignOut(): () => Promise<void> {
   const { signOut } = useSessionActions();
   const { pendingEditCount, hasUnreadableQueue } = useSyncStatus();

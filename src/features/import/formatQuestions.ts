@@ -15,7 +15,7 @@ export interface FormatQuestion {
   options: { answer: FormatAnswers; reading: string; description: string }[];
 }
 
-/** Words the questions that `detection` leaves to the teacher. */
+/** Lists a question for each format that is ambiguous in `detection`. */
 export function listFormatQuestions(
   { ambiguousDate, ambiguousNumber }: FormatDetection,
   { formatDate, formatAmount }: Formatters,

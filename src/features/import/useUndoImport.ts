@@ -3,7 +3,7 @@ import { formatCount } from '../../../domain/formatters';
 import { useConfirm } from '../../components/ui';
 import { useSaveEdits } from '../../components/useSaveEdits';
 
-/** Asks first, and resolves to whether the import was undone. */
+/** Requests confirmation, and resolves to whether the import was undone. */
 export type UndoImport = (importId: string, studentCount: number) => Promise<boolean>;
 
 export function useUndoImport(): UndoImport {

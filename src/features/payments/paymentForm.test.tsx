@@ -205,7 +205,7 @@ describe('a recorded payment', () => {
   });
 });
 
-it('says so when the payment to edit no longer exists', async () => {
+it('reports that the payment to edit no longer exists', async () => {
   await renderPayments(new TestStudio().addStudent());
   await openRoute('PaymentForm', { paymentId: 'missing' });
 

@@ -64,14 +64,14 @@ describe('with the permission denied', () => {
 });
 
 describe('with the permission undetermined', () => {
-  test('the banner asks for it', async () => {
+  test('the banner requests permission', async () => {
     const app = await openSettings({ device: { permission: 'undetermined' } });
     await press('Turn on');
 
     expect(await app.device.push.getPermission()).toBe('granted');
   });
 
-  test('switching a reminder on asks for it', async () => {
+  test('switching a reminder on requests permission', async () => {
     const studio = new TestStudio({ isMorningListEnabled: false });
     const app = await openSettings({ studio, device: { permission: 'undetermined' } });
     await toggleSwitch('Morning list');
@@ -79,7 +79,7 @@ describe('with the permission undetermined', () => {
     await waitFor(() => expect(app.device.push.calls).toContainEqual({ method: 'register' }));
   });
 
-  test('switching a reminder off does not ask', async () => {
+  test('switching a reminder off does not request permission', async () => {
     const app = await openSettings({ device: { permission: 'undetermined' } });
     await toggleSwitch('Morning list');
 

@@ -88,7 +88,7 @@ function formatField(name: FieldName, value: unknown, formatters: Formatters): s
   }
 }
 
-/** Lists the non-empty values that `edit` writes, worded and formatted for the teacher. */
+/** Lists the non-empty values that `edit` writes, labelled and formatted for display. */
 export function listEnteredValues(edit: Edit, formatters: Formatters): EnteredValue[] {
   return edit.writes.flatMap((write) => {
     const fields: Record<string, unknown> = write.fields;

@@ -12,7 +12,7 @@ interface RestoreLessonsButtonProps {
   onRestored(): void;
 }
 
-/** Calls off a break after its Undo toast has gone. */
+/** Reverts days off after their Undo toast has been dismissed. */
 export function RestoreLessonsButton({
   cancelledLessons,
   onRestored,

@@ -19,7 +19,7 @@ export function describeMissingFields(fields: readonly DefaultableField[]): stri
   return `Needs ${joinWords(fields.map((field) => FIELD_NOUNS[field]))}`;
 }
 
-/** Words the values that still need a default, and those that have one. Each is null if none do. */
+/** Formats the values that still need a default, and those that have one. Each is null if none do. */
 export function describeDefaults(
   missingCounts: ImportPreview['missingCounts'],
   defaults: ImportDefaults,

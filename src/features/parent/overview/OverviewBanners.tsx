@@ -7,7 +7,7 @@ import { SyncBanner } from '../../sync/SyncBanner';
 import { useStoredOverview } from './overviewHooks';
 import { useOverviewStatus } from './useOverviewLoader';
 
-/** Says how old the overview is while it cannot be loaded again. */
+/** Shows the overview's age while it cannot be reloaded. */
 export function OverviewBanners(): ReactElement {
   const { region } = useServices();
   const [overview] = useStoredOverview();

@@ -10,7 +10,7 @@ export function prefixSiblingName(household: Household, student: Student, captio
   return household.students.length > 1 ? `${student.firstName} · ${caption}` : caption;
 }
 
-/** Words the state of one student's month below the student's name. */
+/** Formats the state of one student's month below the student's name. */
 export function formatRowCaption(
   row: StudentMonth,
   figure: Figure,

@@ -35,7 +35,7 @@ async function interruptDeletion() {
   return app;
 }
 
-test('an export while offline says so and shares nothing', async () => {
+test('an export while offline shows an error and shares nothing', async () => {
   const app = await renderApp();
   await openRoute('Settings');
   await app.goOffline();
