@@ -14,10 +14,10 @@ import { buildRosterCsv } from '../builders/importPreview';
 import { closeAdmin, getAdminAuth, getAdminFirestore } from '../emulator/admin';
 import { listInboxMessages, readAttachedPdfs } from '../emulator/inbox';
 import { launchChromium } from './harness/chromium';
+import { clickFirstButton } from './harness/controls';
 import { chooseFile, openImport } from './harness/importSteps';
 import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
 import { createLogin } from './harness/seedAccounts';
-import { pressButton } from './harness/settings';
 
 /** Covers a Cloud Function's cold start, and the delivery of all the invoices. */
 const FUNCTION_TIMEOUT_MS = 180_000;
@@ -36,24 +36,24 @@ function countTuesdays(month: Month) {
 }
 
 async function signUp(page: Page, { email, password }: Login) {
-  await pressButton(page, 'Start a studio');
+  await clickFirstButton(page, 'Start a studio');
   await page.getByRole('textbox', { name: 'Studio name' }).fill(STUDIO_NAME);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await pressButton(page, 'Create studio');
+  await clickFirstButton(page, 'Create studio');
   await page.getByRole('tab', { name: 'Today' }).waitFor({ timeout: FUNCTION_TIMEOUT_MS });
 }
 
 async function upgradeFromPreview(page: Page) {
   const limitNotice = page.getByText('35 students will come in as archived');
   await limitNotice.waitFor();
-  await pressButton(page, 'Upgrade');
-  await pressButton(page, 'Get Pro');
+  await clickFirstButton(page, 'Upgrade');
+  await clickFirstButton(page, 'Get Pro');
   await page
     .getByText(/^Active until/)
     .last()
     .waitFor({ timeout: FUNCTION_TIMEOUT_MS });
-  await pressButton(page, 'Back');
+  await clickFirstButton(page, 'Back');
   await limitNotice.waitFor({ state: 'detached' });
 }
 
@@ -74,11 +74,11 @@ async function waitForImportSync({ email }: Login) {
 /** The current month may have no Tuesday left, whereas the next one always has lessons. */
 async function sendNextMonthInvoices(page: Page) {
   await page.getByRole('tab', { name: 'Payments' }).click();
-  await pressButton(page, /^Invoices/);
+  await clickFirstButton(page, /^Invoices/);
   await page.getByRole('button', { name: 'Invoice settings' }).waitFor();
-  await pressButton(page, 'Next month');
-  await pressButton(page, `Send ${STUDENT_COUNT} invoices`);
-  await pressButton(page, 'Send now');
+  await clickFirstButton(page, 'Next month');
+  await clickFirstButton(page, `Send ${STUDENT_COUNT} invoices`);
+  await clickFirstButton(page, 'Send now');
   await page.getByText(`${STUDENT_COUNT} invoices sent`).waitFor({ timeout: FUNCTION_TIMEOUT_MS });
 }
 
@@ -107,9 +107,9 @@ it('takes a new teacher from sign-up through an upgrade and a 40-row import to s
   await openImport(page);
   await chooseFile(page, buildRosterCsv(STUDENT_COUNT, emailDomain));
   await upgradeFromPreview(page);
-  await pressButton(page, `Import ${STUDENT_COUNT} students`);
+  await clickFirstButton(page, `Import ${STUDENT_COUNT} students`);
   await waitForImportSync(login);
-  await pressButton(page, 'See your students');
+  await clickFirstButton(page, 'See your students');
   await page.getByText(`Active · ${STUDENT_COUNT}`).waitFor();
   await sendNextMonthInvoices(page);
 

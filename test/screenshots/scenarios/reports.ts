@@ -1,14 +1,14 @@
 import type { Page } from 'playwright-core';
 import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../domain/dates/calendar';
+import { clickFirstButton } from '../../browser/harness/controls';
 import { PAID_PLAN } from '../../builders/plans';
 import { TestStudio } from '../../builders/testStudio';
-import { pressButton } from '../../browser/harness/settings';
 import type { Scenario } from '../scenario';
 
 async function openReport(page: Page) {
   await page.getByRole('tab', { name: 'Payments' }).click();
-  await pressButton(page, /^Income report/);
+  await clickFirstButton(page, /^Income report/);
 }
 
 function createLargeIncomeStudio(today: CalendarDate) {
@@ -34,18 +34,18 @@ function createReportScenario(name: string, studio: Scenario['studio']): Scenari
       await openReport(page);
       await page.getByText('By month').waitFor();
       await capture(`${name}-year`);
-      await pressButton(page, /, Received so far,/);
+      await clickFirstButton(page, /, Received so far,/);
       await page.getByText(/whichever month/).waitFor();
       await capture(`${name}-received`);
-      await pressButton(page, 'Back');
-      await pressButton(page, 'Next year');
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, 'Next year');
       await capture(`${name}-next-year`);
-      await pressButton(page, /^January, Expected,/);
+      await clickFirstButton(page, /^January, Expected,/);
       await page.getByLabel(/^Expected, .*famil/).waitFor();
       await capture(`${name}-expected`);
-      await pressButton(page, 'Back');
-      await pressButton(page, 'Previous year');
-      await pressButton(page, 'Previous year');
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, 'Previous year');
+      await clickFirstButton(page, 'Previous year');
       await capture(`${name}-last-year`);
     },
   };

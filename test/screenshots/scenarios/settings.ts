@@ -1,8 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Page } from 'playwright-core';
+import { clickFirstButton } from '../../browser/harness/controls';
 import { createLogin } from '../../browser/harness/seedAccounts';
-import { openSettings, pressButton } from '../../browser/harness/settings';
+import { openSettings } from '../../browser/harness/settings';
 import { EXPIRED_PLAN } from '../../builders/plans';
 import { TestStudio } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
@@ -28,19 +29,19 @@ export const scenarios: Scenario[] = [
       await capture('top');
       await scrollToVersion(page);
       await capture('bottom');
-      await pressButton(page, /^Privacy,/);
+      await clickFirstButton(page, /^Privacy,/);
       await page.getByText('Who sees what').waitFor();
       await capture('privacy');
-      await pressButton(page, 'Back');
-      await pressButton(page, /^Currency and time zone,/);
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, /^Currency and time zone,/);
       await page.getByLabel('Studio name').waitFor();
       await capture('studio');
       await page.getByLabel('Currency', { exact: true }).selectOption('JPY · Japanese Yen');
-      await pressButton(page, 'Time zone');
+      await clickFirstButton(page, 'Time zone');
       await page.getByLabel('Search time zones').fill('united st');
       await page.getByText('New York').waitFor();
       await capture('time-zones');
-      await pressButton(page, /^New York,/);
+      await clickFirstButton(page, /^New York,/);
       await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
       await capture('studio-changed');
     },
@@ -53,7 +54,7 @@ export const scenarios: Scenario[] = [
       await openSettings(page);
       await page.getByText('Open settings').waitFor();
       await capture('denied');
-      await pressButton(page, /^Currency and time zone,/);
+      await clickFirstButton(page, /^Currency and time zone,/);
       await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
       await capture('studio-long');
     },
@@ -66,10 +67,10 @@ export const scenarios: Scenario[] = [
       await openSettings(page);
       await page.getByText(/^Allow notifications/).waitFor();
       await capture('undetermined');
-      await pressButton(page, 'Delete account');
+      await clickFirstButton(page, 'Delete account');
       await page.getByText('Deleted for good').waitFor();
       await capture('delete');
-      await pressButton(page, 'Delete my account');
+      await clickFirstButton(page, 'Delete my account');
       await page.getByText('Type your password.').waitFor();
       await capture('delete-error');
       await getFirestore().doc(`users/${teacherId}`).update({ isDeleting: true });
@@ -86,10 +87,10 @@ export const scenarios: Scenario[] = [
       await signIn(login);
       await page.getByText('Delete account').scrollIntoViewIfNeeded();
       await capture('no-role');
-      await pressButton(page, 'Delete account');
+      await clickFirstButton(page, 'Delete account');
       await page.getByLabel('Password', { exact: true }).fill(login.password);
       await capture('no-role-delete');
-      await pressButton(page, 'Delete my account');
+      await clickFirstButton(page, 'Delete my account');
       await page.getByText('Keep my account').waitFor();
       await capture('delete-confirmation');
     },
@@ -100,7 +101,7 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await openSettings(page);
       await capture('parent');
-      await pressButton(page, 'Delete account');
+      await clickFirstButton(page, 'Delete account');
       await page.getByText('Deleted for good').waitFor();
       await capture('parent-delete');
     },

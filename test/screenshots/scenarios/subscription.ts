@@ -1,12 +1,13 @@
 import type { Page } from 'playwright-core';
-import { openSettings, pressButton } from '../../browser/harness/settings';
+import { clickFirstButton } from '../../browser/harness/controls';
+import { openSettings } from '../../browser/harness/settings';
 import { EXPIRED_PLAN } from '../../builders/plans';
 import { TestStudio } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
 
 async function openSubscription(page: Page) {
   await openSettings(page);
-  await pressButton(page, /^Free plan,/);
+  await clickFirstButton(page, /^Free plan,/);
   await page.getByText('Unlimited students').waitFor();
 }
 
@@ -17,10 +18,10 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await openSubscription(page);
       await capture('free');
-      await pressButton(page, 'Restore purchase');
+      await clickFirstButton(page, 'Restore purchase');
       await page.getByText('There is no purchase to restore.').waitFor();
       await capture('error');
-      await pressButton(page, 'Get Pro');
+      await clickFirstButton(page, 'Get Pro');
       await page
         .getByText(/^Active until/)
         .last()
