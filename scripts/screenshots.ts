@@ -12,6 +12,8 @@ import { addCleanup, runScript, ScriptError } from './lib/script';
 import { isTestStackRunning, startTestStack } from './lib/testStack';
 
 const MAX_PROBLEM_LENGTH = 1500;
+/** Scenarios share no account, and each spends much of its time waiting. */
+const CONCURRENT_SCENARIO_COUNT = 3;
 
 function isPhoneSize(value: string): value is PhoneSize {
   return value in PHONE_SIZES;
@@ -57,6 +59,23 @@ async function runAndReportScenario(
   return result;
 }
 
+async function runScenarios(
+  browser: Browser,
+  scenarios: FeatureScenario[],
+  options: CaptureOptions,
+): Promise<ScenarioResult[]> {
+  const results: ScenarioResult[] = [];
+  // The workers share one iterator, so each scenario runs once.
+  const pendingScenarios = scenarios.values();
+  async function runWorker(): Promise<void> {
+    for (const scenario of pendingScenarios) {
+      results.push(await runAndReportScenario(browser, scenario, options));
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_SCENARIO_COUNT }, runWorker));
+  return results;
+}
+
 async function requireEveryRoute(results: ScenarioResult[]): Promise<void> {
   // Loading the TypeScript compiler takes a second, which a filtered run does not need.
   const { listRouteNames } = await import('../test/screenshots/routes');
@@ -78,10 +97,7 @@ runScript(async () => {
   addCleanup(() => browser.close());
   mkdirSync(options.outputDirectory, { recursive: true });
 
-  const results: ScenarioResult[] = [];
-  for (const scenario of scenarios) {
-    results.push(await runAndReportScenario(browser, scenario, options));
-  }
+  const results = await runScenarios(browser, scenarios, options);
   console.log(`Screenshots are in ${options.outputDirectory}`);
 
   const failureCount = results.filter(({ problems }) => problems.length > 0).length;
