@@ -41,11 +41,12 @@ function HeaderAction({ label, icon, onPress }: Action): ReactElement {
   return icon ? (
     <IconButton icon={icon} accessibilityLabel={label} onPress={onPress} style={styles.action} />
   ) : (
-    <Button label={label} variant="plain" onPress={onPress} />
+    <Button label={label} variant="plain" onPress={onPress} style={styles.link} />
   );
 }
 
 const styles = StyleSheet.create({
   // Aligns the glyph, not its touch target, with the content's edge.
   action: { marginRight: -spacing.md },
+  link: { alignItems: 'flex-end' },
 });
