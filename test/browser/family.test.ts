@@ -6,6 +6,7 @@ import { PAID_PLAN } from '../builders/plans';
 import { TestStudio } from '../builders/testStudio';
 import { closeAdmin } from '../emulator/admin';
 import { launchChromium } from './harness/chromium';
+import { openTab } from './harness/controls';
 import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
 import { createLogin } from './harness/seedAccounts';
 
@@ -26,7 +27,7 @@ function createStudio(today: CalendarDate) {
 }
 
 async function createJoinCode(page: Page) {
-  await page.getByRole('tab', { name: 'Students' }).click();
+  await openTab(page, 'Students');
   await page
     .getByRole('button', { name: /^Mia Chen,/ })
     .last()
@@ -65,11 +66,11 @@ it('lets a parent join, be approved, see homework and exchange messages with the
   await joinStudio(parent.page, await createJoinCode(teacher.page));
   await parent.page.getByText('Waiting for approval').waitFor();
 
-  await teacher.page.getByRole('tab', { name: 'Families, 1 new' }).click();
+  await openTab(teacher.page, 'Families, 1 new');
   await teacher.page.getByRole('button', { name: 'Approve Mia Chen' }).click();
   await parent.page.getByText(HOMEWORK).waitFor();
 
-  await parent.page.getByRole('tab', { name: 'Chat' }).click();
+  await openTab(parent.page, 'Chat');
   await sendMessage(parent.page, 'Which edition should we buy?');
   await teacher.page.getByRole('button', { name: 'Chat with Chen family, Mia, 1 new' }).click();
   await teacher.page.getByText('Which edition should we buy?').waitFor();

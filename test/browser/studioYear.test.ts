@@ -14,7 +14,7 @@ import { buildRosterCsv } from '../builders/importPreview';
 import { closeAdmin, getAdminAuth, getAdminFirestore } from '../emulator/admin';
 import { listInboxMessages, readAttachedPdfs } from '../emulator/inbox';
 import { launchChromium } from './harness/chromium';
-import { clickFirstButton } from './harness/controls';
+import { clickFirstButton, openTab } from './harness/controls';
 import { chooseFile, openImport } from './harness/importSteps';
 import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
 import { createLogin } from './harness/seedAccounts';
@@ -73,7 +73,7 @@ async function waitForImportSync({ email }: Login) {
 
 /** The current month may have no Tuesday left, whereas the next one always has lessons. */
 async function sendNextMonthInvoices(page: Page) {
-  await page.getByRole('tab', { name: 'Payments' }).click();
+  await openTab(page, 'Payments');
   await clickFirstButton(page, /^Invoices/);
   await page.getByRole('button', { name: 'Invoice settings' }).waitFor();
   await clickFirstButton(page, 'Next month');

@@ -1,6 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import { createFormatters } from '../../../domain/formatters';
+import { openTab } from './controls';
 
 /** Longer than the calendar's long-press delay. */
 const HOLD_MS = 700;
@@ -8,7 +9,7 @@ const HOLD_MS = 700;
 const { formatDayHeading } = createFormatters({ locale: 'en-US', currency: 'USD' });
 
 export async function openCalendar(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await page.getByRole('button', { name: 'Go to today' }).waitFor();
 }
 

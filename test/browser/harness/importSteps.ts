@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
-import { clickFirstButton } from './controls';
+import { clickFirstButton, openTab } from './controls';
 
 export async function openImport(page: Page) {
-  await page.getByRole('tab', { name: 'Students' }).click();
+  await openTab(page, 'Students');
   await clickFirstButton(page, 'More actions');
   await clickFirstButton(page, 'Import students');
   await page.getByText('Bring your spreadsheet').waitFor();

@@ -1,4 +1,3 @@
-import type { Page } from 'playwright-core';
 import { generateStudio } from '../../../dev/demo/generateStudio';
 import {
   addDays,
@@ -8,11 +7,8 @@ import {
   getWeekStart,
 } from '../../../domain/dates/calendar';
 import { getDayCell, holdEntry, movePointerTo, openCalendar } from '../../browser/harness/calendar';
+import { clickButton } from '../../browser/harness/controls';
 import type { Scenario } from '../scenario';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export const scenarios: Scenario[] = [
   {

@@ -1,5 +1,5 @@
-import type { Page } from 'playwright-core';
 import { seedFamily, seedRecords } from '../../../dev/demo/seedStudio';
+import { clickButton, openTab } from '../../browser/harness/controls';
 import { createLogin } from '../../browser/harness/seedAccounts';
 import { buildEnrollmentRequest, buildPendingFamily } from '../../builders/familyStudio';
 import { createLongTextStudio } from '../../builders/longTextStudio';
@@ -9,20 +9,12 @@ import type { Scenario } from '../scenario';
 const SCROLL_STEP_COUNT = 24;
 const LONG_EMAIL = 'bartholomew.featherstonehaugh-montgomerie@example.com';
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openFamilies(page: Page) {
-  return page.getByRole('tab', { name: 'Families' }).click();
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'requests and chat',
     expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach/],
     async run({ page, capture, teacherId }) {
-      await openFamilies(page);
+      await openTab(page, 'Families');
       await page.getByRole('switch', { name: 'Enrollment link' }).click();
       await page.getByText('Copy link').waitFor();
       await capture('list');
@@ -60,7 +52,7 @@ export const scenarios: Scenario[] = [
     name: 'free tier and enrollment',
     studio: 'empty',
     async run({ page, capture, teacherId, openApp }) {
-      await openFamilies(page);
+      await openTab(page, 'Families');
       await page.getByText('Keep parents in the loop').waitFor();
       await capture('free');
       await grantPlan(teacherId);
@@ -106,7 +98,7 @@ export const scenarios: Scenario[] = [
     name: 'long names and thread',
     studio: createLongTextStudio,
     async run({ page, capture, teacherId }) {
-      await openFamilies(page);
+      await openTab(page, 'Families');
       await page.getByText('See plans').waitFor();
       await grantPlan(teacherId);
       await seedFamily(createLogin('parent'), teacherId, {

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import { getButton } from '../../browser/harness/controls';
 import { chooseFile, openImport } from '../../browser/harness/importSteps';
 import { buildRosterCsv, readImportFixture } from '../../builders/importPreview';
 import type { Scenario } from '../scenario';
@@ -10,10 +10,6 @@ const UNTIDY_LIST = [
   'Sam Reyes,,,Thu 4:00,,dana@example.com,',
   'Rui Costa,Guitar,about 35,every other Fri,,marta@example.com,',
 ].join('\n');
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export const scenarios: Scenario[] = [
   {

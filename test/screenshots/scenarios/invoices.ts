@@ -4,6 +4,7 @@ import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calend
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
 import { getFullName, splitFullName } from '../../../domain/students/names';
+import { clickButton, openTab } from '../../browser/harness/controls';
 import { TestStudio } from '../../builders/testStudio';
 import { createRecipient } from '../../emulator/inbox';
 import type { Scenario } from '../scenario';
@@ -54,13 +55,9 @@ function createInvoiceStudio(today: CalendarDate) {
   return studio.listRecords();
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openInvoices(page: Page) {
-  await page.getByRole('tab', { name: 'Payments' }).click();
-  await pressButton(page, /^Invoices/);
+  await openTab(page, 'Payments');
+  await clickButton(page, /^Invoices/);
   await page.getByRole('button', { name: 'Invoice settings' }).waitFor();
 }
 
@@ -79,17 +76,17 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await openInvoices(page);
       await capture('list');
-      await pressButton(page, /^Theo Brandt, .*Sent$/);
+      await clickButton(page, /^Theo Brandt, .*Sent$/);
       await waitForPreview(page);
       await capture('preview-sent');
-      await pressButton(page, 'Back');
-      await pressButton(page, /^Mia Chen, .*Needs reissue$/);
+      await clickButton(page, 'Back');
+      await clickButton(page, /^Mia Chen, .*Needs reissue$/);
       await waitForPreview(page);
       await capture('preview-reissue');
-      await pressButton(page, 'Back');
+      await clickButton(page, 'Back');
       await page.getByRole('radio', { name: 'One student' }).click();
       await page.getByLabel('Student', { exact: true }).selectOption({ label: 'Mia Chen' });
-      await pressButton(page, 'Next month');
+      await clickButton(page, 'Next month');
       await page.getByText(/^Credit for/).waitFor();
       await capture('one-student');
     },
@@ -102,16 +99,16 @@ export const scenarios: Scenario[] = [
       let resumeRequest = () => {};
       const isResumed = new Promise<void>((resolve) => (resumeRequest = resolve));
       await page.route('**/sendInvoices', (route) => isResumed.then(() => route.continue()));
-      await pressButton(page, 'Send 3 invoices');
+      await clickButton(page, 'Send 3 invoices');
       await page.getByText('Email 3 invoices?').waitFor();
       await capture('confirm');
-      await pressButton(page, 'Send now');
+      await clickButton(page, 'Send now');
       await page.getByText('0 of 4 students done').waitFor();
       await capture('progress');
       resumeRequest();
       await page.getByText('1 sent, 2 not sent').waitFor();
       await capture('results');
-      await pressButton(page, 'Retry');
+      await clickButton(page, 'Retry');
       await page.getByText('2 sent, 1 not sent').waitFor();
     },
   },
@@ -121,10 +118,10 @@ export const scenarios: Scenario[] = [
     expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannel/],
     async run({ page, capture }) {
       await openInvoices(page);
-      await pressButton(page, 'Share');
+      await clickButton(page, 'Share');
       await page.getByRole('button', { name: 'Mark 4 as sent' }).waitFor();
       await capture('mark-as-sent');
-      await pressButton(page, /^Omar Haddad, .*Draft$/);
+      await clickButton(page, /^Omar Haddad, .*Draft$/);
       await waitForPreview(page);
       await page.context().setOffline(true);
       await page.getByText('You can still print or share.').last().waitFor();
@@ -138,10 +135,10 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await openInvoices(page);
       await capture('first-invoice');
-      await pressButton(page, 'Previous month');
+      await clickButton(page, 'Previous month');
       await page.getByText(/^Nothing to bill in/).waitFor();
       await capture('empty');
-      await pressButton(page, 'Invoice settings');
+      await clickButton(page, 'Invoice settings');
       await page.getByLabel('Days to pay').waitFor();
       await capture('settings');
     },

@@ -1,4 +1,5 @@
 import { generateStudio } from '../../../dev/demo/generateStudio';
+import { openTab } from '../../browser/harness/controls';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -9,10 +10,10 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await page.getByText(/^(Up next|Now)/).waitFor();
       await capture('today');
-      await page.getByRole('tab', { name: 'Students' }).click();
+      await openTab(page, 'Students');
       await page.getByRole('radio', { name: /^Active.*100/ }).waitFor();
       await capture('students');
-      await page.getByRole('tab', { name: 'Payments' }).click();
+      await openTab(page, 'Payments');
       await page.getByRole('button', { name: /^Billed,/ }).waitFor();
       await capture('payments');
       await page.getByRole('button', { name: /^Who owes/ }).click();

@@ -1,35 +1,32 @@
 import type { Page } from 'playwright-core';
 import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
+import { clickButton, openTab } from '../../browser/harness/controls';
 import { createLongTextStudio } from '../../builders/longTextStudio';
 import type { Scenario } from '../scenario';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
-  await pressButton(page, label);
+  await clickButton(page, label);
   await page.getByLabel(`Selected ${label.toLowerCase()}`).fill(value);
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
 }
 
 export const scenarios: Scenario[] = [
   {
     name: 'cancelling',
     async run({ page, capture }) {
-      await pressButton(page, /^Mia Chen, 4:00/);
+      await clickButton(page, /^Mia Chen, 4:00/);
       await page.getByText('Start timer').waitFor();
       await capture('detail');
-      await pressButton(page, 'Cancel lesson');
+      await clickButton(page, 'Cancel lesson');
       await page.getByText('Roll fee over').waitFor();
       await capture('cancel');
-      await pressButton(page, /^Roll fee over/);
+      await clickButton(page, /^Roll fee over/);
       await page.getByText('Restore lesson').waitFor();
       await capture('rolled-over');
-      await pressButton(page, /^Waive instead/);
+      await clickButton(page, /^Waive instead/);
       await page.getByText('The $40 fee is waived.').click();
       await capture('waived');
-      await pressButton(page, 'Add notes');
+      await clickButton(page, 'Add notes');
       await page.getByText(/^This lesson is cancelled/).waitFor();
       await capture('notes-cancelled');
     },
@@ -37,23 +34,23 @@ export const scenarios: Scenario[] = [
   {
     name: 'notes and moving',
     async run({ page, capture, today }) {
-      await pressButton(page, /^Mia Chen, 4:00/);
-      await pressButton(page, 'Notes');
+      await clickButton(page, /^Mia Chen, 4:00/);
+      await clickButton(page, 'Notes');
       await page.getByRole('radio', { name: 'Attended' }).click();
       await page.getByLabel('Covered').fill('Left-hand leaps in the Minuet; sight-reading.');
       await capture('notes');
-      await pressButton(page, 'Set this homework again');
-      await pressButton(page, 'Save');
+      await clickButton(page, 'Set this homework again');
+      await clickButton(page, 'Save');
       await page.getByText('Notes saved.').click();
       await capture('attended');
 
-      await pressButton(page, 'Move');
+      await clickButton(page, 'Move');
       await pickValue(page, 'Time', '16:15');
       await page.getByText(/^Overlaps/).waitFor();
       await capture('move-overlap');
       await pickValue(page, 'Date', getMonthStart(addMonths(getMonth(today), 1)));
       await capture('move-month');
-      await pressButton(page, 'Save');
+      await clickButton(page, 'Save');
       await page.getByText(/^Moved from/).waitFor();
       await capture('moved');
     },
@@ -61,21 +58,21 @@ export const scenarios: Scenario[] = [
   {
     name: 'extra lesson',
     async run({ page, capture }) {
-      await page.getByRole('tab', { name: 'Calendar' }).click();
-      await pressButton(page, 'Add to the calendar');
+      await openTab(page, 'Calendar');
+      await clickButton(page, 'Add to the calendar');
       await page.getByRole('button', { name: 'Extra lesson' }).click();
-      await pressButton(page, 'Student');
-      await pressButton(page, /^Kai Tanaka/);
+      await clickButton(page, 'Student');
+      await clickButton(page, /^Kai Tanaka/);
       await page.getByText(/rises from/).waitFor();
       await capture('extra');
       await page.getByRole('radio', { name: 'Other fee' }).click();
-      await pressButton(page, 'Save');
+      await clickButton(page, 'Save');
       await capture('extra-error');
       await page.getByRole('radio', { name: 'No fee' }).click();
-      await pressButton(page, 'Save');
+      await clickButton(page, 'Save');
       await page.getByText(/^Extra lesson added/).click();
-      await page.getByRole('tab', { name: 'Today' }).click();
-      await pressButton(page, /^Kai Tanaka, .* Extra$/);
+      await openTab(page, 'Today');
+      await clickButton(page, /^Kai Tanaka, .* Extra$/);
       await page.getByText('Delete extra lesson').waitFor();
       await capture('extra-detail');
     },
@@ -84,14 +81,14 @@ export const scenarios: Scenario[] = [
     name: 'long text',
     studio: createLongTextStudio,
     async run({ page, capture }) {
-      await pressButton(page, /^Wilhelmina .*, 4:00/);
+      await clickButton(page, /^Wilhelmina .*, 4:00/);
       await page.getByText('Start timer').waitFor();
       await capture('long-text-detail');
-      await pressButton(page, 'Notes');
+      await clickButton(page, 'Notes');
       await page.getByLabel('Covered').waitFor();
       await capture('long-text-notes');
-      await pressButton(page, 'Close');
-      await pressButton(page, 'Cancel lesson');
+      await clickButton(page, 'Close');
+      await clickButton(page, 'Cancel lesson');
       await page.getByText('Roll fee over').waitFor();
       await capture('long-text-cancel');
     },

@@ -1,23 +1,12 @@
 import type { Page } from 'playwright-core';
 import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../domain/dates/calendar';
+import { clickFirstButton, getButton, openTab } from '../../browser/harness/controls';
 import { TestStudio } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function press(page: Page, name: string | RegExp) {
-  return getButton(page, name).first().click();
-}
-
 function goBack(page: Page) {
-  return press(page, 'Back');
-}
-
-function openPayments(page: Page) {
-  return page.getByRole('tab', { name: 'Payments' }).click();
+  return clickFirstButton(page, 'Back');
 }
 
 /** Two siblings with a 40-character name, six-digit amounts and six months of records. */
@@ -48,18 +37,18 @@ export const scenarios: Scenario[] = [
   {
     name: 'figures',
     async run({ page, capture, captureMenu }) {
-      await openPayments(page);
+      await openTab(page, 'Payments');
       await getButton(page, /^Billed,/).waitFor();
       await capture('month');
       for (const figure of ['Billed', 'Received', 'Pending', 'Rolled over']) {
-        await press(page, new RegExp(`^${figure},`));
+        await clickFirstButton(page, new RegExp(`^${figure},`));
         await getButton(page, 'Back').waitFor();
         await capture(figure.toLowerCase().replace(' ', '-'));
         await goBack(page);
       }
-      await press(page, 'Next month');
+      await clickFirstButton(page, 'Next month');
       await capture('future-month');
-      await press(page, /^Expected,/);
+      await clickFirstButton(page, /^Expected,/);
       await capture('expected');
       await goBack(page);
       await captureMenu('export', getButton(page, 'Export a year’s payments'));
@@ -68,32 +57,32 @@ export const scenarios: Scenario[] = [
   {
     name: 'new payment',
     async run({ page, capture }) {
-      await openPayments(page);
-      await press(page, 'Record payment');
-      await press(page, 'Save');
+      await openTab(page, 'Payments');
+      await clickFirstButton(page, 'Record payment');
+      await clickFirstButton(page, 'Save');
       await page.getByText('Choose a student.').waitFor();
       await capture('form-errors');
-      await press(page, 'Student');
+      await clickFirstButton(page, 'Student');
       await capture('student-chooser');
-      await press(page, /^Mia Chen/);
+      await clickFirstButton(page, /^Mia Chen/);
       await capture('form');
       await page.getByRole('checkbox', { name: 'Split with Leo' }).click();
       await page.getByLabel('Leo’s part').fill('120');
       await page.getByLabel('Mia’s part').fill('75');
       await capture('form-split');
       await page.context().setOffline(true);
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await page
         .getByText(/You’re offline/)
         .last()
         .waitFor();
       await capture('saved-offline');
       await page.getByText(/recorded for/).click();
-      await press(page, 'Record payment');
-      await press(page, 'Student');
-      await press(page, /^Mia Chen/);
+      await clickFirstButton(page, 'Record payment');
+      await clickFirstButton(page, 'Student');
+      await clickFirstButton(page, /^Mia Chen/);
       await page.getByLabel('Amount').fill('75');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await getButton(page, 'Record anyway').waitFor();
       await capture('duplicate-warning');
     },
@@ -102,29 +91,29 @@ export const scenarios: Scenario[] = [
   {
     name: 'statement',
     async run({ page, capture }) {
-      await openPayments(page);
-      await press(page, /^Who owes/);
+      await openTab(page, 'Payments');
+      await clickFirstButton(page, /^Who owes/);
       await getButton(page, /^Remind /)
         .first()
         .waitFor();
       await capture('who-owes');
-      await press(page, /^Theo Brandt/);
+      await clickFirstButton(page, /^Theo Brandt/);
       await capture('statement');
-      await press(page, /^Songbook/);
+      await clickFirstButton(page, /^Songbook/);
       await page.getByLabel('Amount').fill('24');
       await capture('edit-charge');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await page.getByText(/saved for/).click();
-      await press(page, /^Payment,/);
-      await press(page, 'Refund');
+      await clickFirstButton(page, /^Payment,/);
+      await clickFirstButton(page, 'Refund');
       await page.getByLabel('Refund amount').fill('9000');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await capture('refund-error');
       await page.getByLabel('Refund amount').fill('40');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await page.getByText(/refund recorded/).click();
       await capture('edit-payment');
-      await press(page, /^Refund,/);
+      await clickFirstButton(page, /^Refund,/);
       await capture('refund-details');
     },
   },
@@ -132,7 +121,7 @@ export const scenarios: Scenario[] = [
     name: 'no students',
     studio: 'empty',
     async run({ page, capture }) {
-      await openPayments(page);
+      await openTab(page, 'Payments');
       await page.getByText('No tuition yet').waitFor();
       await capture('empty');
     },
@@ -141,16 +130,16 @@ export const scenarios: Scenario[] = [
     name: 'nothing billed',
     studio: createUnbilledStudio,
     async run({ page, capture }) {
-      await openPayments(page);
+      await openTab(page, 'Payments');
       await capture('nothing-billed');
-      await press(page, /^Received,/);
+      await clickFirstButton(page, /^Received,/);
       await capture('received-empty');
       await goBack(page);
-      await press(page, /^Who owes/);
+      await clickFirstButton(page, /^Who owes/);
       await capture('who-owes-empty');
       await goBack(page);
-      await press(page, 'Add a charge or discount');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Add a charge or discount');
+      await clickFirstButton(page, 'Save');
       await page.getByText('Say what this is for.').waitFor();
       await capture('charge-errors');
     },
@@ -159,19 +148,19 @@ export const scenarios: Scenario[] = [
     name: 'large amounts',
     studio: createLargeAmountStudio,
     async run({ page, capture }) {
-      await openPayments(page);
+      await openTab(page, 'Payments');
       await capture('large-month');
-      await press(page, /^Billed,/);
+      await clickFirstButton(page, /^Billed,/);
       await capture('large-billed');
       await goBack(page);
-      await press(page, 'Next month');
+      await clickFirstButton(page, 'Next month');
       await capture('large-future-month');
-      await press(page, /^Who owes/);
+      await clickFirstButton(page, /^Who owes/);
       await capture('large-who-owes');
-      await press(page, /^Record payment from .* family/);
+      await clickFirstButton(page, /^Record payment from .* family/);
       await capture('large-split');
-      await press(page, 'Cancel');
-      await press(page, /^Evangelineann/);
+      await clickFirstButton(page, 'Cancel');
+      await clickFirstButton(page, /^Evangelineann/);
       await capture('large-statement');
     },
   },

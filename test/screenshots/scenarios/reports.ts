@@ -1,13 +1,13 @@
 import type { Page } from 'playwright-core';
 import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../domain/dates/calendar';
-import { clickFirstButton } from '../../browser/harness/controls';
+import { clickFirstButton, openTab } from '../../browser/harness/controls';
 import { PAID_PLAN } from '../../builders/plans';
 import { TestStudio } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
 
 async function openReport(page: Page) {
-  await page.getByRole('tab', { name: 'Payments' }).click();
+  await openTab(page, 'Payments');
   await clickFirstButton(page, /^Income report/);
 }
 

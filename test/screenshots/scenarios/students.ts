@@ -3,20 +3,9 @@ import { createDemoStudio } from '../../../dev/demo/demoStudios';
 import { seedRecords } from '../../../dev/demo/seedStudio';
 import { addDays, addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../domain/dates/calendar';
+import { clickFirstButton, getButton, openTab } from '../../browser/harness/controls';
 import { TestStudio, TUESDAY_SLOT } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function press(page: Page, name: string | RegExp) {
-  return getButton(page, name).first().click();
-}
-
-function openStudents(page: Page) {
-  return page.getByRole('tab', { name: 'Students' }).click();
-}
 
 function scrollToHeading(page: Page, name: string) {
   return page
@@ -25,9 +14,9 @@ function scrollToHeading(page: Page, name: string) {
 }
 
 async function pickDate(page: Page, label: string, date: CalendarDate) {
-  await press(page, label);
+  await clickFirstButton(page, label);
   await page.getByLabel('Selected date').fill(date);
-  await press(page, 'Done');
+  await clickFirstButton(page, 'Done');
 }
 
 /** An expired plan and a student with a 40-character name, two lessons and six-digit amounts. */
@@ -67,24 +56,24 @@ export const scenarios: Scenario[] = [
   {
     name: 'roster',
     async run({ page, capture, today }) {
-      await openStudents(page);
+      await openTab(page, 'Students');
       await getButton(page, /^Ana Silva, Cello/).waitFor();
       await capture('list');
       await page.getByLabel('Search students').fill('xylophone');
       await page.getByText('No active student matches').waitFor();
       await capture('no-results');
-      await press(page, 'Clear search');
+      await clickFirstButton(page, 'Clear search');
       await page.getByRole('radio', { name: /^Archived/ }).click();
       await capture('archived-list');
-      await press(page, /^\S+ \S+, \w+(, .* due)?$/);
+      await clickFirstButton(page, /^\S+ \S+, \w+(, .* due)?$/);
       await capture('archived-card');
-      await press(page, 'Unarchive');
+      await clickFirstButton(page, 'Unarchive');
       await capture('unarchive');
-      await press(page, 'Keep archived');
-      await press(page, 'Back');
+      await clickFirstButton(page, 'Keep archived');
+      await clickFirstButton(page, 'Back');
       await page.getByRole('radio', { name: /^Active/ }).click();
-      await press(page, /^Ava Kim, Voice/);
-      await press(page, 'Archive student');
+      await clickFirstButton(page, /^Ava Kim, Voice/);
+      await clickFirstButton(page, 'Archive student');
       await pickDate(page, 'Last lesson', today);
       await capture('archive');
     },
@@ -92,23 +81,23 @@ export const scenarios: Scenario[] = [
   {
     name: 'card',
     async run({ page, capture, teacherId }) {
-      await openStudents(page);
-      await press(page, /^Leo Chen, Piano/);
+      await openTab(page, 'Students');
+      await clickFirstButton(page, /^Leo Chen, Piano/);
       await getButton(page, /^(Balance|Paid ahead),/).waitFor();
       await capture('card');
       await scrollToHeading(page, 'Upcoming lessons');
       await capture('card-linked-family');
-      await press(page, 'See all');
+      await clickFirstButton(page, 'See all');
       await capture('notes');
-      await press(page, 'Back');
-      await press(page, 'Back');
-      await press(page, /^Ben Walsh, Piano/);
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, /^Ben Walsh, Piano/);
       await scrollToHeading(page, 'Family access');
       await page.context().setOffline(true);
       await page.getByText(/A code needs a connection/).waitFor();
       await capture('access-offline');
       await page.context().setOffline(false);
-      await press(page, 'Create a join code');
+      await clickFirstButton(page, 'Create a join code');
       await getButton(page, 'Share').waitFor();
       await scrollToHeading(page, 'Family access');
       await capture('access-code');
@@ -131,41 +120,41 @@ export const scenarios: Scenario[] = [
   {
     name: 'form',
     async run({ page, capture, today }) {
-      await openStudents(page);
-      await press(page, 'Add student');
+      await openTab(page, 'Students');
+      await clickFirstButton(page, 'Add student');
       await page.getByLabel('First name').fill('Sam');
       await page.getByLabel('Last name').fill('Ortiz');
-      await press(page, 'Lesson 1 time');
+      await clickFirstButton(page, 'Lesson 1 time');
       await page.getByLabel('Selected time').fill('17:15');
-      await press(page, 'Done');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Done');
+      await clickFirstButton(page, 'Save');
       await page.getByText('Type what they are learning.').waitFor();
       await capture('form-error');
-      await press(page, 'Guitar');
+      await clickFirstButton(page, 'Guitar');
       await pickDate(page, 'Start date', '2021-09-07');
       await capture('form-bill-from');
-      await press(page, 'Add another weekly lesson');
+      await clickFirstButton(page, 'Add another weekly lesson');
       const weekday = await page.getByLabel('Lesson 1 day').inputValue();
       await page.getByLabel('Lesson 2 day').selectOption(weekday);
       await scrollToHeading(page, 'Weekly lessons');
       await capture('form-own-overlap');
-      await press(page, 'Remove lesson 2');
+      await clickFirstButton(page, 'Remove lesson 2');
       await scrollToHeading(page, 'Parent contact');
       await capture('form-contact');
-      await press(page, 'Cancel');
-      await press(page, 'Discard');
-      await press(page, /^Ben Walsh, Piano/);
-      await press(page, 'Edit');
+      await clickFirstButton(page, 'Cancel');
+      await clickFirstButton(page, 'Discard');
+      await clickFirstButton(page, /^Ben Walsh, Piano/);
+      await clickFirstButton(page, 'Edit');
       await page.getByLabel('Rate per lesson').fill('45');
       await pickDate(page, 'New rate from', addDays(today, 14));
       await capture('edit-rate');
       await page.getByLabel('Lesson 1 day').selectOption({ label: 'Thursday' });
       await scrollToHeading(page, 'Weekly lessons');
       await capture('edit-slot');
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await page.getByText('Changes saved.').waitFor();
       await capture('card-after-edit');
-      await press(page, 'Edit');
+      await clickFirstButton(page, 'Edit');
       await getButton(page, 'Change date').waitFor();
       await capture('edit-future-rate');
     },
@@ -174,15 +163,15 @@ export const scenarios: Scenario[] = [
     name: 'enrollment',
     studio: createEnrollmentStudio,
     async run({ page, capture }) {
-      await page.getByRole('tab', { name: 'Families' }).click();
-      await press(page, /^Approve/);
+      await openTab(page, 'Families');
+      await clickFirstButton(page, /^Approve/);
       await page.getByText(/^Saving approves/).waitFor();
       await capture('enrollment-form');
       await page.route('**/approveEnrollment', (route) => route.abort(), { times: 1 });
-      await press(page, 'Save');
+      await clickFirstButton(page, 'Save');
       await getButton(page, 'Try again').waitFor();
       await capture('enrollment-retry');
-      await press(page, 'Try again');
+      await clickFirstButton(page, 'Try again');
       await page.getByText('Nora is enrolled').waitFor();
       await capture('enrollment-done');
     },
@@ -192,7 +181,7 @@ export const scenarios: Scenario[] = [
     name: 'no students',
     studio: 'empty',
     async run({ page, capture }) {
-      await openStudents(page);
+      await openTab(page, 'Students');
       await page.getByText('No students yet').waitFor();
       await capture('empty');
     },
@@ -201,11 +190,11 @@ export const scenarios: Scenario[] = [
     name: 'free limit',
     studio: 'free',
     async run({ page, capture }) {
-      await openStudents(page);
-      await press(page, 'Add student');
+      await openTab(page, 'Students');
+      await clickFirstButton(page, 'Add student');
       await capture('upgrade-prompt');
-      await press(page, 'Not now');
-      await press(page, /^Ben Walsh, Piano/);
+      await clickFirstButton(page, 'Not now');
+      await clickFirstButton(page, /^Ben Walsh, Piano/);
       await scrollToHeading(page, 'Family access');
       await capture('access-free');
     },
@@ -214,16 +203,16 @@ export const scenarios: Scenario[] = [
     name: 'large amounts',
     studio: createLargeAmountStudio,
     async run({ page, capture }) {
-      await openStudents(page);
+      await openTab(page, 'Students');
       await capture('large-list');
-      await press(page, /^Maximilianous .*flute ·/);
+      await clickFirstButton(page, /^Maximilianous .*flute ·/);
       await capture('large-card');
       await scrollToHeading(page, 'Family access');
       await capture('access-expired');
-      await press(page, 'Archive student');
+      await clickFirstButton(page, 'Archive student');
       await capture('large-archive');
-      await press(page, 'Keep active');
-      await press(page, 'Edit');
+      await clickFirstButton(page, 'Keep active');
+      await clickFirstButton(page, 'Edit');
       await capture('large-form');
       await scrollToHeading(page, 'Weekly lessons');
       await capture('large-slots');

@@ -1,10 +1,11 @@
+import { openTab } from '../../browser/harness/controls';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'new trial',
     async run({ page, capture }) {
-      await page.getByRole('tab', { name: 'Calendar' }).click();
+      await openTab(page, 'Calendar');
       await page.getByRole('button', { name: 'Add to the calendar' }).click();
       await page.getByRole('button', { name: 'Trial lesson' }).click();
       await page.getByText('New trial').waitFor();
