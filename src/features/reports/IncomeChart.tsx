@@ -65,14 +65,16 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
         <Text role="heading" variant="subheading" style={styles.title}>
           By month
         </Text>
-        {kinds.map((kind) => (
-          <View key={kind} aria-hidden style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: barColors[kind] }]} />
-            <Text variant="captionStrong" tone="secondary">
-              {FIGURE_STYLES[kind].label}
-            </Text>
-          </View>
-        ))}
+        <View aria-hidden style={styles.legend}>
+          {kinds.map((kind) => (
+            <View key={kind} style={styles.legendItem}>
+              <View style={[styles.swatch, { backgroundColor: barColors[kind] }]} />
+              <Text variant="captionStrong" tone="secondary">
+                {FIGURE_STYLES[kind].label}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={[StyleSheet.absoluteFill, styles.plot]}>
@@ -129,6 +131,7 @@ export function IncomeChart({ year, months, onOpenMonth }: IncomeChartProps): Re
 const useStyles = createStyles(({ colors }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   title: { flexGrow: 1 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
   plot: { height: PLOT_HEIGHT, overflow: 'hidden' },

@@ -53,7 +53,7 @@ export function EntryRow({ entry, table, onToggle, onOpenProblem }: EntryRowProp
           />
         </Touchable>
       )}
-      <View style={styles.body}>
+      <View style={[styles.body, isLargeText && styles.largeTextBody]}>
         <View style={isLargeText ? styles.stackedTitle : styles.titleRow}>
           <Text
             variant="bodyStrong"
@@ -107,6 +107,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
   },
   body: { flex: 1, gap: spacing.xs, paddingVertical: 10 },
+  // Keeps the taller first line level with the marker.
+  largeTextBody: { paddingTop: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   stackedTitle: { alignItems: 'flex-start' },
   name: { flex: 1 },
