@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getFamilyOverviewCallable } from '../../../domain/api/families';
 import type { Membership } from '../../../domain/records/user';
 import { openRoute } from '../../../test/app/drivers';
+import { renderParentApp } from '../../../test/app/familyDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 
 const MEMBERSHIP: Membership = {
@@ -27,4 +28,11 @@ test('each studio shows the family’s access', async () => {
 
   expect(screen.getByLabelText('Maple Street Music, 2 children')).toBeOnTheScreen();
   expect(screen.getByLabelText('Oak Strings, Waiting for approval')).toBeOnTheScreen();
+});
+
+test('a renamed studio shows its current name', async () => {
+  await renderParentApp({ membership: { studioName: 'Former Name' } });
+  await openRoute('ParentSettings');
+
+  expect(await screen.findByLabelText('Maple Street Music, 2 children')).toBeOnTheScreen();
 });

@@ -3,9 +3,9 @@ import { formatCount } from '../../../domain/formatters';
 import type { Membership } from '../../../domain/records/user';
 import { Avatar, IconBadge, ListCard, ListRow, SectionTitle } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
-import { useSession } from '../../store/sessionHooks';
 import { ProfileCard } from '../settings/ProfileCard';
 import { SettingsLayout } from '../settings/SettingsLayout';
+import { useMemberships, useStudioOverviews } from './overview/overviewHooks';
 
 function describeMembership({ status, studentIds, pendingStudentCount }: Membership): string {
   switch (status) {
@@ -25,17 +25,21 @@ function describeMembership({ status, studentIds, pendingStudentCount }: Members
 }
 
 export function ParentSettingsScreen({ navigation }: ScreenProps<'ParentSettings'>): ReactElement {
-  const session = useSession();
-  const memberships = Object.entries('profile' in session ? session.profile.memberships : {});
+  const studios = useStudioOverviews();
+  // A membership keeps the name from its last change, so the overview's name is more recent.
+  const memberships = Object.entries(useMemberships()).map(([teacherId, membership]) => {
+    const studio = studios.find((candidate) => candidate.teacherId === teacherId);
+    return { ...membership, teacherId, studioName: studio?.studioName ?? membership.studioName };
+  });
 
   return (
     <SettingsLayout>
       <ProfileCard name="Family account" avatar={<IconBadge icon="person" size={56} />} />
       <SectionTitle variant="group" title="Studios" />
       <ListCard>
-        {memberships.map(([teacherId, membership]) => (
+        {memberships.map((membership) => (
           <ListRow
-            key={teacherId}
+            key={membership.teacherId}
             title={membership.studioName}
             subtitle={describeMembership(membership)}
             leading={<Avatar name={membership.studioName} />}

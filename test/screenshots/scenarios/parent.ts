@@ -1,11 +1,12 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { Page } from 'playwright-core';
-import { seedFamily, seedStudio } from '../../../dev/demo/seedStudio';
+import { seedFamily, seedRecords, seedStudio } from '../../../dev/demo/seedStudio';
 import type { Login } from '../../../dev/demo/seedStudio';
+import { getMonth } from '../../../domain/dates/calendar';
 import type { Membership } from '../../../domain/records/user';
 import { getUserRef } from '../../../functions/src/shared/references';
 import { createLogin } from '../../browser/harness/seedAccounts';
-import { buildMembership } from '../../builders/familyStudio';
+import { buildMembership, createChenStudio } from '../../builders/familyStudio';
 import { createLongTextStudio } from '../../builders/longTextStudio';
 import { PAID_PLAN } from '../../builders/plans';
 import { buildTeacher } from '../../builders/testStudio';
@@ -70,6 +71,19 @@ export const scenarios: Scenario[] = [
       await mergeMembership(parent, teacherId, { status: 'removed' });
       await page.getByText('Your access has ended').first().waitFor();
       await capture('removed');
+    },
+  },
+  {
+    name: 'sibling paid ahead',
+    session: 'parent',
+    async run({ page, capture, today, teacherId }) {
+      const payment = createChenStudio().recordPayment(8000, getMonth(today));
+      await seedRecords(teacherId, {
+        payments: [{ ...payment, id: 'prepayment', studentId: 'leo-chen', paidOn: today }],
+      });
+      await openTab(page, 'Home');
+      await page.getByText('paid ahead for Leo').waitFor();
+      await capture('home-sibling-paid-ahead');
     },
   },
   {
