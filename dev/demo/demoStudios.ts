@@ -10,6 +10,7 @@ import { listStudentLessons } from '../../domain/schedule/lessons';
 import type { Lesson } from '../../domain/schedule/lessons';
 import type { StudioIndex } from '../../domain/studio/studioIndex';
 import { generateStudio, generateStudioIndex, getStudentRecords } from './generateStudio';
+import { listAllRecords } from './listAllRecords';
 
 /**
  * A paid studio with 15 active students and one archived student. Today has an attended lesson at
@@ -42,7 +43,7 @@ export function createDemoStudio(
     archiveStudent(getStudentRecords(index, lastStudentId), addDays(today, -1), today),
   ];
   for (const edit of edits) index.applyEdit(edit);
-  return index.listAllRecords();
+  return listAllRecords(index);
 }
 
 /** A free-tier studio at its limit of five students. */

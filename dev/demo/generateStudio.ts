@@ -23,6 +23,7 @@ import { expandOccurrences } from '../../domain/schedule/expand';
 import { normalizeText } from '../../domain/students/names';
 import type { StudentRecords } from '../../domain/studio/studio';
 import { StudioIndex } from '../../domain/studio/studioIndex';
+import { listAllRecords } from './listAllRecords';
 import { createRandom } from './random';
 import type { Random } from './random';
 import { COVERED_NOTES, createRoster, HOMEWORK_NOTES, RATES_BY_LENGTH } from './roster';
@@ -66,7 +67,7 @@ export function generateStudioIndex(options: StudioOptions): StudioIndex {
 }
 
 export function generateStudio(options: StudioOptions): Required<RecordLists> {
-  return generateStudioIndex(options).listAllRecords();
+  return listAllRecords(generateStudioIndex(options));
 }
 
 export function getStudentRecords(index: StudioIndex, studentId: string): StudentRecords {

@@ -31,20 +31,6 @@ export class StudioIndex {
     return [...this.records[collection].values()];
   }
 
-  /** Lists every record, tombstones included, with `activeStudentIds` as the server holds it. */
-  listAllRecords(): Required<RecordLists> {
-    const recordLists = Object.fromEntries(
-      COLLECTION_NAMES.map((name) => [name, this.listRecords(name)]),
-    ) as { [Name in CollectionName]: RecordOf<Name>[] };
-    const activeStudentIds = recordLists.students
-      .filter(({ status }) => status === 'active')
-      .map(({ id }) => id);
-    return {
-      ...recordLists,
-      teachers: recordLists.teachers.map((teacher) => ({ ...teacher, activeStudentIds })),
-    };
-  }
-
   /** Stores `record`, or removes the record with `id` if `record` is undefined. */
   setRecord(collection: CollectionName, id: string, record: StudioRecord | undefined): void {
     const records: Map<string, StudioRecord> = this.records[collection];

@@ -1,3 +1,4 @@
+import { listAllRecords } from '../../dev/demo/listAllRecords';
 import { getLedger, getLedgerMonth } from '../../domain/billing/ledger';
 import { summarizeMonth } from '../../domain/billing/monthSummary';
 import { getMonth } from '../../domain/dates/calendar';
@@ -96,7 +97,7 @@ export class TestStudio {
   }
 
   listRecords() {
-    return this.index.listAllRecords();
+    return listAllRecords(this.index);
   }
 
   createId() {
