@@ -8,11 +8,11 @@ import { NotFoundScreen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
-import { DeliverySheet } from './DeliverySheet';
-import { InvoiceActions } from './InvoiceActions';
-import { InvoiceNotice } from './InvoiceNotice';
+import { DeliverySheet } from './delivery/DeliverySheet';
+import { InvoiceActions } from './delivery/InvoiceActions';
+import { useInvoiceDelivery } from './delivery/useInvoiceDelivery';
+import { InvoiceNotice } from './detail/InvoiceNotice';
 import { InvoiceViewer } from './InvoiceViewer';
-import { useInvoiceDelivery } from './useInvoiceDelivery';
 
 export function InvoicePreviewScreen({ route }: ScreenProps<'InvoicePreview'>): ReactElement {
   const { month, studentIds } = route.params;

@@ -12,12 +12,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { useFormatters, useToday } from '../../store/environmentHooks';
 import { useStudio } from '../../store/studioHooks';
 import { BillingMonthStepper } from '../payments/BillingMonthStepper';
-import { DeliverySheet } from './DeliverySheet';
-import { findFailureMessage } from './deliveryText';
-import { InvoiceActions } from './InvoiceActions';
-import { InvoiceList } from './InvoiceList';
-import { StudentInvoiceDetail } from './StudentInvoiceDetail';
-import { useInvoiceDelivery } from './useInvoiceDelivery';
+import { DeliverySheet } from './delivery/DeliverySheet';
+import { findFailureMessage } from './delivery/deliveryText';
+import { InvoiceActions } from './delivery/InvoiceActions';
+import { useInvoiceDelivery } from './delivery/useInvoiceDelivery';
+import { StudentInvoiceDetail } from './detail/StudentInvoiceDetail';
+import { InvoiceList } from './list/InvoiceList';
 
 const SCOPE_OPTIONS: Option<'all' | 'one'>[] = [
   { value: 'all', label: 'All students' },

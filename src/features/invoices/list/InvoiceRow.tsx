@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../../domain/formatters';
-import type { Formatters } from '../../../domain/formatters';
-import { buildInvoiceCharges, isInvoiceCurrent } from '../../../domain/invoices/status';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { getFullName } from '../../../domain/students/names';
-import { Avatar, ListRow } from '../../components/ui';
-import { useFormatters } from '../../store/environmentHooks';
-import { OUTCOME_MESSAGES } from './deliveryText';
-import { INVOICE_STATUS_CHIPS, InvoiceStatusChip } from './InvoiceStatusChip';
-import { useInvoiceChanges } from './useInvoiceChanges';
+import { formatCount } from '../../../../domain/formatters';
+import type { Formatters } from '../../../../domain/formatters';
+import { buildInvoiceCharges, isInvoiceCurrent } from '../../../../domain/invoices/status';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { getFullName } from '../../../../domain/students/names';
+import { Avatar, ListRow } from '../../../components/ui';
+import { useFormatters } from '../../../store/environmentHooks';
+import { OUTCOME_MESSAGES } from '../delivery/deliveryText';
+import { INVOICE_STATUS_CHIPS, InvoiceStatusChip } from '../InvoiceStatusChip';
+import { useInvoiceChanges } from '../useInvoiceChanges';
 
 interface InvoiceRowProps {
   invoice: StudentInvoice;

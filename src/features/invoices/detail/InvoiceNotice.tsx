@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatReference } from '../../../domain/invoices/documentText';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { Banner } from '../../components/ui';
-import { useFormatters, useToday } from '../../store/environmentHooks';
-import { useInvoiceChanges } from './useInvoiceChanges';
+import { formatReference } from '../../../../domain/invoices/documentText';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { Banner } from '../../../components/ui';
+import { useFormatters, useToday } from '../../../store/environmentHooks';
+import { useInvoiceChanges } from '../useInvoiceChanges';
 
 /** States what changed since the invoice was sent, how it was sent, or where it will go. */
 export function InvoiceNotice({ invoice }: { invoice: StudentInvoice }): ReactElement {

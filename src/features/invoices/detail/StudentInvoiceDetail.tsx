@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { buildCurrentDocument } from '../../../domain/invoices/document';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { ListCard } from '../../components/ui';
-import { useToday } from '../../store/environmentHooks';
-import { useStudentRecords, useTeacher } from '../../store/studioHooks';
+import { buildCurrentDocument } from '../../../../domain/invoices/document';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { ListCard } from '../../../components/ui';
+import { useToday } from '../../../store/environmentHooks';
+import { useStudentRecords, useTeacher } from '../../../store/studioHooks';
+import { InvoiceRow } from '../list/InvoiceRow';
 import { InvoiceLinesCard } from './InvoiceLinesCard';
 import { InvoiceNotice } from './InvoiceNotice';
-import { InvoiceRow } from './InvoiceRow';
 
 interface StudentInvoiceDetailProps {
   invoice: StudentInvoice;

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { formatCount } from '../../../domain/formatters';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { sumBy } from '../../../domain/lists';
-import { CardList, IconBadge, ListCard, ListRow, SectionTitle } from '../../components/ui';
-import { useFormatters } from '../../store/environmentHooks';
-import { useTeacher } from '../../store/studioHooks';
-import { findFailureMessage } from './deliveryText';
+import { formatCount } from '../../../../domain/formatters';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { sumBy } from '../../../../domain/lists';
+import { CardList, IconBadge, ListCard, ListRow, SectionTitle } from '../../../components/ui';
+import { useFormatters } from '../../../store/environmentHooks';
+import { useTeacher } from '../../../store/studioHooks';
+import { findFailureMessage } from '../delivery/deliveryText';
+import type { DeliveryReport } from '../delivery/useInvoiceDelivery';
 import { InvoiceRow } from './InvoiceRow';
-import type { DeliveryReport } from './useInvoiceDelivery';
 
 interface InvoiceListProps {
   invoices: readonly StudentInvoice[];

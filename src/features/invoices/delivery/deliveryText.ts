@@ -1,12 +1,12 @@
-import type { DeliveryMethod, DeliveryOutcome } from '../../../domain/api/invoices';
-import { formatCount } from '../../../domain/formatters';
-import type { Formatters } from '../../../domain/formatters';
-import { classifyOutcome } from '../../../domain/invoices/delivery';
-import type { InvoiceDocument } from '../../../domain/invoices/document';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { sumBy } from '../../../domain/lists';
-import { getFullName } from '../../../domain/students/names';
-import type { ConfirmOptions } from '../../components/ui/ConfirmProvider';
+import type { DeliveryMethod, DeliveryOutcome } from '../../../../domain/api/invoices';
+import { formatCount } from '../../../../domain/formatters';
+import type { Formatters } from '../../../../domain/formatters';
+import { classifyOutcome } from '../../../../domain/invoices/delivery';
+import type { InvoiceDocument } from '../../../../domain/invoices/document';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { sumBy } from '../../../../domain/lists';
+import { getFullName } from '../../../../domain/students/names';
+import type { ConfirmOptions } from '../../../components/ui/ConfirmProvider';
 import type { DeliveryReport } from './useInvoiceDelivery';
 
 export const OUTCOME_MESSAGES: Record<DeliveryOutcome, string> = {

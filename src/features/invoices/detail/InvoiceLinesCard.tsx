@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { InvoiceDocument } from '../../../domain/invoices/document';
-import { formatInvoiceDocument } from '../../../domain/invoices/documentText';
-import type { LabelledText } from '../../../domain/invoices/documentText';
-import { Card, Divider, Text } from '../../components/ui';
-import type { TextTone } from '../../components/ui';
-import { spacing } from '../../theme';
-import type { TextVariant } from '../../theme';
+import type { InvoiceDocument } from '../../../../domain/invoices/document';
+import { formatInvoiceDocument } from '../../../../domain/invoices/documentText';
+import type { LabelledText } from '../../../../domain/invoices/documentText';
+import { Card, Divider, Text } from '../../../components/ui';
+import type { TextTone } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import type { TextVariant } from '../../../theme';
 
 interface InvoiceLinesCardProps {
   document: InvoiceDocument;

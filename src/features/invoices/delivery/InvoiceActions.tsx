@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DeliveryMethod } from '../../../domain/api/invoices';
-import type { Month } from '../../../domain/dates/calendar';
-import { findSkipReason } from '../../../domain/invoices/delivery';
-import { buildCurrentDocuments } from '../../../domain/invoices/document';
-import type { StudentInvoice } from '../../../domain/invoices/summary';
-import { Button, IconButton, useConfirm } from '../../components/ui';
-import { useFormatters, useIsOnline, useToday } from '../../store/environmentHooks';
-import { useStudioActions } from '../../store/studioHooks';
-import { spacing } from '../../theme';
+import type { DeliveryMethod } from '../../../../domain/api/invoices';
+import type { Month } from '../../../../domain/dates/calendar';
+import { findSkipReason } from '../../../../domain/invoices/delivery';
+import { buildCurrentDocuments } from '../../../../domain/invoices/document';
+import type { StudentInvoice } from '../../../../domain/invoices/summary';
+import { Button, IconButton, useConfirm } from '../../../components/ui';
+import { useFormatters, useIsOnline, useToday } from '../../../store/environmentHooks';
+import { useStudioActions } from '../../../store/studioHooks';
+import { spacing } from '../../../theme';
+import { useInvoiceOutput } from '../useInvoiceOutput';
 import { buildConfirmation, formatActionLabel } from './deliveryText';
 import { OfflineNote } from './OfflineNote';
 import type { InvoiceDelivery } from './useInvoiceDelivery';
-import { useInvoiceOutput } from './useInvoiceOutput';
 
 interface InvoiceActionsProps {
   month: Month;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { sendInvoicesCallable } from '../../../domain/api/invoices';
-import type { DeliveryResult, SendInvoicesRequest } from '../../../domain/api/invoices';
-import { classifyOutcome, splitIntoBatches } from '../../../domain/invoices/delivery';
-import { useToast } from '../../components/ui';
-import { useServerAction } from '../../components/useServerAction';
-import { useServices } from '../../store/StoresProvider';
-import { useStudioActions } from '../../store/studioHooks';
+import { sendInvoicesCallable } from '../../../../domain/api/invoices';
+import type { DeliveryResult, SendInvoicesRequest } from '../../../../domain/api/invoices';
+import { classifyOutcome, splitIntoBatches } from '../../../../domain/invoices/delivery';
+import { useToast } from '../../../components/ui';
+import { useServerAction } from '../../../components/useServerAction';
+import { useServices } from '../../../store/StoresProvider';
+import { useStudioActions } from '../../../store/studioHooks';
 import { formatReportTitle } from './deliveryText';
 
 export interface DeliveryReport {
