@@ -41,7 +41,7 @@ function ExampleForm() {
     defaultValues: { studioName, morningTime, preAlertMin },
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
-  const submit = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     const isSaved = await saveEdits(
       ({ teacher }) => {
         if (values.studioName === 'Taken') throw new CommandError('That name is taken.');
@@ -58,7 +58,7 @@ function ExampleForm() {
   };
 
   return (
-    <FormScreen title="Example" onSave={submit}>
+    <FormScreen title="Example" onSave={submitForm}>
       <FormTextField control={control} name="studioName" label="Name" suggestions={['Oak']} />
       <FormTimeField control={control} name="morningTime" label="Time" />
       <FormSelectField

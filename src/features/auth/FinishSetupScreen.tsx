@@ -24,7 +24,9 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
     resolver: zodResolver(setupSchema),
     defaultValues: { studioName: setup?.studioName ?? '' },
   });
-  const submit = handleSubmit(({ studioName }) => runAction(() => completeStudioSetup(studioName)));
+  const submitForm = handleSubmit(({ studioName }) =>
+    runAction(() => completeStudioSetup(studioName)),
+  );
   const isParentSignUp = setup?.signUpRole === 'parent';
 
   return (
@@ -56,13 +58,13 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
         name="studioName"
         {...ACCOUNT_FIELD_PROPS.studioName}
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Button
         label="Create studio"
         variant={isParentSignUp ? 'tonal' : 'primary'}
         isLoading={isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </AuthScreen>
   );

@@ -26,7 +26,7 @@ export function RenewSignInScreen(): ReactElement {
     resolver: zodResolver(renewalSchema),
     defaultValues: { password: '' },
   });
-  const submit = handleSubmit(async ({ password }) => {
+  const submitForm = handleSubmit(async ({ password }) => {
     if (await renewal.runAction(() => renewSignIn(password))) goBack();
   });
 
@@ -48,9 +48,9 @@ export function RenewSignInScreen(): ReactElement {
         name="password"
         {...ACCOUNT_FIELD_PROPS.password}
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label="Sign in" isLoading={renewal.isPending} onPress={submit} />
+      <Button label="Sign in" isLoading={renewal.isPending} onPress={submitForm} />
       <Button
         label="Email me a reset link"
         variant="tonal"

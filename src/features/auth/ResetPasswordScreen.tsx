@@ -22,7 +22,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     resolver: zodResolver(resetSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
-  const submit = handleSubmit(async ({ email }) => {
+  const submitForm = handleSubmit(async ({ email }) => {
     if (await runAction(() => sendPasswordReset(email))) setRecipient(email);
   });
 
@@ -44,9 +44,9 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         name="email"
         {...ACCOUNT_FIELD_PROPS.email}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label="Send reset link" isLoading={isPending} onPress={submit} />
+      <Button label="Send reset link" isLoading={isPending} onPress={submitForm} />
     </AuthScreen>
   );
 }

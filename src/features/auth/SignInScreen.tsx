@@ -21,7 +21,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submit = handleSubmit(({ email, password }) => runAction(() => signIn(email, password)));
+  const submitForm = handleSubmit(({ email, password }) =>
+    runAction(() => signIn(email, password)),
+  );
 
   return (
     <AuthScreen
@@ -57,7 +59,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         name="password"
         {...ACCOUNT_FIELD_PROPS.password}
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Button
         label="Forgot password?"
@@ -66,7 +68,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
         style={styles.forgotPassword}
       />
-      <Button label="Sign in" isLoading={isPending} onPress={submit} />
+      <Button label="Sign in" isLoading={isPending} onPress={submitForm} />
     </AuthScreen>
   );
 }

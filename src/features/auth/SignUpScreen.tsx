@@ -24,7 +24,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     resolver: zodResolver(signUpSchema),
     defaultValues: { studioName: '', email: '', password: '' },
   });
-  const submit = handleSubmit((details) => runAction(() => signUpTeacher(details)));
+  const submitForm = handleSubmit((details) => runAction(() => signUpTeacher(details)));
 
   return (
     <AuthScreen
@@ -56,10 +56,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         name="password"
         {...ACCOUNT_FIELD_PROPS.newPassword}
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Banner tone="red" message={errorMessage} />
-      <Button label="Create studio" isLoading={isPending} onPress={submit} />
+      <Button label="Create studio" isLoading={isPending} onPress={submitForm} />
     </AuthScreen>
   );
 }

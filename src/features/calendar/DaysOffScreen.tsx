@@ -67,7 +67,7 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
     if (name === 'from' && value > to) setValue('to', value, { shouldDirty: true });
   }
 
-  const submit = handleSubmit(async () => {
+  const submitForm = handleSubmit(async () => {
     if (!daysOff || !outcome) return;
     const isSaved = await saveEdits((current) => takeDaysOff(current, daysOff, outcome), {
       message: `${formatCount(lessonCount ?? 0, 'lesson')} cancelled and ${outcome === 'rollover' ? 'rolled over' : 'waived'}.`,
@@ -79,7 +79,7 @@ export function DaysOffScreen({ route }: ScreenProps<'DaysOff'>): ReactElement {
   return (
     <FormScreen
       title="Days off"
-      onSave={submit}
+      onSave={submitForm}
       isSaving={formState.isSubmitting}
       isSaveDisabled={lessonCount === 0}
     >

@@ -50,7 +50,7 @@ export function InvoiceSettingsScreen({
     useWatch({ control, name: 'invoiceDueDays' }),
   ).data;
 
-  const submit = handleSubmit(async (settings) => {
+  const submitForm = handleSubmit(async (settings) => {
     const isSaved = await saveEdits((studio) => updateSettings(studio.teacher, settings), {
       message: 'Invoice settings saved',
     });
@@ -58,7 +58,7 @@ export function InvoiceSettingsScreen({
   });
 
   return (
-    <FormScreen title="Invoice settings" isSaving={formState.isSubmitting} onSave={submit}>
+    <FormScreen title="Invoice settings" isSaving={formState.isSubmitting} onSave={submitForm}>
       <Card>
         <FormTextField
           control={control}

@@ -41,7 +41,7 @@ export function ExtraLessonFormScreen({ route }: ScreenProps<'ExtraLessonForm'>)
     none: 'For a make-up lesson. No bill changes.',
   };
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     const message = endSentence(`Extra lesson added on ${formatShortDate(values.date)}`);
     const isSaved = await saveEdits((currentStudio) => buildEdit(currentStudio, values), {
       message,
@@ -51,7 +51,7 @@ export function ExtraLessonFormScreen({ route }: ScreenProps<'ExtraLessonForm'>)
   });
 
   return (
-    <FormScreen title="Extra lesson" onSave={submit} isSaving={isSubmitting}>
+    <FormScreen title="Extra lesson" onSave={submitForm} isSaving={isSubmitting}>
       <Card>
         <StudentField
           isActiveOnly

@@ -51,7 +51,7 @@ function RefundForm({ payment }: { payment: Payment }): ReactElement {
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit(async (details) => {
+  const submitForm = form.handleSubmit(async (details) => {
     const isSaved = await saveEdits(
       (studio) => refundPayment(refundId, requireRecords(studio, studentId, id), payment, details),
       { message: `${formatters.formatAmount(details.amount)} refund recorded.`, canUndo: true },
@@ -60,7 +60,7 @@ function RefundForm({ payment }: { payment: Payment }): ReactElement {
   });
 
   return (
-    <FormScreen title="Record refund" onSave={submit} isSaving={form.formState.isSubmitting}>
+    <FormScreen title="Record refund" onSave={submitForm} isSaving={form.formState.isSubmitting}>
       <FormProvider {...form}>
         <StudentSummary
           studentId={studentId}

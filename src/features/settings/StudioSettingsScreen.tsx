@@ -44,13 +44,13 @@ export function StudioSettingsScreen(): ReactElement {
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
 
-  const submit = handleSubmit(async (settings) => {
+  const submitForm = handleSubmit(async (settings) => {
     const edit = updateSettings(initialTeacher, settings);
     if (await saveEdits(() => edit, { message: 'Studio saved.' })) leaveForm();
   });
 
   return (
-    <FormScreen title="Studio" isSaving={formState.isSubmitting} onSave={submit}>
+    <FormScreen title="Studio" isSaving={formState.isSubmitting} onSave={submitForm}>
       <Card>
         <FormTextField
           control={control}

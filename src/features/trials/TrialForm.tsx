@@ -35,7 +35,7 @@ export function TrialForm({ records, date }: TrialFormProps): ReactElement {
   const leaveForm = useDiscardGuard(isDirty);
   const validTime = lessonTimeInputSchema.safeParse(useWatch({ control })).data;
 
-  const submit = form.handleSubmit(async ({ name, contact, instrument, ...time }) => {
+  const submitForm = form.handleSubmit(async ({ name, contact, instrument, ...time }) => {
     const profile = { name, contact, instrument };
     const edit = records ? updateTrial(records, profile, time) : addTrial(newId, profile, time);
     const message = endSentence(`${name}’s trial is on ${formatShortDate(time.date)}`);
@@ -47,7 +47,7 @@ export function TrialForm({ records, date }: TrialFormProps): ReactElement {
   return (
     <FormScreen
       title={records ? 'Edit trial' : 'New trial'}
-      onSave={submit}
+      onSave={submitForm}
       isSaving={isSubmitting}
     >
       <Card>

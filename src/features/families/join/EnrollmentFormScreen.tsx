@@ -33,7 +33,7 @@ export function EnrollmentFormScreen({
     defaultValues: { studentName: '', instrument: '', parentName: '', parentEmail: '' },
   });
   const leaveForm = useDiscardGuard(formState.isDirty && !isSent);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     runAction(async () => {
       await functions.callFunction(submitEnrollmentCallable, { ...values, token });
       setIsSent(true);
@@ -94,10 +94,10 @@ export function EnrollmentFormScreen({
         {...INPUT_PROPS.email}
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Banner tone="red" message={errorMessage} />
-      <Button label="Send request" isLoading={isPending} onPress={submit} />
+      <Button label="Send request" isLoading={isPending} onPress={submitForm} />
     </AuthScreen>
   );
 }

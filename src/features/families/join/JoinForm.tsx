@@ -49,8 +49,8 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
     resolver: zodResolver(SCHEMAS[accountMode]),
     defaultValues: { code: initialCode, email: '', password: '' },
   });
-  const submit = handleSubmit(joinStudio);
-  const submitKeyProps = { enterKeyHint: 'go', onSubmitEditing: () => submit() } as const;
+  const submitForm = handleSubmit(joinStudio);
+  const submitKeyProps = { enterKeyHint: 'go', onSubmitEditing: () => submitForm() } as const;
 
   return (
     <>
@@ -101,7 +101,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
         />
       )}
       <Banner tone="red" message={errorMessage} />
-      <Button label="Join studio" isLoading={isPending} onPress={submit} />
+      <Button label="Join studio" isLoading={isPending} onPress={submitForm} />
     </>
   );
 }

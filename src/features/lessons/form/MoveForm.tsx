@@ -30,14 +30,14 @@ export function MoveForm({ lesson }: { lesson: Lesson }): ReactElement {
   const [date, startTime] = useWatch({ control, name: ['date', 'startTime'] });
   const { edit, errorMessage } = previewMove(studio, lesson, date, startTime);
 
-  const submit = handleSubmit(async () => {
+  const submitForm = handleSubmit(async () => {
     if (!isDirty || (await moveLesson(lesson, date, startTime))) leaveForm();
   });
 
   return (
     <FormScreen
       title={`Move ${getLessonNoun(lesson)}`}
-      onSave={submit}
+      onSave={submitForm}
       isSaving={isSubmitting}
       isSaveDisabled={!edit}
     >

@@ -66,7 +66,7 @@ export function AdjustmentForm({
   const validValues = schema.safeParse(inputValues).data;
   const noun = inputValues.isDiscount ? 'discount' : 'charge';
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     if (adjustment && !isDirty) return leaveForm();
     const isSaved = await saveEdits(
       (studio) => {
@@ -96,7 +96,7 @@ export function AdjustmentForm({
   return (
     <FormScreen
       title={`${adjustment ? 'Edit' : 'New'} ${noun}`}
-      onSave={submit}
+      onSave={submitForm}
       isSaving={isSubmitting}
     >
       {adjustment && (

@@ -58,7 +58,7 @@ export function EditPaymentForm({ payment }: { payment: Payment }): ReactElement
   const { isDirty, isSubmitting } = form.formState;
   const leaveForm = useDiscardGuard(isDirty);
 
-  const submit = form.handleSubmit(async (details) => {
+  const submitForm = form.handleSubmit(async (details) => {
     if (!isDirty) return leaveForm();
     const isSaved = await saveEdits(
       (studio) => updatePayment(requireRecords(studio, studentId, id), payment, details),
@@ -85,7 +85,7 @@ export function EditPaymentForm({ payment }: { payment: Payment }): ReactElement
   }
 
   return (
-    <FormScreen title="Edit payment" onSave={submit} isSaving={isSubmitting}>
+    <FormScreen title="Edit payment" onSave={submitForm} isSaving={isSubmitting}>
       <FormProvider {...form}>
         <StudentSummary
           studentId={studentId}

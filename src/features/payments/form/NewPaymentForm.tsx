@@ -50,7 +50,7 @@ export function NewPaymentForm({ prefill }: { prefill: PaymentPrefill }): ReactE
     );
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     const savedMonth = await recordPayments(values);
     if (!savedMonth) return;
     if (prefill.month) return leaveForm(() => showPayments(savedMonth));
@@ -81,7 +81,7 @@ export function NewPaymentForm({ prefill }: { prefill: PaymentPrefill }): ReactE
   }
 
   return (
-    <FormScreen title="Record payment" onSave={submit} isSaving={formState.isSubmitting}>
+    <FormScreen title="Record payment" onSave={submitForm} isSaving={formState.isSubmitting}>
       <FormProvider {...form}>
         <Card>
           <StudentField

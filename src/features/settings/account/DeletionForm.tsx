@@ -41,7 +41,7 @@ export function DeletionForm({ hasStarted }: { hasStarted: boolean }): ReactElem
     await signOut();
   }
 
-  const submit = handleSubmit(async ({ password }) => {
+  const submitForm = handleSubmit(async ({ password }) => {
     if (!(await runAction(() => renewSignIn(password)))) return;
     if (!hasStarted && !(await confirmDeletion())) return;
     // The session ends as soon as the profile is deleted, so only a toast outlasts the call.
@@ -71,14 +71,14 @@ export function DeletionForm({ hasStarted }: { hasStarted: boolean }): ReactElem
           {...ACCOUNT_FIELD_PROPS.password}
           hint={`For ${email}`}
           enterKeyHint="go"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitForm()}
         />
         <Banner tone="red" message={errorMessage} />
         <Button
           label={hasStarted ? 'Finish deleting' : 'Delete my account'}
           variant="destructive"
           isLoading={isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       </Card>
     </>
