@@ -9,7 +9,7 @@ import {
   actAsync,
   chooseMenuItem,
   openRoute,
-  press,
+  pressControl,
   selectOption,
   typeText,
 } from '../../test/app/drivers';
@@ -86,10 +86,10 @@ async function openForm() {
 describe('saving', () => {
   it('stores each field and leaves without asking', async () => {
     const { app, getTeacher } = await openForm();
-    await press('Oak');
+    await pressControl('Oak');
     await app.pickTime('Time', '08:15');
     await selectOption('Alert', 'Off');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
     expect(getTeacher()).toMatchObject({
       studioName: 'Oak',
@@ -101,8 +101,8 @@ describe('saving', () => {
   it('can be undone from the toast', async () => {
     const { getTeacher } = await openForm();
     await typeText('Name', 'Elm');
-    await press('Save');
-    await press('Undo');
+    await pressControl('Save');
+    await pressControl('Undo');
     expect(getTeacher()?.studioName).toBe('Maple Street Music');
   });
 
@@ -111,14 +111,14 @@ describe('saving', () => {
     await typeText('Name', 'Elm');
     const saveButton = screen.getByLabelText('Save');
     await actAsync(() => [fireEvent.press(saveButton), fireEvent.press(saveButton)]);
-    await press('Undo');
+    await pressControl('Undo');
     expect(getTeacher()?.studioName).toBe('Maple Street Music');
   });
 
   it('shows the message of a CommandError', async () => {
     await openForm();
     await typeText('Name', 'Taken');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('That name is taken.')).toBeOnTheScreen();
   });
 
@@ -126,7 +126,7 @@ describe('saving', () => {
     const { app } = await openForm();
     app.device.storage.failWrites();
     await typeText('Name', 'Elm');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Elm');
   });
@@ -135,23 +135,23 @@ describe('saving', () => {
 describe('cancelling', () => {
   it('leaves an unchanged form at once', async () => {
     await openForm();
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(screen.queryByText('Example')).not.toBeOnTheScreen();
   });
 
   it('keeps the input of a changed form on Keep editing', async () => {
     await openForm();
     await typeText('Name', 'Elm');
-    await press('Cancel');
-    await press('Keep editing');
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Elm');
   });
 
   it('leaves a changed form on Discard', async () => {
     await openForm();
     await typeText('Name', 'Elm');
-    await press('Cancel');
-    await press('Discard');
+    await pressControl('Cancel');
+    await pressControl('Discard');
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 });
@@ -169,6 +169,6 @@ it('recovers from a screen that throws', async () => {
   });
   await renderApp();
   await openRoute('StudioSettings');
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { actAsync, openLink, openTab, press } from '../../test/app/drivers';
+import { actAsync, openLink, openTab, pressControl } from '../../test/app/drivers';
 import { renderApp } from '../../test/app/renderApp';
 import { EnrollmentScreen } from '../features/families/EnrollmentScreen';
 import { JoinWithCodeScreen } from '../features/families/JoinWithCodeScreen';
 
 async function createAccountWhileJoining() {
   const app = await renderApp({ isSignedOut: true });
-  await press('Join with code');
+  await pressControl('Join with code');
   const joinScreen = screen.UNSAFE_getByType(JoinWithCodeScreen);
   await actAsync(() => app.client.services.auth.signUp('wei@example.com', 'long-password'));
   return { app, joinScreen };
@@ -29,7 +29,7 @@ it('launches at a join link, and goes back from it to sign-in', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('ledgerline://join/K7MP4XQD');
   await renderApp({ isSignedOut: true });
   expect(screen.UNSAFE_getByType(JoinWithCodeScreen).props.route.params.code).toBe('K7MP4XQD');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByLabelText('Start a studio')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { dragLesson, getDayPoint, getLessonPoint, listDayEntries } from '../app/calendarDrivers';
-import { openTab, press } from '../app/drivers';
+import { openTab, pressControl } from '../app/drivers';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
 import { getAdminFirestore } from '../emulator/admin';
@@ -19,7 +19,7 @@ test('acceptance check 4: dragging the last Tuesday into next month moves its ch
 
   await openTab('Payments');
   expect(screen.getByLabelText(/Billed,? \$160/i)).toBeOnTheScreen();
-  await press('Next month');
+  await pressControl('Next month');
   expect(screen.getByLabelText(/^Expected, \$200/)).toBeOnTheScreen();
 
   const path = `teachers/${app.client.uid}/occurrences/${studio.getLesson('2027-03-30').id}`;

@@ -3,7 +3,7 @@ import { collection, getDocsFromServer, query, where } from 'firebase/firestore'
 import { getFamilyOverviewCallable } from '../../domain/api/families';
 import { addDays, getMonth, getNextWeekday } from '../../domain/dates/calendar';
 import { saveLessonNotes } from '../../domain/edits/lessonCommands';
-import { actAsync, expectLabel, expectText, openTab, press, typeText } from '../app/drivers';
+import { actAsync, expectLabel, expectText, openTab, pressControl, typeText } from '../app/drivers';
 import { renderClientApp } from '../app/renderEmulatorApp';
 import { createClient, createLogin, createParentClient } from '../emulator/clients';
 import type { TestClient } from '../emulator/clients';
@@ -62,17 +62,17 @@ test('acceptance check 11: an approved parent sees only their child, and queries
   const chenParent = await createClient();
 
   const parentApp = await renderClientApp(chenParent, options);
-  await press('Join with code');
+  await pressControl('Join with code');
   await typeText('Code', code);
   await typeText('Email', email);
   await typeText('Password', password);
-  await press('Join studio');
+  await pressControl('Join studio');
   await screen.findByText('Waiting for approval', {}, SERVER_WAIT);
 
   await parentApp.restart(async () => {
     await renderClientApp(teacher, options);
     await openTab('Families');
-    await press('Approve Mia Chen');
+    await pressControl('Approve Mia Chen');
     await screen.findByLabelText('Chat with Chen family, Mia', {}, SERVER_WAIT);
     await actAsync(() => screen.unmount());
   });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { openRoute, openTab, press } from '../app/drivers';
+import { openRoute, openTab, pressControl } from '../app/drivers';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
 import { createRecipient, listInboxMessages, readAttachedPdfs } from '../emulator/inbox';
 
 async function openInvoices() {
   await openTab('Payments');
-  await press(/^Invoices,/);
+  await pressControl(/^Invoices,/);
 }
 
 /** Returns the text lines of each PDF of each message to `recipient`. */
@@ -20,19 +20,19 @@ test('acceptance check 5: a rolled-over lesson is a credit of 40 on next monthâ€
   await renderEmulatorApp({ studio });
   await openRoute('LessonDetail', { occurrenceId: studio.getLesson('2027-03-23').id });
 
-  await press('Cancel lesson');
+  await pressControl('Cancel lesson');
   expect(screen.getByLabelText(/^Waive/)).toBeOnTheScreen();
-  await press(/^Roll fee over/);
-  await press('Back');
+  await pressControl(/^Roll fee over/);
+  await pressControl('Back');
 
   await openInvoices();
-  await press('Next month');
-  await press('One student');
+  await pressControl('Next month');
+  await pressControl('One student');
   expect(screen.getByLabelText('Credit for the Mar 23 lesson, -$40.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total, $120.00')).toBeOnTheScreen();
 
-  await press('Send invoice');
-  await press('Send now');
+  await pressControl('Send invoice');
+  await pressControl('Send now');
   await screen.findByText('1 invoice sent', {}, { timeout: 30_000 });
   expect(await readReceivedPdfs(parentEmail)).toEqual([
     [expect.arrayContaining(['Credit for the Mar 23 lesson -$40.00', 'Total $120.00'])],
@@ -51,11 +51,11 @@ test('acceptance check 12: sending to all marks 3 invoices sent and emails one P
   await renderEmulatorApp({ studio });
   await openInvoices();
 
-  await press('All students');
-  await press('Send 3 invoices');
-  await press('Send now');
+  await pressControl('All students');
+  await pressControl('Send 3 invoices');
+  await pressControl('Send now');
   await screen.findByText('3 invoices sent', {}, { timeout: 30_000 });
-  await press('Done');
+  await pressControl('Done');
 
   for (const { firstName, instrument, fee, parentEmail } of students) {
     expect(

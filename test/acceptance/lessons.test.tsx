@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addTrial } from '../../domain/edits/trialCommands';
 import { readRecord } from '../../functions/src/shared/readRecords';
-import { openTab, press, typeText } from '../app/drivers';
+import { openTab, pressControl, typeText } from '../app/drivers';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
 
@@ -9,15 +9,15 @@ test('acceptance check 6: waiving a lesson creates no credit and lowers the mont
   const studio = new TestStudio().addStudent();
   const app = await renderEmulatorApp({ studio });
 
-  await press(/^Mia Chen, 4:00/);
-  await press('Cancel lesson');
-  await press('Waive, March drops from $200 to $160. No credit.');
-  await press('Back');
+  await pressControl(/^Mia Chen, 4:00/);
+  await pressControl('Cancel lesson');
+  await pressControl('Waive, March drops from $200 to $160. No credit.');
+  await pressControl('Back');
 
   await openTab('Payments');
   expect(await screen.findByLabelText(/^Billed, \$160,/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Rolled over, .*\$0$/)).toBeOnTheScreen();
-  await press('Next month');
+  await pressControl('Next month');
   expect(await screen.findByLabelText(/^Billed, .*\$160$/)).toBeOnTheScreen();
   await waitFor(async () => {
     const { id } = studio.getLesson('2027-03-16');
@@ -37,11 +37,11 @@ test('acceptance check 10: converting a trial creates a prefilled, linked studen
   );
   const { uid } = (await renderEmulatorApp({ studio })).client;
 
-  await press(/^Sam Ortiz, 5:45/);
-  await press('Convert to student');
+  await pressControl(/^Sam Ortiz, 5:45/);
+  await pressControl('Convert to student');
   expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sam');
   await typeText('Rate per lesson', '40');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByLabelText(/^Sam is now a student, /)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Convert to student')).not.toBeOnTheScreen();
@@ -57,8 +57,8 @@ test('acceptance check 10: converting a trial creates a prefilled, linked studen
     parentEmail: 'ortiz@example.com',
   });
 
-  await press('Back');
+  await pressControl('Back');
   await openTab('Students');
-  await press('Add student');
+  await pressControl('Add student');
   expect(await screen.findByText('Upgrade to add more students')).toBeOnTheScreen();
 });

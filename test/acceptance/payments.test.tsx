@@ -1,5 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
-import { expectLabel, expectText, openRoute, openTab, press, typeText } from '../app/drivers';
+import {
+  expectLabel,
+  expectText,
+  openRoute,
+  openTab,
+  pressControl,
+  typeText,
+} from '../app/drivers';
 import { chooseStudent } from '../app/paymentDrivers';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
@@ -12,7 +19,7 @@ test('acceptance check 3: a five-Tuesday month bills 200 and a four-Tuesday mont
   await expectText('March 2027');
   await expectLabel('Billed, $200, 0% collected');
 
-  await press('Next month');
+  await pressControl('Next month');
   await expectText('April 2027');
   await expectLabel(/^Billed, .*\$160$/);
 });
@@ -20,12 +27,12 @@ test('acceptance check 3: a five-Tuesday month bills 200 and a four-Tuesday mont
 test('acceptance check 8: Received lists the family with its payment of 40', async () => {
   const app = await renderEmulatorApp({ studio: new TestStudio().addStudent() });
   await openTab('Payments');
-  await press('Record payment');
+  await pressControl('Record payment');
   await chooseStudent('Mia Chen');
   await typeText('Amount', '40');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Received, $40, 1 family');
+  await pressControl('Received, $40, 1 family');
 
   await expectLabel('Mia Chen, $160 still to pay, $40');
   await waitFor(async () => {
@@ -42,15 +49,15 @@ test('acceptance check 9: Expected two months ahead sums its lessons and drops a
   const studio = new TestStudio().addStudent();
   await renderEmulatorApp({ studio });
   await openTab('Payments');
-  await press('Next month');
-  await press('Next month');
+  await pressControl('Next month');
+  await pressControl('Next month');
   await expectText('May 2027');
   await expectLabel('Expected, $160, 4 lessons scheduled');
 
   await openRoute('LessonDetail', { occurrenceId: studio.getLesson('2027-05-11').id });
-  await press('Cancel lesson');
-  await press(/^Waive/);
-  await press('Back');
+  await pressControl('Cancel lesson');
+  await pressControl(/^Waive/);
+  await pressControl('Back');
 
   await expectLabel('Expected, $120, 3 lessons scheduled');
 });

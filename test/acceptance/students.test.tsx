@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getFirestore } from 'firebase-admin/firestore';
-import { openTab, press, signUp } from '../app/drivers';
+import { openTab, pressControl, signUp } from '../app/drivers';
 import { renderClientApp, renderEmulatorApp } from '../app/renderEmulatorApp';
 import { createFullStudio, fillStudentForm, UPGRADE_PROMPT } from '../app/studentDrivers';
 import { createClient, createLogin } from '../emulator/clients';
@@ -15,7 +15,7 @@ it('acceptance check 1: a new teacher opens Students and sees the empty state wi
   await openTab('Students');
 
   expect(await screen.findByText('No students yet')).toBeOnTheScreen();
-  await press('Add student');
+  await pressControl('Add student');
   expect(await screen.findByText('New student')).toBeOnTheScreen();
 });
 
@@ -23,18 +23,18 @@ it('acceptance check 2: the sixth student is blocked until one is archived', asy
   const app = await renderEmulatorApp({ studio: createFullStudio() });
   await openTab('Students');
 
-  await press('Add student');
+  await pressControl('Add student');
   expect(await screen.findByText(UPGRADE_PROMPT)).toBeOnTheScreen();
   expect(screen.queryByText('New student')).toBeNull();
-  await press('Not now');
+  await pressControl('Not now');
 
-  await press(/^Student1 Chen, Piano/);
-  await press('Archive student');
-  await press('Archive');
-  await press('Back');
-  await press('Add student');
+  await pressControl(/^Student1 Chen, Piano/);
+  await pressControl('Archive student');
+  await pressControl('Archive');
+  await pressControl('Back');
+  await pressControl('Add student');
   await fillStudentForm('Sam');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByLabelText(/^Sam, Guitar/)).toBeOnTheScreen();
   const activeStudents = getFirestore()

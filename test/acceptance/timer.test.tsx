@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '../app/drivers';
+import { pressControl } from '../app/drivers';
 import { advanceTime, enableFakeTimers, MINUTE_MS } from '../app/fakeTime';
 import { renderEmulatorApp } from '../app/renderEmulatorApp';
 import { TestStudio } from '../builders/testStudio';
@@ -13,7 +13,7 @@ test('acceptance check 7: a 30-minute timer chimes at 25:00 and at the end, then
   // Half an hour of fake time would otherwise expire the Firestore SDK's own timeouts.
   await app.goOffline();
   enableFakeTimers();
-  await press('Start lesson');
+  await pressControl('Start lesson');
 
   await advanceTime(25 * MINUTE_MS - 1000);
   expect(playedChimes).toEqual([]);

@@ -23,7 +23,7 @@ async function performAction(action: () => unknown) {
 }
 
 /** Waits for the one visible control whose accessibility label matches, and presses it. */
-export async function press(label: Label) {
+export async function pressControl(label: Label) {
   const control = await screen.findByLabelText(label);
   await performAction(() => fireEvent.press(control));
 }
@@ -51,7 +51,7 @@ export async function openTab(label: string) {
 /** Chooses `optionLabel` in the `SelectField` labelled `label`, as each platform presents it. */
 export async function selectOption(label: string, optionLabel: string) {
   const isWheel = Platform.OS === 'ios';
-  if (isWheel) await press(label);
+  if (isWheel) await pressControl(label);
   const pickerLabel = isWheel ? `${label} options` : label;
   await screen.findAllByLabelText(pickerLabel);
   const picker = screen
@@ -64,7 +64,7 @@ export async function selectOption(label: string, optionLabel: string) {
   const item = items.find(({ props }) => props.label === optionLabel);
   if (!item) throw new Error(`The field "${label}" has no option "${optionLabel}".`);
   await actAsync(() => picker.props.onValueChange(item.props.value));
-  if (isWheel) await press('Done');
+  if (isWheel) await pressControl('Done');
 }
 
 function isActionMenu({ props }: { props: object }) {
@@ -78,16 +78,16 @@ function isAnimatingMenu({ instance }: { instance: { state?: { isAnimating?: boo
 /** Presses the control labelled `label`, then `itemLabel` in the action menu that it opens. */
 export async function chooseMenuItem(label: Label, itemLabel: string) {
   if (Platform.OS !== 'ios') {
-    await press(label);
+    await pressControl(label);
     // The library ignores a press during its opening animation.
     await waitFor(() => expect(screen.UNSAFE_root.findAll(isAnimatingMenu)).toHaveLength(0));
-    await press(itemLabel);
+    await pressControl(itemLabel);
     // The library reports the choice after its closing animation.
     await waitFor(() => expect(screen.UNSAFE_root.findAll(isActionMenu)).toHaveLength(0));
     return;
   }
   const showMenu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
-  await press(label);
+  await pressControl(label);
   const [{ options }, onSelect] = showMenu.mock.lastCall!;
   showMenu.mockRestore();
   if (!options.includes(itemLabel)) throw new Error(`The menu has no item "${itemLabel}".`);
@@ -112,15 +112,15 @@ export async function openLink(url: string) {
 export async function signIn({ email, password }: { email: string; password: string }) {
   await typeText('Email', email);
   await typeText('Password', password);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 export async function signUp({ email, password }: { email: string; password: string }) {
-  await press('Start a studio');
+  await pressControl('Start a studio');
   await typeText('Studio name', 'Oak Strings');
   await typeText('Email', email);
   await typeText('Password', password);
-  await press('Create studio');
+  await pressControl('Create studio');
 }
 
 /** Waits for the one visible element whose accessibility label matches. */

@@ -6,7 +6,7 @@ import type { BackendServices, Services } from '../../src/services/services';
 import type { FakeDeviceServices } from '../fakes/deviceServices';
 import { assertAccessibleNames } from './accessibleNames';
 import { registerConsoleGuard } from './consoleGuard';
-import { actAsync, press } from './drivers';
+import { actAsync, pressControl } from './drivers';
 
 /** Covers a first sync from the emulators on a busy machine. */
 const LAUNCH_TIMEOUT_MS = 40_000;
@@ -62,11 +62,11 @@ export async function mountApp<BackendClient extends Client>(
       }),
     /** Presses the control labelled `label` and answers the date picker that it opens. */
     async pickDate(label: string | RegExp, date: CalendarDate) {
-      await press(label);
+      await pressControl(label);
       await device.pickers.confirmDate(date);
     },
     async pickTime(label: string | RegExp, time: TimeOfDay) {
-      await press(label);
+      await pressControl(label);
       await device.pickers.confirmTime(time);
     },
   };

@@ -1,4 +1,4 @@
-import { openTab, press } from './drivers';
+import { openTab, pressControl } from './drivers';
 import { renderApp } from './renderApp';
 import type { TestStudio } from '../builders/testStudio';
 
@@ -10,6 +10,6 @@ export async function renderPayments(studio: TestStudio) {
 }
 
 export async function chooseStudent(name: string) {
-  await press('Student');
-  await press(new RegExp(`^${name},`));
+  await pressControl('Student');
+  await pressControl(new RegExp(`^${name},`));
 }

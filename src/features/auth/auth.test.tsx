@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { actAsync, press, signIn, typeText } from '../../../test/app/drivers';
+import { actAsync, pressControl, signIn, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { ServiceError } from '../../services/serviceError';
 
 const NEW_LOGIN = { email: 'new@example.com', password: 'long-password' };
 
 async function submitSignUp(login = NEW_LOGIN) {
-  await press('Start a studio');
+  await pressControl('Start a studio');
   await typeText('Studio name', ' Oak Strings ');
   await typeText('Email', login.email);
   await typeText('Password', login.password);
-  await press('Create studio');
+  await pressControl('Create studio');
 }
 
 function findTodayTab() {
@@ -51,14 +51,14 @@ describe('signing in', () => {
       .spyOn(app.client.services.auth, 'signIn')
       .mockReturnValue(new Promise(() => {}));
     await signIn(app.teacher);
-    await press('Sign in');
+    await pressControl('Sign in');
     expect(request).toHaveBeenCalledTimes(1);
   });
 
   it('reveals the password on request', async () => {
     await renderApp({ isSignedOut: true });
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
-    await press('Show password');
+    await pressControl('Show password');
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 });
@@ -94,7 +94,7 @@ describe('signing up', () => {
     await screen.findByText('One more step');
     await app.restart();
     expect(screen.getByLabelText('Studio name')).toHaveDisplayValue('Oak Strings');
-    await press('Create studio');
+    await pressControl('Create studio');
     expect(await findTodayTab()).toBeSelected();
   });
 });
@@ -102,8 +102,8 @@ describe('signing up', () => {
 it('sends a reset link to the email typed at sign-in, without confirming the account', async () => {
   const { backend } = await renderApp({ isSignedOut: true });
   await typeText('Email', 'someone@example.com');
-  await press('Forgot password?');
-  await press('Send reset link');
+  await pressControl('Forgot password?');
+  await pressControl('Send reset link');
   expect(await screen.findByText(/^If someone@example.com has an account/)).toBeOnTheScreen();
   expect(backend.passwordResetEmails).toEqual(['someone@example.com']);
 });
@@ -111,9 +111,9 @@ it('sends a reset link to the email typed at sign-in, without confirming the acc
 it('renews an expired sign-in from the banner', async () => {
   const app = await renderApp();
   await actAsync(() => app.client.expireSignIn());
-  await press('Sign in');
+  await pressControl('Sign in');
   await typeText('Password', app.teacher.password);
-  await press('Sign in');
+  await pressControl('Sign in');
   await findTodayTab();
   expect(screen.queryByText(/sign-in has expired/)).not.toBeOnTheScreen();
 });

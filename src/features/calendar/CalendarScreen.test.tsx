@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { cancelOccurrence, markAttendance } from '../../../domain/edits/lessonCommands';
 import { listDayEntries, swipeMonth, tapDay } from '../../../test/app/calendarDrivers';
-import { actAsync, chooseMenuItem, openTab, press } from '../../../test/app/drivers';
+import { actAsync, chooseMenuItem, openTab, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
 import { MonthView } from './MonthView';
@@ -19,13 +19,11 @@ function listDayLabels() {
 
 describe('month grid', () => {
   it('lists each day’s lessons in time order as time and name', async () => {
-    const studio = new TestStudio()
-      .addStudent()
-      .addStudent({
-        id: 'noah',
-        firstName: 'Noah',
-        slots: [{ ...TUESDAY_SLOT, startTime: '15:00' }],
-      });
+    const studio = new TestStudio().addStudent().addStudent({
+      id: 'noah',
+      firstName: 'Noah',
+      slots: [{ ...TUESDAY_SLOT, startTime: '15:00' }],
+    });
     await openCalendar({ studio });
     expect(listDayEntries('Tuesday, Mar 16, today')).toEqual(['3:00 Noah', '4:00 Mia']);
   });
@@ -70,7 +68,7 @@ describe('month grid', () => {
 describe('changing month', () => {
   it('steps from 31 January to February', async () => {
     await openCalendar({ now: { date: '2027-01-31', time: '12:00' } });
-    await press('Next month');
+    await pressControl('Next month');
     expect(screen.getByText('February 2027')).toBeOnTheScreen();
   });
 
@@ -93,8 +91,8 @@ describe('changing month', () => {
 
   it('returns to today', async () => {
     await openCalendar();
-    await press('Previous month');
-    await press('Go to today');
+    await pressControl('Previous month');
+    await pressControl('Go to today');
     expect(screen.getByText('March 2027')).toBeOnTheScreen();
   });
 });
@@ -117,7 +115,7 @@ describe('day list', () => {
   it('steps to an empty day', async () => {
     await openCalendar();
     await tapDay('2027-03-23');
-    await press('Next day');
+    await pressControl('Next day');
     expect(screen.getByText('Wednesday, Mar 24')).toBeOnTheScreen();
     expect(screen.getByText('No lessons this day')).toBeOnTheScreen();
   });

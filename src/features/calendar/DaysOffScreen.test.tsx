@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { takeDaysOff } from '../../../domain/edits/daysOffCommands';
 import { markAttendance } from '../../../domain/edits/lessonCommands';
-import { openRoute, openTab, press } from '../../../test/app/drivers';
+import { openRoute, openTab, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
@@ -22,21 +22,21 @@ async function openTwoWeekBreak(studio = createStudio()) {
 
 it('does not save until an outcome is chosen', async () => {
   await openTwoWeekBreak();
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText('Choose what happens to the fees.')).toBeOnTheScreen();
 });
 
 it('asks which student', async () => {
   await openTwoWeekBreak();
-  await press('One student');
-  await press('Waive');
-  await press('Save');
+  await pressControl('One student');
+  await pressControl('Waive');
+  await pressControl('Save');
   expect(screen.getByText('Choose a student.')).toBeOnTheScreen();
 });
 
 it('previews the lesson count and each month of a rollover', async () => {
   await openTwoWeekBreak();
-  await press('Roll over');
+  await pressControl('Roll over');
   expect(
     screen.getByLabelText('4 lessons will be cancelled, 2 students · $140 in fees'),
   ).toBeOnTheScreen();
@@ -49,7 +49,7 @@ it('previews the lesson count and each month of a rollover', async () => {
 it('previews one student’s own totals', async () => {
   await renderApp({ studio: createStudio() });
   await openRoute('DaysOff', { studentId: 'leo', date: '2027-03-23' });
-  await press('Waive');
+  await pressControl('Waive');
   expect(screen.getByText('Billed goes from $150 to $120')).toBeOnTheScreen();
 });
 
@@ -63,11 +63,11 @@ it('says that an attended lesson is left alone', async () => {
 
 it('cancels every lesson and restores them with one Undo', async () => {
   await openTwoWeekBreak();
-  await press('Waive');
-  await press('Save');
+  await pressControl('Waive');
+  await pressControl('Save');
   expect(await screen.findByText('4 lessons cancelled and waived.')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/No lessons, 2 cancelled$/)).toHaveLength(2);
-  await press('Undo');
+  await pressControl('Undo');
   expect(screen.queryAllByLabelText(/cancelled$/).length).toBe(0);
 });
 
@@ -84,8 +84,8 @@ it('restores the lessons of a break that was saved earlier', async () => {
   const daysOff = { studentId: null, from: '2027-03-16', to: '2027-03-29' } as const;
   studio.applyEdits(...takeDaysOff(studio.getStudio(), daysOff, 'rollover'));
   await openTwoWeekBreak(studio);
-  await press('Restore 4 cancelled lessons');
-  await press('Restore');
+  await pressControl('Restore 4 cancelled lessons');
+  await pressControl('Restore');
   expect(await screen.findByText('4 lessons restored.')).toBeOnTheScreen();
   expect(screen.queryAllByLabelText(/cancelled$/).length).toBe(0);
 });

@@ -8,7 +8,7 @@ import {
   expectLabel,
   expectText,
   openRoute,
-  press,
+  pressControl,
   typeText,
 } from '../../../test/app/drivers';
 import { listRequests, registerFamilyHandlers } from '../../../test/app/familyDrivers';
@@ -43,7 +43,7 @@ function scrollToOldest() {
 
 async function sendText(text: string) {
   await typeText('Message', text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 describe('sending', () => {
@@ -61,7 +61,7 @@ describe('sending', () => {
       .mockRejectedValueOnce(new ServiceError('unknown'));
     await sendText('Hello');
     await expectText(/^Not sent/);
-    await press('Send');
+    await pressControl('Send');
     await expectLabel(/^You: Hello/);
     expect(sendMessage.mock.calls[1]).toEqual(sendMessage.mock.calls[0]);
   });
@@ -128,7 +128,7 @@ describe('read state', () => {
     await openRoute('StudentCard', { studentId: 'mia' });
     await actAsync(() => backend.setMessages('teacher', [buildMessage(1)]));
     expect(listRequests(backend, markThreadReadCallable)).toHaveLength(0);
-    await press('Back');
+    await pressControl('Back');
     expect(listRequests(backend, markThreadReadCallable)).toHaveLength(1);
   });
 
@@ -165,7 +165,7 @@ describe('a thread of 5,000 messages', () => {
     await app.goOffline();
     await scrollToOldest();
     await app.goOnline();
-    await press('Load earlier messages');
+    await pressControl('Load earlier messages');
     expect(listLoadedBodies()).toHaveLength(60);
   });
 });

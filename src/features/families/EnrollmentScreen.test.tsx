@@ -3,7 +3,13 @@ import {
   getEnrollmentStudioCallable,
   submitEnrollmentCallable,
 } from '../../../domain/api/enrollment';
-import { expectLabel, expectText, openLink, press, typeText } from '../../../test/app/drivers';
+import {
+  expectLabel,
+  expectText,
+  openLink,
+  pressControl,
+  typeText,
+} from '../../../test/app/drivers';
 import { listRequests } from '../../../test/app/familyDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { ServiceError } from '../../services/serviceError';
@@ -28,7 +34,7 @@ async function submitForm(parentEmail = 'lucia@example.com') {
   await typeText('Instrument', 'Guitar');
   await typeText('Your name', 'Lucia Ortiz');
   await typeText('Your email', parentEmail);
-  await press('Send request');
+  await pressControl('Send request');
 }
 
 it('sends the normalized form with the link’s token', async () => {
@@ -68,6 +74,6 @@ it('opens the form on a retry after being offline', async () => {
   await openLink(LINK_URL);
   await expectText('You’re offline');
   await app.goOnline();
-  await press('Try again');
+  await pressControl('Try again');
   await expectLabel('Send request');
 });

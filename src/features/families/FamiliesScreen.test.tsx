@@ -15,7 +15,7 @@ import {
   expectLabel,
   expectText,
   openTab,
-  press,
+  pressControl,
   toggleSwitch,
 } from '../../../test/app/drivers';
 import { listRequests } from '../../../test/app/familyDrivers';
@@ -54,7 +54,7 @@ describe('a join request', () => {
 
   it('is approved with one tap', async () => {
     const { backend } = await renderFamilies(records);
-    await press('Approve Ben Walsh');
+    await pressControl('Approve Ben Walsh');
     expect(listRequests(backend, approveJoinRequestCallable)).toEqual([
       { familyId: 'pending-ben', studentId: 'ben', replacedFamilyId: null },
     ]);
@@ -62,10 +62,10 @@ describe('a join request', () => {
 
   it('asks before it takes the student from another family', async () => {
     const { backend } = await renderFamilies({ families: [buildPendingFamily('mia')] });
-    await press('Approve Mia Chen');
+    await pressControl('Approve Mia Chen');
     await expectText(/wei@example.com will stop seeing Mia’s lessons/);
     expect(listRequests(backend, approveJoinRequestCallable)).toEqual([]);
-    await press('Move and approve');
+    await pressControl('Move and approve');
     expect(listRequests(backend, approveJoinRequestCallable)).toMatchObject([
       { replacedFamilyId: 'chen' },
     ]);
@@ -73,8 +73,8 @@ describe('a join request', () => {
 
   it('is rejected after a confirmation', async () => {
     const { backend } = await renderFamilies(records);
-    await press('Reject Ben Walsh');
-    await press('Reject request');
+    await pressControl('Reject Ben Walsh');
+    await pressControl('Reject request');
     expect(listRequests(backend, rejectJoinRequestCallable)).toEqual([
       { familyId: 'pending-ben', studentId: 'ben' },
     ]);
@@ -85,7 +85,7 @@ describe('a join request', () => {
     backend.registerHandler(approveJoinRequestCallable, () => {
       throw new ServiceError('refused', { message: 'This request was withdrawn.' });
     });
-    await press('Approve Ben Walsh');
+    await pressControl('Approve Ben Walsh');
     await expectText('This request was withdrawn.');
   });
 
@@ -108,14 +108,14 @@ describe('an enrollment request', () => {
 
   it('opens the prefilled student form on approval', async () => {
     await renderFamilies(records);
-    await press('Approve Sam Ortiz');
+    await pressControl('Approve Sam Ortiz');
     expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sam');
   });
 
   it('is rejected after a confirmation', async () => {
     const { backend } = await renderFamilies(records);
-    await press('Reject Sam Ortiz');
-    await press('Reject request');
+    await pressControl('Reject Sam Ortiz');
+    await pressControl('Reject request');
     expect(listRequests(backend, rejectEnrollmentCallable)).toEqual([{ requestId: 'request1' }]);
   });
 });
@@ -141,7 +141,7 @@ describe('an approved family', () => {
   it('loses access after a confirmation', async () => {
     const { backend } = await renderFamilies();
     await chooseMenuItem('Options for Chen family', 'Remove access');
-    await press('Remove');
+    await pressControl('Remove');
     expect(listRequests(backend, removeFamilyAccessCallable)).toEqual([{ familyId: 'chen' }]);
   });
 });
@@ -162,13 +162,13 @@ describe('the enrollment link', () => {
 
   it('is copied', async () => {
     const { device } = await renderFamilies({}, createChenStudio({ enrollmentLink: LINK }));
-    await press('Copy link');
+    await pressControl('Copy link');
     expect(device.sharing.copiedTexts).toEqual([LINK_URL]);
   });
 
   it('is shared with the studio’s name', async () => {
     const { device } = await renderFamilies({}, createChenStudio({ enrollmentLink: LINK }));
-    await press('Share');
+    await pressControl('Share');
     expect(device.sharing.sharedTexts).toEqual([
       `Request lessons at Maple Street Music: ${LINK_URL}`,
     ]);
@@ -178,7 +178,7 @@ describe('the enrollment link', () => {
 it('leads from the empty state to the student list', async () => {
   await renderFamilies({}, new TestStudio(PAID_PLAN));
   await expectText('No families yet');
-  await press('Choose a student');
+  await pressControl('Choose a student');
   expect(screen.getByRole('tab', { name: 'Students' })).toBeSelected();
 });
 

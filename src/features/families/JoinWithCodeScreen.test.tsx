@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { redeemJoinCodeCallable } from '../../../domain/api/families';
-import { expectLabel, expectText, press, typeText } from '../../../test/app/drivers';
+import { expectLabel, expectText, pressControl, typeText } from '../../../test/app/drivers';
 import { renderParentApp } from '../../../test/app/familyDrivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildMembership } from '../../../test/builders/familyStudio';
@@ -29,7 +29,7 @@ function registerRedemption(backend: MemoryBackend) {
 async function openJoinForm(email = 'dana@example.com') {
   const app = await renderApp({ isSignedOut: true, prepareBackend: registerRedemption });
   app.backend.seedParent({});
-  await press('Join with code');
+  await pressControl('Join with code');
   await typeText('Email', email);
   await typeText('Password', MEMORY_PASSWORD);
   return app;
@@ -37,7 +37,7 @@ async function openJoinForm(email = 'dana@example.com') {
 
 async function submitCode(code: string) {
   await typeText('Code', code);
-  await press('Join studio');
+  await pressControl('Join studio');
 }
 
 it('creates an account and redeems a code typed in lower case with a space', async () => {
@@ -67,21 +67,21 @@ it('resumes after a restart that followed a wrong code', async () => {
   await submitCode(WRONG_CODE);
   await expectText(WRONG_CODE_MESSAGE);
   await app.restart();
-  await press('Join with code');
+  await pressControl('Join with code');
   await submitCode(VALID_CODE);
   await expectText('Waiting for approval');
 });
 
 it('signs an existing parent in and redeems the code', async () => {
   await openJoinForm('parent@example.com');
-  await press('I have a login');
+  await pressControl('I have a login');
   await submitCode(VALID_CODE);
   await expectText('Waiting for approval');
 });
 
 it('reports a wrong code on the home of a parent who signed in with it', async () => {
   await openJoinForm('parent@example.com');
-  await press('I have a login');
+  await pressControl('I have a login');
   await submitCode(WRONG_CODE);
   await expectText(WRONG_CODE_MESSAGE);
   await expectLabel('Enter a code');
@@ -89,7 +89,7 @@ it('reports a wrong code on the home of a parent who signed in with it', async (
 
 it('returns a parent who adds a child to the home screen', async () => {
   await renderParentApp({ prepareBackend: registerRedemption });
-  await press('Add a child or studio');
+  await pressControl('Add a child or studio');
   await submitCode(VALID_CODE);
   await expectText(/Maple Street Music has your request/);
   expect(screen.getByLabelText(/^Mia · Piano/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   expectText,
   openRoute,
-  press,
+  pressControl,
   selectOption,
   toggleSwitch,
   typeText,
@@ -26,7 +26,7 @@ async function openImport(studio = new TestStudio()) {
 async function previewFile(content: string | Uint8Array, studio?: TestStudio) {
   const app = await openImport(studio);
   app.device.filePicker.setNextFile('students.csv', content);
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   return app;
 }
 
@@ -43,16 +43,16 @@ it('imports pasted cells while offline', async () => {
   const app = await openImport();
   await app.goOffline();
   await typeText('Or paste cells', `${HEADER}\nAda Okafor\tViolin\t40\t`);
-  await press('Preview students');
-  await press('Import 1 student');
+  await pressControl('Preview students');
+  await pressControl('Import 1 student');
   await expectText('1 student imported');
 });
 
 it('keeps the pasted text when going back from the preview', async () => {
   await openImport();
   await typeText('Or paste cells', 'Name\nAda');
-  await press('Preview students');
-  await press('Back');
+  await pressControl('Preview students');
+  await pressControl('Back');
   expect(await screen.findByLabelText('Or paste cells')).toHaveDisplayValue(/Ada/);
 });
 
@@ -68,39 +68,39 @@ it('asks for the columns when no title is known', async () => {
   await selectOption('Schüler', 'Student name');
   await selectOption('Fach', 'Instrument');
   await selectOption('Gebühr', 'Rate per lesson');
-  await press('Preview students');
+  await pressControl('Preview students');
   await expectText('Ada Okafor');
   await expectText('1 ready');
 });
 
 it('asks once for the order of ambiguous dates', async () => {
   await previewFile(`${HEADER}\nAda\tViolin\t40\t03/04/2025\nSam\tHarp\t40\t05/06/2025`);
-  await press('Apr 3, 2025, The day comes first');
+  await pressControl('Apr 3, 2025, The day comes first');
   await expectText(/Harp · from Jun 5, 2025/);
 });
 
 it('fills a missing rate for every student at once', async () => {
   await previewFile('Name,Instrument\nAda,Violin\nSam,Harp');
   await expectText('Your list lacks a rate for 2 students.');
-  await press('Fill in');
+  await pressControl('Fill in');
   await typeText('Rate per lesson', '37.50');
-  await press('Apply');
+  await pressControl('Apply');
   expect(await screen.findAllByText('$37.50')).toHaveLength(2);
 });
 
 it('corrects a cell from the problem that names it', async () => {
   await previewFile(`${HEADER}\nAda\tViolin\tforty\t`);
-  await press(/^Fix Row 2, Rate: “forty”/);
+  await pressControl(/^Fix Row 2, Rate: “forty”/);
   await typeText('Row 2, Rate', '40');
-  await press('Save');
+  await pressControl('Save');
   await expectText('1 ready');
 });
 
 describe('correcting a cell', () => {
   async function correctCell(cellLabel: string, text: string) {
-    await press(new RegExp(`^Fix ${cellLabel}:`));
+    await pressControl(new RegExp(`^Fix ${cellLabel}:`));
     await typeText(cellLabel, text);
-    await press('Save');
+    await pressControl('Save');
     await expectText('2 ready');
   }
 
@@ -114,14 +114,14 @@ describe('correcting a cell', () => {
 
   it('keeps the chosen date order', async () => {
     await previewFile(`${HEADER}\nAda\tViolin\t40\t03/04/2025\nSam\tHarp\t40\tlast fall`);
-    await press(/The month comes first/);
+    await pressControl(/The month comes first/);
     await correctCell('Row 3, Start date', '17/09/2024');
     await expectText(/Violin · from Mar 4, 2025/);
   });
 
   it('keeps the chosen thousands separator', async () => {
     await previewFile(`${HEADER}\nAda\tViolin\t1.200\t\nSam\tHarp\tforty\t`);
-    await press(/The point marks thousands/);
+    await pressControl(/The point marks thousands/);
     await correctCell('Row 3, Rate', '37.50');
     await expectText('$1,200');
   });
@@ -129,28 +129,28 @@ describe('correcting a cell', () => {
 
 it('asks before leaving out a student with a problem', async () => {
   await previewFile(`${HEADER}\nAda\tViolin\tforty\t\nSam\tHarp\t40\t`);
-  await press('Import 1 student');
-  await press('Import the other 1');
+  await pressControl('Import 1 student');
+  await pressControl('Import the other 1');
   await expectText('1 was left out.');
 });
 
 it('bills from the chosen date', async () => {
   const app = await previewFile(buildRosterCsv(1));
   await app.pickDate('Bill from', '2027-04-01');
-  await press('Import 1 student');
+  await pressControl('Import 1 student');
   await expectText('Their lessons are on your calendar from Apr 1.');
 });
 
 it('imports students over the free limit as archived', async () => {
   await previewFile(buildRosterCsv(7));
   await expectText(/2 students will come in as archived/);
-  await press('Import 7 students');
+  await pressControl('Import 7 students');
   await expectText(/2 came in as archived/);
 });
 
 it('does not count an excluded student toward the free limit', async () => {
   await previewFile(buildRosterCsv(6));
-  await press('Include Student 1');
+  await pressControl('Include Student 1');
   await expectText('Import 5 students');
   expect(screen.queryByText(/come in as archived/)).toBeNull();
 });
@@ -171,20 +171,20 @@ it('renders only the first rows of a long list', async () => {
 
 it('undoes the import from its result', async () => {
   await previewFile(buildRosterCsv(3));
-  await press('Import 3 students');
-  await press('Undo import');
-  await press('Remove 3 students');
+  await pressControl('Import 3 students');
+  await pressControl('Undo import');
+  await pressControl('Remove 3 students');
   await expectText('Import undone');
   expect(screen.queryByText('Last import')).toBeNull();
 });
 
 it('still offers Undo after a restart', async () => {
   const app = await previewFile(buildRosterCsv(3));
-  await press('Import 3 students');
+  await pressControl('Import 3 students');
   await app.restart();
   await openRoute('ImportStudents');
-  await press('Undo last import');
-  await press('Remove 3 students');
+  await pressControl('Undo last import');
+  await pressControl('Remove 3 students');
   await expectText('Import undone');
 });
 

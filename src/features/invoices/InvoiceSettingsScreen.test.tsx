@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openRoute, press, typeText } from '../../../test/app/drivers';
+import { openRoute, pressControl, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 
 async function openInvoiceSettings() {
@@ -14,7 +14,7 @@ test('saves the due days and the payment instructions', async () => {
   await typeText('Payment instructions', ' Zelle: maple\nThank you ');
   expect(screen.getByText('An invoice sent today is due Apr 15.')).toBeOnTheScreen();
 
-  await press('Save');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(backend.getRecord('teacher', 'teachers', 'teacher')).toMatchObject({
@@ -28,7 +28,7 @@ test.each(['', '91', '1.5'])('rejects "%s" as the due days', async (text) => {
   await openInvoiceSettings();
   await typeText('Days to pay', text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Type a number of days from 0 to 90.')).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test('asks before discarding a change', async () => {
   await openInvoiceSettings();
   await typeText('Payment instructions', 'Cash');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { sendInvoicesCallable } from '../../../domain/api/invoices';
 import type { DeliveryOutcome } from '../../../domain/api/invoices';
 import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
-import { actAsync, openRoute, press, selectOption, typeText } from '../../../test/app/drivers';
+import {
+  actAsync,
+  openRoute,
+  pressControl,
+  selectOption,
+  typeText,
+} from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 import { ServiceError } from '../../services/serviceError';
@@ -28,8 +34,8 @@ async function openInvoices(studio = createStudio(), getOutcome: GetOutcome = ()
 }
 
 async function sendInvoices(label = /^Send \d+ invoices$/) {
-  await press(label);
-  await press('Send now');
+  await pressControl(label);
+  await pressControl('Send now');
 }
 
 test('shows each status and what changed', async () => {
@@ -76,7 +82,7 @@ test.each([
   studio.recordPayment(amount);
   await openInvoices(studio);
 
-  await press(/^Mia Chen, 5 lessons/);
+  await pressControl(/^Mia Chen, 5 lessons/);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
@@ -84,7 +90,7 @@ test.each([
 test('a month before the first lesson has nothing to bill', async () => {
   await openInvoices();
 
-  await press('Previous month');
+  await pressControl('Previous month');
 
   expect(screen.getByText('Nothing to bill in February')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Print')).toBeNull();
@@ -92,8 +98,8 @@ test('a month before the first lesson has nothing to bill', async () => {
 
 test('sends only the chosen student and month', async () => {
   const app = await openInvoices();
-  await press('Next month');
-  await press('One student');
+  await pressControl('Next month');
+  await pressControl('One student');
   await selectOption('Student', 'Mia Chen');
 
   await sendInvoices(/^Send invoice$/);
@@ -103,19 +109,19 @@ test('sends only the chosen student and month', async () => {
 
 test('sends nothing when the confirmation is cancelled', async () => {
   const app = await openInvoices();
-  await press('Send 2 invoices');
+  await pressControl('Send 2 invoices');
   expect(screen.getByText(/Together they total \$400\./)).toBeOnTheScreen();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(app.listRequests()).toEqual([]);
 });
 
 test('the confirmation states the amount due when an earlier month is unpaid', async () => {
   await openInvoices();
-  await press('Next month');
+  await pressControl('Next month');
 
-  await press('Send 2 invoices');
+  await pressControl('Send 2 invoices');
 
   expect(screen.getByText(/total \$320\. .*earlier months, \$720 is due\./)).toBeOnTheScreen();
 });
@@ -125,8 +131,8 @@ test('reports a failure that arrives after the teacher has left the screen', asy
   let finishDelivery = (_outcome: DeliveryOutcome) => {};
   await openInvoices(studio, () => new Promise((resolve) => (finishDelivery = resolve)));
   await sendInvoices(/^Send invoice$/);
-  await press('Hide');
-  await press('Back');
+  await pressControl('Hide');
+  await pressControl('Back');
 
   await actAsync(() => finishDelivery('mailUnavailable'));
 
@@ -167,7 +173,7 @@ test('retries only the failures', async () => {
   await sendInvoices();
   expect(await screen.findByText('1 sent, 1 not sent')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
   expect(app.listRequests()).toMatchObject([
@@ -180,7 +186,7 @@ test('a failed invoice stays a draft with its reason', async () => {
   await openInvoices(createStudio(), () => 'recipientRejected');
   await sendInvoices();
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(
     screen.getByLabelText('Ben Chen, Email address was rejected, $200, Draft'),
@@ -200,9 +206,9 @@ test('a failed call shows its reason and offers Retry', async () => {
 test('waits for queued edits before it calls the server', async () => {
   const app = await openInvoices();
   await actAsync(() => app.client.goOffline());
-  await press('Invoice settings');
+  await pressControl('Invoice settings');
   await typeText('Days to pay', '30');
-  await press('Save');
+  await pressControl('Save');
 
   await sendInvoices();
 
@@ -215,9 +221,9 @@ test('offers Mark as sent after printing', async () => {
   const app = await openInvoices(createStudio(), () => 'markedAsSent');
   expect(screen.queryByLabelText('Mark 2 as sent')).toBeNull();
 
-  await press('Print');
-  await press('Mark 2 as sent');
-  await press('Yes, mark as sent');
+  await pressControl('Print');
+  await pressControl('Mark 2 as sent');
+  await pressControl('Yes, mark as sent');
 
   expect(await screen.findByText('2 invoices marked as sent')).toBeOnTheScreen();
   expect(app.listRequests()).toMatchObject([{ method: 'manual', studentIds: ['ben', 'mia'] }]);
@@ -227,7 +233,7 @@ test('offers to email a copy of an invoice that was only marked as sent', async 
   const studio = createStudio();
   studio.issueInvoice('2027-03');
   const app = await openInvoices(studio);
-  await press(/^Mia Chen, 5 lessons/);
+  await pressControl(/^Mia Chen, 5 lessons/);
 
   await sendInvoices(/^Email a copy$/);
 
@@ -238,7 +244,7 @@ test('a failed print shows a message', async () => {
   const app = await openInvoices();
   jest.spyOn(app.device.printer, 'printDocument').mockRejectedValue(new Error('No print service'));
 
-  await press('Print');
+  await pressControl('Print');
 
   expect(screen.getByText('That couldn’t be printed. Please try again.')).toBeOnTheScreen();
 });
@@ -253,7 +259,7 @@ describe('offline', () => {
   test('Send and Mark as sent are disabled, with the reason', async () => {
     await openInvoicesOffline();
 
-    await press('Print');
+    await pressControl('Print');
 
     expect(screen.getByText(/^You’re offline\. You can still print/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Send 2 invoices')).toBeDisabled();
@@ -262,9 +268,9 @@ describe('offline', () => {
 
   test('prints the previewed document, with a draft for each student', async () => {
     const app = await openInvoicesOffline();
-    await press('Preview all');
+    await pressControl('Preview all');
 
-    await press('Print');
+    await pressControl('Print');
 
     const { html } = screen.getByLabelText('Invoice preview').props;
     expect(html.match(/<h1>Draft<\/h1>/g)).toHaveLength(2);
@@ -273,9 +279,9 @@ describe('offline', () => {
 
   test('shares one PDF named after the student', async () => {
     const app = await openInvoicesOffline();
-    await press(/^Mia Chen, 5 lessons/);
+    await pressControl(/^Mia Chen, 5 lessons/);
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(app.device.sharing.sharedFiles).toMatchObject([
       { fileName: 'Invoice Mia Chen 2027-03.pdf', mimeType: 'application/pdf' },

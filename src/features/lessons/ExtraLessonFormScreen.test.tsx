@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openRoute, press, typeText } from '../../../test/app/drivers';
+import { openRoute, pressControl, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
 
@@ -15,38 +15,38 @@ async function renderForm(params: { studentId?: string } = { studentId: 'mia' })
 it('bills the usual fee', async () => {
   await renderForm();
   expect(screen.getByText('March rises from $200 to $240.')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('$240 due')).toBeOnTheScreen();
 });
 
 it('bills another fee', async () => {
   await renderForm();
-  await press('Other fee');
+  await pressControl('Other fee');
   await typeText('Amount', '37,50');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('$237.50 due')).toBeOnTheScreen();
 });
 
 it('changes no total for a make-up lesson, even after an amount was typed', async () => {
   await renderForm();
-  await press('Other fee');
+  await pressControl('Other fee');
   await typeText('Amount', '25');
-  await press('No fee');
-  await press('Save');
+  await pressControl('No fee');
+  await pressControl('Save');
   expect(await screen.findByLabelText(EXTRA_ROW_LABEL)).toBeOnTheScreen();
   expect(screen.getByText('$200 due')).toBeOnTheScreen();
 });
 
 it('requires a student', async () => {
   await renderForm({});
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Choose a student.')).toBeOnTheScreen();
 });
 
 it('takes the length from the chosen student’s weekly lesson', async () => {
   await renderForm({});
-  await press('Student');
-  await press(/^Mia Chen/);
+  await pressControl('Student');
+  await pressControl(/^Mia Chen/);
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('45');
 });
 
@@ -58,9 +58,9 @@ it('warns of an overlap', async () => {
 
 it('deletes the lesson with its fee', async () => {
   await renderForm();
-  await press('Save');
-  await press(EXTRA_ROW_LABEL);
-  await press('Delete extra lesson');
+  await pressControl('Save');
+  await pressControl(EXTRA_ROW_LABEL);
+  await pressControl('Delete extra lesson');
   expect(screen.queryByLabelText(EXTRA_ROW_LABEL)).not.toBeOnTheScreen();
   expect(screen.getByText('$200 due')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { archiveStudent } from '../../../domain/edits/archiveCommands';
 import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
-import { openRoute, press } from '../../../test/app/drivers';
+import { openRoute, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
@@ -21,9 +21,9 @@ function createRolledOverStudio() {
 
 it('clears attendance on a second press', async () => {
   await renderDetail();
-  await press('Attended');
+  await pressControl('Attended');
   expect(screen.getByLabelText('Attended')).toBeSelected();
-  await press('Attended');
+  await pressControl('Attended');
   expect(screen.getByText('Scheduled')).toBeOnTheScreen();
 });
 
@@ -35,35 +35,37 @@ it('says when the lesson is not on the schedule', async () => {
 describe('cancelling', () => {
   it('saves nothing without a choice', async () => {
     await renderDetail();
-    await press('Cancel lesson');
-    await press('Keep lesson');
+    await pressControl('Cancel lesson');
+    await pressControl('Keep lesson');
     expect(screen.getByText('Scheduled')).toBeOnTheScreen();
   });
 
   it('offers no rollover for a free lesson', async () => {
     await renderDetail(new TestStudio().addStudent({ ratePerLesson: 0 }));
-    await press('Cancel lesson');
+    await pressControl('Cancel lesson');
     expect(screen.queryByText('Roll fee over')).not.toBeOnTheScreen();
-    await press('Cancel this lesson');
+    await pressControl('Cancel this lesson');
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   });
 
   it('offers moving instead', async () => {
     await renderDetail();
-    await press('Cancel lesson');
-    await press('Move it instead');
+    await pressControl('Cancel lesson');
+    await pressControl('Move it instead');
     expect(screen.getByText('Move lesson')).toBeOnTheScreen();
   });
 
   it('switches a rollover to a waiver', async () => {
     await renderDetail(createRolledOverStudio());
-    await press('Waive instead, March drops from $200 to $160. April rises from $120 to $160.');
+    await pressControl(
+      'Waive instead, March drops from $200 to $160. April rises from $120 to $160.',
+    );
     expect(screen.getByText('Waived')).toBeOnTheScreen();
   });
 
   it('restores a cancelled lesson', async () => {
     await renderDetail(createRolledOverStudio());
-    await press('Restore lesson');
+    await pressControl('Restore lesson');
     expect(screen.getByText('Scheduled')).toBeOnTheScreen();
   });
 });
@@ -71,9 +73,9 @@ describe('cancelling', () => {
 describe('moving', () => {
   it('reports the charge that moves to another month', async () => {
     const app = await renderDetail();
-    await press('Move');
+    await pressControl('Move');
     await app.pickDate('Date', '2027-04-01');
-    await press('Save');
+    await pressControl('Save');
     expect(
       screen.getByText('Mia moved to Apr 1. The $40 charge moved to April.'),
     ).toBeOnTheScreen();
@@ -82,11 +84,11 @@ describe('moving', () => {
 
   it('warns of an overlap before and after saving', async () => {
     const app = await renderDetail();
-    await press('Move');
+    await pressControl('Move');
     await app.pickDate('Date', '2027-03-23');
     await app.pickTime('Time', '16:15');
     expect(screen.getByText(/^Overlaps Mia Chen, 4:00 – 4:30 PM\./)).toBeOnTheScreen();
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(/^Mia moved to Mar 23 at 4:15 PM\. Overlaps/)).toBeOnTheScreen();
   });
 
@@ -94,7 +96,7 @@ describe('moving', () => {
     const studio = new TestStudio().addStudent();
     studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-31', studio.today));
     const app = await renderDetail(studio);
-    await press('Move');
+    await pressControl('Move');
     await app.pickDate('Date', '2027-04-01');
     expect(screen.getByText(/^Mia’s weekly lessons end before that day/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Save')).toBeDisabled();
@@ -102,7 +104,7 @@ describe('moving', () => {
 
   it('offers no date beyond the calendar’s last month', async () => {
     const app = await renderDetail();
-    await press('Move');
+    await pressControl('Move');
     await expect(app.pickDate('Date', '2028-04-01')).rejects.toThrow('maxDate 2028-03-31');
   });
 
@@ -111,7 +113,7 @@ describe('moving', () => {
     const lesson = studio.getLesson('2027-03-16');
     studio.applyEdits(moveOccurrence(studio.getStudio(), lesson, '2027-03-18', '10:00'));
     await renderDetail(studio);
-    await press('Move back');
+    await pressControl('Move back');
     expect(screen.getByText('4:00 – 4:30 PM · 30 min · $40')).toBeOnTheScreen();
     expect(screen.queryByText(/^Moved from/)).not.toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Edit } from '../../../domain/edits/edit';
 import { cancelOccurrence, saveLessonNotes } from '../../../domain/edits/lessonCommands';
-import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
+import { actAsync, openRoute, pressControl, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { createChenStudio } from '../../../test/builders/familyStudio';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -43,14 +43,14 @@ it('saves the text with the preset attendance', async () => {
   const app = await renderNotes('attended');
   await typeText('Covered', 'Scales');
   await typeText('Homework', 'Arpeggios');
-  await press('Save');
+  await pressControl('Save');
   await expectServerRecord(app, { covered: 'Scales', homework: 'Arpeggios', status: 'attended' });
 });
 
 it('appends the previous homework to what is typed', async () => {
   await renderNotes();
   await typeText('Homework', 'Arpeggios');
-  await press('Set this homework again');
+  await pressControl('Set this homework again');
   expect(screen.getByLabelText('Homework')).toHaveDisplayValue('Arpeggios\nMinuet in G');
 });
 
@@ -58,7 +58,7 @@ describe('typed text', () => {
   it('is saved when the screen closes', async () => {
     const app = await renderNotes();
     await typeText('Covered', 'Scales');
-    await press('Close');
+    await pressControl('Close');
     await expectServerRecord(app, { covered: 'Scales', status: 'scheduled' });
   });
 
@@ -75,7 +75,7 @@ describe('typed text', () => {
     await app.restart();
     await openRoute('LessonDetail', { occurrenceId });
     expect(screen.getByText(/^This is a draft/)).toBeOnTheScreen();
-    await press('Edit notes');
+    await pressControl('Edit notes');
     expect(screen.getByLabelText('Covered')).toHaveDisplayValue('Scales');
   });
 
@@ -83,7 +83,7 @@ describe('typed text', () => {
     const app = await renderNotes();
     await typeText('Covered', 'Scales');
     jest.spyOn(app.device.storage, 'setItem').mockRejectedValueOnce(new Error('Storage is full.'));
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Covered')).toHaveDisplayValue('Scales');
   });
@@ -95,7 +95,7 @@ describe('an edit from another phone while the form is open', () => {
     await typeText('Covered', 'Scales');
     await commitFromOtherPhone(app, cancelOccurrence(lesson, 'rollover'));
     await screen.findByText(/^This lesson is cancelled/);
-    await press('Save');
+    await pressControl('Save');
     await expectServerRecord(app, { covered: 'Scales', cancelOutcome: 'rollover' });
   });
 
@@ -104,7 +104,7 @@ describe('an edit from another phone while the form is open', () => {
     await app.goOffline();
     await commitFromOtherPhone(app, saveLessonNotes(lesson, { homework: 'Arpeggios' }));
     await typeText('Covered', 'Scales');
-    await press('Save');
+    await pressControl('Save');
     await app.goOnline();
     await expectServerRecord(app, { covered: 'Scales', homework: 'Arpeggios' });
   });

@@ -5,7 +5,7 @@ import {
   expectLabel,
   expectText,
   openTab,
-  press,
+  pressControl,
   typeText,
 } from '../../../test/app/drivers';
 import { listRequests, renderParentApp, setMembership } from '../../../test/app/familyDrivers';
@@ -40,9 +40,9 @@ it('sends to the selected studio', async () => {
     },
   });
   await openTab('Chat');
-  await press('Birch Lane');
+  await pressControl('Birch Lane');
   await typeText('Message', 'Hello');
-  await press('Send');
+  await pressControl('Send');
   expect(backend.listMessages('birch')).toMatchObject([{ senderRole: 'parent', body: 'Hello' }]);
 });
 

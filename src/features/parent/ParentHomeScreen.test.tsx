@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { getFamilyOverviewCallable } from '../../../domain/api/families';
 import { saveLessonNotes } from '../../../domain/edits/lessonCommands';
-import { actAsync, expectLabel, expectText, openTab, press } from '../../../test/app/drivers';
+import {
+  actAsync,
+  expectLabel,
+  expectText,
+  openTab,
+  pressControl,
+} from '../../../test/app/drivers';
 import {
   registerFamilyHandlers,
   renderParentApp,
@@ -69,7 +75,7 @@ describe('an approved family', () => {
 
   it('opens a child’s lessons and notes', async () => {
     await renderParentApp();
-    await press(MIA_CARD);
+    await pressControl(MIA_CARD);
     await expectLabel(/^Tuesday, Mar 23, 4:00/);
     await expectText('Scales');
   });
@@ -112,7 +118,7 @@ describe('a change of membership', () => {
 
   it('shows a sibling’s rejection until it is dismissed', async () => {
     await renderParentApp({ membership: { lastRejectedAt: 1 } });
-    await press('Dismiss');
+    await pressControl('Dismiss');
     expect(screen.queryByText(/didn’t approve/)).not.toBeOnTheScreen();
   });
 
@@ -127,9 +133,9 @@ describe('a change of membership', () => {
 
   it('clears an open child screen when access ends', async () => {
     const { backend } = await renderParentApp();
-    await press(MIA_CARD);
+    await pressControl(MIA_CARD);
     await setMembership(backend, { status: 'removed', studentIds: [] });
-    await press('Go back');
+    await pressControl('Go back');
     await expectText('Your access has ended');
   });
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expectLabel, expectText, openTab, press } from '../../../test/app/drivers';
+import { expectLabel, expectText, openTab, pressControl } from '../../../test/app/drivers';
 import { renderParentApp } from '../../../test/app/familyDrivers';
 import { createChenStudio } from '../../../test/builders/familyStudio';
 
@@ -19,7 +19,7 @@ it('lists an invoice with what is left to pay and how to pay it', async () => {
 
 it('opens the only unpaid invoice from the balance', async () => {
   await renderParentApp({ studio: createInvoicedStudio() });
-  await press('View invoice');
+  await pressControl('View invoice');
   expect((await screen.findByLabelText('Invoice preview')).props.html).toContain('Mia Chen');
 });
 
@@ -27,8 +27,8 @@ it('shares an invoice’s PDF offline', async () => {
   const app = await renderParentApp({ studio: createInvoicedStudio() });
   await openTab('Invoices');
   await app.goOffline();
-  await press(/^March 2027, Mia/);
-  await press('Share PDF');
+  await pressControl(/^March 2027, Mia/);
+  await pressControl('Share PDF');
   await waitFor(() =>
     expect(app.device.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addAdjustment } from '../../../domain/edits/adjustmentCommands';
 import { cancelOccurrence } from '../../../domain/edits/lessonCommands';
-import { chooseMenuItem, expectLabel, expectText, press } from '../../../test/app/drivers';
+import { chooseMenuItem, expectLabel, expectText, pressControl } from '../../../test/app/drivers';
 import { renderPayments } from '../../../test/app/paymentDrivers';
 import { TestStudio } from '../../../test/builders/testStudio';
 
@@ -14,7 +14,7 @@ it('invites a studio without students to add one', async () => {
 
 it('shows a dash for the collected share of a month with nothing billed', async () => {
   await renderPayments(new TestStudio().addStudent());
-  await press('Previous month');
+  await pressControl('Previous month');
 
   await expectLabel('Billed, $0, — collected');
 });
@@ -24,7 +24,7 @@ it.each([
   ['Previous month', 'March 2026'],
 ])('disables "%s" at %s', async (buttonLabel, expectedTitle) => {
   await renderPayments(new TestStudio().addStudent());
-  for (let stepCount = 0; stepCount < 12; stepCount += 1) await press(buttonLabel);
+  for (let stepCount = 0; stepCount < 12; stepCount += 1) await pressControl(buttonLabel);
 
   await expectText(expectedTitle);
   expect(screen.getByLabelText(buttonLabel)).toBeDisabled();
@@ -42,7 +42,7 @@ it('captions Expected with the money already received', async () => {
   const studio = new TestStudio().addStudent();
   studio.recordPayment(5000, '2027-04');
   await renderPayments(studio);
-  await press('Next month');
+  await pressControl('Next month');
 
   await expectLabel('Expected, $160, 4 lessons · $50 already received');
   expect(screen.queryByLabelText(/^Pending/)).toBeNull();
@@ -57,7 +57,7 @@ describe('a rolled-over lesson', () => {
 
   it('stays in its month’s Billed lines', async () => {
     await renderPayments(createStudio());
-    await press(/^Billed, \$200/);
+    await pressControl(/^Billed, \$200/);
 
     await expectLabel(/^4 lessons, .*\$160$/);
     await expectLabel('Rolled over to April, Mar 9 lesson cancelled, $40');
@@ -65,15 +65,15 @@ describe('a rolled-over lesson', () => {
 
   it('is a credit in the next month’s Billed lines', async () => {
     await renderPayments(createStudio());
-    await press('Next month');
-    await press(/^Billed, .*\$120$/);
+    await pressControl('Next month');
+    await pressControl(/^Billed, .*\$120$/);
 
     await expectLabel('Credit, Mar 9 lesson, -$40');
   });
 
   it('lists its family under Rolled over', async () => {
     await renderPayments(createStudio());
-    await press('Rolled over, 1 lesson, credited in April, $40');
+    await pressControl('Rolled over, 1 lesson, credited in April, $40');
 
     await expectLabel('Mia Chen, Piano, $40');
   });
@@ -108,7 +108,7 @@ it('lists siblings as one family with a subtotal each', async () => {
       .addStudent({ parentEmail })
       .addStudent({ id: 'leo', firstName: 'Leo', parentEmail }),
   );
-  await press('Pending, $400, 1 family');
+  await pressControl('Pending, $400, 1 family');
 
   await expectLabel('Chen family, Leo, Mia, $400');
   await expectLabel('Leo Chen, Nothing paid yet, $200');
@@ -125,12 +125,12 @@ it('flags an invoice that needs a reissue', async () => {
 
 it('keeps its figures while covered and updates them on return', async () => {
   await renderPayments(new TestStudio().addStudent());
-  await press(/^Who owes/);
-  await press('Record payment from Mia Chen');
-  await press('Save');
+  await pressControl(/^Who owes/);
+  await pressControl('Record payment from Mia Chen');
+  await pressControl('Save');
   await expectText('Everyone is paid up');
   expect(screen.getByText('0%', { includeHiddenElements: true })).toBeTruthy();
-  await press('Back');
+  await pressControl('Back');
 
   await expectLabel('Billed, $200, 100% collected');
 });

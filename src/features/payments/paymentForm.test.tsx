@@ -5,7 +5,7 @@ import {
   expectText,
   openRoute,
   openTab,
-  press,
+  pressControl,
   selectOption,
   typeText,
 } from '../../../test/app/drivers';
@@ -23,7 +23,7 @@ function createPaidStudio(amount: number) {
 
 async function openNewPayment(studio: TestStudio) {
   const app = await renderPayments(studio);
-  await press('Record payment');
+  await pressControl('Record payment');
   await chooseStudent('Mia Chen');
   return app;
 }
@@ -31,9 +31,9 @@ async function openNewPayment(studio: TestStudio) {
 describe('recording a payment', () => {
   it('takes three taps from Pending', async () => {
     await renderPayments(createPaidStudio(4000));
-    await press(/^Pending/);
-    await press('Mia Chen, $40 of $200 paid, $160');
-    await press('Save');
+    await pressControl(/^Pending/);
+    await pressControl('Mia Chen, $40 of $200 paid, $160');
+    await pressControl('Save');
 
     await expectLabel('Billed, $200, 100% collected');
   });
@@ -41,7 +41,7 @@ describe('recording a payment', () => {
   it.each(['37,50', '37.50'])('reads "%s" as 3750 cents', async (text) => {
     await openNewPayment(new TestStudio().addStudent());
     await typeText('Amount', text);
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Received, $37.50, 1 family');
   });
@@ -51,7 +51,7 @@ describe('recording a payment', () => {
     studio.issueInvoice('2027-02');
     await openNewPayment(studio);
     await typeText('Amount', '160');
-    await press('Save');
+    await pressControl('Save');
 
     await expectText('February 2027');
     await expectLabel('Billed, $160, 100% collected');
@@ -60,7 +60,7 @@ describe('recording a payment', () => {
   it('shows the chosen month after saving', async () => {
     await openNewPayment(new TestStudio().addStudent());
     await selectOption('For month', 'May 2027');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Expected, $160, 4 lessons · $160 already received');
   });
@@ -68,11 +68,11 @@ describe('recording a payment', () => {
   it('shows the chosen month in Payments after saving from a student card', async () => {
     await renderApp({ studio: new TestStudio().addStudent() });
     await openRoute('StudentCard', { studentId: 'mia' });
-    await press('Record payment');
+    await pressControl('Record payment');
     await selectOption('For month', 'May 2027');
-    await press('Save');
+    await pressControl('Save');
     await expectText('$200 recorded for May.');
-    await press('Back');
+    await pressControl('Back');
     await openTab('Payments');
 
     await expectText('May 2027');
@@ -80,18 +80,18 @@ describe('recording a payment', () => {
 
   it('keeps a month that was chosen before the student', async () => {
     await renderPayments(new TestStudio().addStudent());
-    await press('Record payment');
+    await pressControl('Record payment');
     await selectOption('For month', 'May 2027');
     await chooseStudent('Mia Chen');
-    await press('Save');
+    await pressControl('Save');
 
     await expectText('$200 recorded for May.');
   });
 
   it('names the missing student and amount', async () => {
     await renderPayments(new TestStudio().addStudent());
-    await press('Record payment');
-    await press('Save');
+    await pressControl('Record payment');
+    await pressControl('Save');
 
     await expectText('Choose a student.');
     await expectText('Type an amount, like 40 or 37.50.');
@@ -99,7 +99,7 @@ describe('recording a payment', () => {
 
   it('keeps an amount that was typed before the student was chosen', async () => {
     await renderPayments(new TestStudio().addStudent());
-    await press('Record payment');
+    await pressControl('Record payment');
     await typeText('Amount', '55');
     await chooseStudent('Mia Chen');
 
@@ -109,7 +109,7 @@ describe('recording a payment', () => {
   it('keeps the form when the phone cannot store the payment', async () => {
     const app = await openNewPayment(new TestStudio().addStudent());
     app.device.storage.failWrites();
-    await press('Save');
+    await pressControl('Save');
 
     await expectText(SAVE_FAILURE_MESSAGE);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('200');
@@ -119,8 +119,8 @@ describe('recording a payment', () => {
     const studio = new TestStudio().addStudent().addStudent({ id: 'zoe', firstName: 'Zoë' });
     studio.applyEdits(archiveStudent(studio.getRecords('zoe'), '2027-03-10', '2027-03-10'));
     await renderPayments(studio);
-    await press('Record payment');
-    await press('Student');
+    await pressControl('Record payment');
+    await pressControl('Student');
     await typeText('Search students', 'ZOE');
 
     await expectLabel('Zoë Chen, Archived, $80 due');
@@ -132,20 +132,20 @@ describe('a likely duplicate', () => {
   beforeEach(async () => {
     await openNewPayment(createPaidStudio(4000));
     await typeText('Amount', '40');
-    await press('Save');
+    await pressControl('Save');
     await expectText('Mia already has a $40 payment on Mar 15 for March.');
   });
 
   it('is recorded after confirmation', async () => {
-    await press('Record anyway');
+    await pressControl('Record anyway');
 
     await expectLabel('Received, $80, 1 family');
   });
 
   it('is not recorded after going back', async () => {
-    await press('Go back');
-    await press('Cancel');
-    await press('Discard');
+    await pressControl('Go back');
+    await pressControl('Cancel');
+    await pressControl('Discard');
 
     await expectLabel('Received, $40, 1 family');
   });
@@ -154,28 +154,28 @@ describe('a likely duplicate', () => {
 describe('a recorded payment', () => {
   beforeEach(async () => {
     await renderPayments(createPaidStudio(10000));
-    await press(/^Received/);
-    await press('Payment, Mar 15 · Cash, $100');
+    await pressControl(/^Received/);
+    await pressControl('Payment, Mar 15 · Cash, $100');
   });
 
   async function recordRefund(amountText: string) {
-    await press('Refund');
+    await pressControl('Refund');
     await typeText('Refund amount', amountText);
-    await press('Save');
+    await pressControl('Save');
   }
 
   it('can be edited', async () => {
     await typeText('Amount', '120');
     await selectOption('Method', 'Bank');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Payment, Mar 15 · Bank, $120');
   });
 
   it('can be deleted and restored with Undo', async () => {
-    await press('Delete payment');
+    await pressControl('Delete payment');
     await expectText('No payments yet');
-    await press('Undo');
+    await pressControl('Undo');
 
     await expectLabel('Payment, Mar 15 · Cash, $100');
   });
@@ -183,7 +183,7 @@ describe('a recorded payment', () => {
   it('can be refunded in part', async () => {
     await recordRefund('30');
     await expectLabel('Refund, Mar 16, 2027, -$30');
-    await press('Cancel');
+    await pressControl('Cancel');
 
     await expectLabel('Received, $70, 1 family');
   });
@@ -196,10 +196,10 @@ describe('a recorded payment', () => {
 
   it('is whole again after its refund is deleted', async () => {
     await recordRefund('30');
-    await press('Refund, Mar 16, 2027, -$30');
-    await press('Delete refund');
+    await pressControl('Refund, Mar 16, 2027, -$30');
+    await pressControl('Delete refund');
     await expectText('Edit payment');
-    await press('Cancel');
+    await pressControl('Cancel');
 
     await expectLabel('Received, $100, 1 family');
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { expectLabel, expectText, press, typeText } from '../../../test/app/drivers';
+import { expectLabel, expectText, pressControl, typeText } from '../../../test/app/drivers';
 import { chooseStudent, renderPayments } from '../../../test/app/paymentDrivers';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
 import type { StudentOverrides } from '../../../test/builders/testStudio';
@@ -18,17 +18,17 @@ function createSiblingStudio(leoOverrides: StudentOverrides = {}) {
 
 async function openSplitForm(studio = createSiblingStudio()) {
   await renderPayments(studio);
-  await press('Record payment');
+  await pressControl('Record payment');
   await chooseStudent('Mia Chen');
-  await press('Split with Leo');
+  await pressControl('Split with Leo');
 }
 
 it('splits a payment of 360 into 200 and 160', async () => {
   await renderPayments(createSiblingStudio());
-  await press(/^Pending/);
-  await press('Chen family, Leo, Mia, $360');
-  await press('Save');
-  await press('Received, $360, 1 family');
+  await pressControl(/^Pending/);
+  await pressControl('Chen family, Leo, Mia, $360');
+  await pressControl('Save');
+  await pressControl('Received, $360, 1 family');
 
   await expectLabel('Mia Chen, Paid in full, $200');
   await expectLabel('Leo Chen, Paid in full, $160');
@@ -45,8 +45,8 @@ it('divides a smaller total, starting with the chosen student', async () => {
 it('records nothing for a blank part', async () => {
   await openSplitForm();
   await typeText('Leo’s part', '');
-  await press('Save');
-  await press('Received, $200, 1 family');
+  await pressControl('Save');
+  await pressControl('Received, $200, 1 family');
 
   await expectLabel('Chen family, Mia · Paid in full, $200');
 });
@@ -54,15 +54,15 @@ it('records nothing for a blank part', async () => {
 it('refuses a part that is not an amount', async () => {
   await openSplitForm();
   await typeText('Leo’s part', '1..6');
-  await press('Save');
+  await pressControl('Save');
 
   await expectText('Type an amount, like 40 or 37.50.');
 });
 
 it('records only the chosen student’s payment after the split is turned off', async () => {
   await openSplitForm();
-  await press('Split with Leo');
-  await press('Save');
+  await pressControl('Split with Leo');
+  await pressControl('Save');
 
   await expectLabel('Received, $200, 1 family');
 });
@@ -71,16 +71,16 @@ it('defaults each part to that student’s own month', async () => {
   const studio = createSiblingStudio({ billFrom: '2027-02-01' });
   studio.issueInvoice('2027-02', 'leo');
   await openSplitForm(studio);
-  await press('Save');
+  await pressControl('Save');
 
   await expectText('$520 recorded for March and February.');
 });
 
 it('removes every part with one Undo', async () => {
   await openSplitForm();
-  await press('Save');
+  await pressControl('Save');
   await expectLabel('Received, $360, 1 family');
-  await press('Undo');
+  await pressControl('Undo');
 
   await expectLabel('Received, $0, 0 families');
 });

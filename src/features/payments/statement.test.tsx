@@ -4,7 +4,7 @@ import {
   expectLabel,
   expectText,
   openRoute,
-  press,
+  pressControl,
   selectOption,
   typeText,
 } from '../../../test/app/drivers';
@@ -25,7 +25,7 @@ describe('Who owes', () => {
       .addStudent({ id: 'zoe', firstName: 'Zoë', billFrom: '2027-01-01' });
     studio.applyEdits(archiveStudent(studio.getRecords('zoe'), '2027-01-31', '2027-03-01'));
     await renderPayments(studio);
-    await press('Who owes, All months, $360');
+    await pressControl('Who owes, All months, $360');
 
     const rows = await screen.findAllByLabelText(/, Since /);
     expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
@@ -37,8 +37,8 @@ describe('Who owes', () => {
   it('shares a reminder with the amount and the payment instructions', async () => {
     const studio = new TestStudio({ paymentInstructions: 'Zelle 555-0100' }).addStudent();
     const app = await renderPayments(studio);
-    await press(/^Who owes/);
-    await press('Remind Mia Chen');
+    await pressControl(/^Who owes/);
+    await pressControl('Remind Mia Chen');
 
     expect(app.device.sharing.sharedTexts).toEqual([
       expect.stringMatching(/\$200 is due[^]*Zelle 555-0100/),
@@ -47,9 +47,9 @@ describe('Who owes', () => {
 
   it('drops a family once its payment is recorded', async () => {
     await renderPayments(new TestStudio().addStudent());
-    await press(/^Who owes/);
-    await press('Record payment from Mia Chen');
-    await press('Save');
+    await pressControl(/^Who owes/);
+    await pressControl('Record payment from Mia Chen');
+    await pressControl('Save');
 
     await expectText('Everyone is paid up');
   });
@@ -58,9 +58,9 @@ describe('Who owes', () => {
 describe('a statement', () => {
   it('ends on the balance after a payment is recorded from it', async () => {
     await openStatement();
-    await press('Record payment');
+    await pressControl('Record payment');
     await typeText('Amount', '50');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Mia Chen, $150, Due since March');
     expect(screen.getAllByLabelText(/, balance /).at(-1)).toHaveAccessibleName(
@@ -70,7 +70,7 @@ describe('a statement', () => {
 
   it('folds earlier entries into a balance brought forward', async () => {
     await openStatement(new TestStudio().addStudent({ billFrom: '2026-10-01' }));
-    await press('Show earlier, $160 brought forward');
+    await pressControl('Show earlier, $160 brought forward');
 
     await expectLabel('October tuition, Oct 1, 2026 · 4 lessons, $160, balance $160');
   });
@@ -87,7 +87,7 @@ describe('a statement', () => {
   it('reports a reminder that could not be shared', async () => {
     const app = await openStatement();
     jest.spyOn(app.device.sharing, 'shareText').mockRejectedValue(new Error('No activity.'));
-    await press('Remind');
+    await pressControl('Remind');
 
     await expectText('The reminder couldn’t be shared. Please try again.');
   });
@@ -96,41 +96,41 @@ describe('a statement', () => {
 describe('an adjustment', () => {
   async function enterBookCharge() {
     await openStatement();
-    await press('Add charge');
-    await press('Books');
+    await pressControl('Add charge');
+    await pressControl('Books');
     await typeText('Amount', '18.50');
   }
 
   it('lowers Billed as a discount, with the effect shown before saving', async () => {
     await renderPayments(new TestStudio().addStudent());
-    await press('Add a charge or discount');
+    await pressControl('Add a charge or discount');
     await chooseStudent('Mia Chen');
-    await press('Discount');
-    await press('Sibling discount');
+    await pressControl('Discount');
+    await pressControl('Sibling discount');
     await typeText('Amount', '230');
     await expectText('March drops from $200 to $0. April drops from $160 to $130.');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Billed, $0, — collected');
   });
 
   it('can be edited from the statement', async () => {
     await enterBookCharge();
-    await press('Save');
-    await press(/^Books, .*balance \$218.50$/);
+    await pressControl('Save');
+    await pressControl(/^Books, .*balance \$218.50$/);
     await typeText('Amount', '20');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Mia Chen, $220, Due since March');
   });
 
   it('can be deleted and restored with Undo', async () => {
     await enterBookCharge();
-    await press('Save');
-    await press(/^Books, /);
-    await press('Delete charge');
+    await pressControl('Save');
+    await pressControl(/^Books, /);
+    await pressControl('Delete charge');
     await expectLabel('Mia Chen, $200, Due since March');
-    await press('Undo');
+    await pressControl('Undo');
 
     await expectLabel('Mia Chen, $218.50, Due since March');
   });
@@ -138,7 +138,7 @@ describe('an adjustment', () => {
   it('stays outside the balance in a future month', async () => {
     await enterBookCharge();
     await selectOption('For month', 'May 2027');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Books, May 2027, $18.50');
     await expectLabel('Mia Chen, $200, Due since March');
@@ -146,10 +146,10 @@ describe('an adjustment', () => {
 
   it('starts the statement as an opening balance', async () => {
     await openStatement();
-    await press('Add charge');
-    await press('Opening balance');
+    await pressControl('Add charge');
+    await pressControl('Opening balance');
     await typeText('Amount', '60');
-    await press('Save');
+    await pressControl('Save');
 
     await expectLabel('Opening balance, Mar 1 · Carried over, $60, balance $60');
   });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { actAsync, openRoute, press } from '../../../test/app/drivers';
+import { actAsync, openRoute, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
@@ -39,13 +39,13 @@ test('the launch does not ask for permission', async () => {
 
 test('accepting the offer on Today schedules the reminders', async () => {
   const app = await renderStudio('undetermined');
-  await press('Turn on reminders');
+  await pressControl('Turn on reminders');
   await waitFor(() => expect(listPendingIds(app)).toContain(NEXT_ALERT_ID));
 });
 
 test('a declined offer stays hidden after a restart', async () => {
   const app = await renderStudio('undetermined');
-  await press('Not now');
+  await pressControl('Not now');
   await app.restart();
   expect(screen.queryByText('Get reminders')).not.toBeOnTheScreen();
 });
@@ -80,8 +80,8 @@ test('returning to the foreground renews the alarms', async () => {
 test('changing the studio’s time zone moves the alerts', async () => {
   const app = await renderWithReminders({ teacher: { timeZone: 'America/New_York' } });
   await openRoute('StudioSettings');
-  await press('Use it');
-  await press('Save');
+  await pressControl('Use it');
+  await pressControl('Save');
   await waitFor(() =>
     expect(findAlertTimestamp(app)).toBe(Date.parse('2027-03-23T15:45:00-05:00')),
   );
@@ -105,8 +105,8 @@ test('an unchanged schedule causes no further calls', async () => {
 test('cancelling a lesson withdraws its alert', async () => {
   const app = await renderWithReminders();
   await openRoute('LessonDetail', { occurrenceId: 'mia-0_2027-03-22' });
-  await press(/^Cancel/);
-  await press(/^Waive/);
+  await pressControl(/^Cancel/);
+  await pressControl(/^Waive/);
   await waitFor(() => expect(listPendingIds(app)).not.toContain(NEXT_ALERT_ID));
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-chart-kit';
 import { listMonths } from '../../../domain/dates/calendar';
-import { openRoute, press } from '../../../test/app/drivers';
+import { openRoute, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../test/builders/plans';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -40,21 +40,21 @@ test('received and expected have separate totals', async () => {
 
 test('a received month lists its payments', async () => {
   await openReport();
-  await press('May, Received so far, $520');
+  await pressControl('May, Received so far, $520');
 
   expect(screen.getByLabelText(/^Mia Chen, May 20 · Cash · for\sMarch, \$520/)).toBeOnTheScreen();
 });
 
 test('an expected month lists its families', async () => {
   await openReport();
-  await press('June, Expected, $200');
+  await pressControl('June, Expected, $200');
 
   expect(screen.getByLabelText(/^Mia Chen, .*\$200$/)).toBeOnTheScreen();
 });
 
 test('next year ends twelve months ahead', async () => {
   await openReport();
-  await press('Next year');
+  await pressControl('Next year');
 
   expect(screen.getByLabelText(/^Expected, .*, January to May$/)).toBeOnTheScreen();
   expect(screen.queryByText('June')).not.toBeOnTheScreen();
@@ -63,14 +63,14 @@ test('next year ends twelve months ahead', async () => {
 
 test('a year without income shows the empty state', async () => {
   await openReport();
-  await press('Previous year');
+  await pressControl('Previous year');
 
   expect(screen.getByText('No income in 2026')).toBeOnTheScreen();
 });
 
 test('the year’s payments export as CSV', async () => {
   const app = await openReport();
-  await press('Export 2027 payments');
+  await pressControl('Export 2027 payments');
 
   expect(app.device.sharing.sharedFiles).toMatchObject([
     { fileName: 'payments-2027.csv', text: expect.stringContaining('2027-05-20,Mia Chen') },
@@ -81,7 +81,7 @@ test('the free plan shows the upgrade instead of the report', async () => {
   await openReport(new TestStudio().addStudent());
   expect(screen.queryByText('By month')).not.toBeOnTheScreen();
 
-  await press('Upgrade to Pro');
+  await pressControl('Upgrade to Pro');
   expect(screen.getByText('Unlimited students')).toBeOnTheScreen();
 });
 

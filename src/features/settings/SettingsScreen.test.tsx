@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { AppOptions } from '../../../test/app/createDevice';
-import { actAsync, openRoute, press, toggleSwitch } from '../../../test/app/drivers';
+import { actAsync, openRoute, pressControl, toggleSwitch } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
 async function openSettings(options: AppOptions = {}) {
   const app = await renderApp({ device: { permission: 'granted' }, ...options });
-  await press('Settings');
+  await pressControl('Settings');
   return { ...app, getTeacher: () => app.backend.getRecord('teacher', 'teachers', 'teacher') };
 }
 
@@ -50,7 +50,7 @@ test.each([
 describe('with the permission denied', () => {
   test('the banner opens the system settings', async () => {
     const app = await openSettings({ device: { permission: 'denied' } });
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(app.device.push.calls).toContainEqual({ method: 'openSystemSettings' });
   });
@@ -66,7 +66,7 @@ describe('with the permission denied', () => {
 describe('with the permission undetermined', () => {
   test('the banner requests permission', async () => {
     const app = await openSettings({ device: { permission: 'undetermined' } });
-    await press('Turn on');
+    await pressControl('Turn on');
 
     expect(await app.device.push.getPermission()).toBe('granted');
   });
@@ -92,21 +92,21 @@ test('a row opens the exact-alarm setting on a phone that has one', async () => 
   const app = await openSettings({
     device: { permission: 'granted', hasExactAlarmSettings: true },
   });
-  await press(/^On-time alerts,/);
+  await pressControl(/^On-time alerts,/);
 
   expect(app.device.push.calls).toContainEqual({ method: 'openExactAlarmSettings' });
 });
 
 test('students export as CSV', async () => {
   const app = await openSettings({ studio: new TestStudio().addStudent() });
-  await press(/^Export students,/);
+  await pressControl(/^Export students,/);
 
   expect(app.device.sharing.sharedFiles).toMatchObject([{ fileName: 'students.csv' }]);
 });
 
 test('signing out returns to sign-in', async () => {
   await openSettings();
-  await press('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test('signing out returns to sign-in', async () => {
 test('the privacy page opens from sign-up', async () => {
   await renderApp({ isSignedOut: true });
   await openRoute('SignUp');
-  await press('How your data is kept private');
+  await pressControl('How your data is kept private');
 
   expect(screen.getByText('Who sees what')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import {
   actAsync,
   openRoute,
   openTab,
-  press,
+  pressControl,
   selectOption,
   typeText,
 } from '../../../test/app/drivers';
@@ -24,7 +24,7 @@ test('40 stays 40 from USD to JPY', async () => {
   await selectOption('Currency', 'JPY · Japanese Yen');
   expect(screen.getByText(/relabelled, not converted: \$40 becomes ¥40/)).toBeOnTheScreen();
 
-  await press('Save');
+  await pressControl('Save');
   await openTab('Payments');
   expect(await screen.findByLabelText(/^Received, ¥40,/)).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ test('saving keeps a field that another phone changed meanwhile', async () => {
   await typeText('Studio name', 'Oak Music');
   const teachers = [buildTeacher({ currency: 'EUR' })];
   await actAsync(() => app.backend.setRecords('teacher', { teachers }));
-  await press('Save');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(app.getTeacher()).toMatchObject({ studioName: 'Oak Music', currency: 'EUR' }),
@@ -44,25 +44,25 @@ test('saving keeps a field that another phone changed meanwhile', async () => {
 test('a blank name is refused', async () => {
   await openStudioSettings();
   await typeText('Studio name', ' ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Give your studio a name.')).toBeOnTheScreen();
 });
 
 test('a searched time zone is saved', async () => {
   const app = await openStudioSettings();
-  await press('Time zone');
+  await pressControl('Time zone');
   await typeText('Search time zones', 'japan');
-  await press(/^Tokyo, Japan,/);
-  await press('Save');
+  await pressControl(/^Tokyo, Japan,/);
+  await pressControl('Save');
 
   await waitFor(() => expect(app.getTeacher()?.timeZone).toBe('Asia/Tokyo'));
 });
 
 test('the phone’s time zone is offered when it differs', async () => {
   const app = await openStudioSettings(new TestStudio({ timeZone: 'Europe/London' }));
-  await press('Use it');
-  await press('Save');
+  await pressControl('Use it');
+  await pressControl('Save');
 
   await waitFor(() => expect(app.getTeacher()?.timeZone).toBe('America/Chicago'));
 });

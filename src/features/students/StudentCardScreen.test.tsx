@@ -4,7 +4,7 @@ import {
   markAttendance,
   saveLessonNotes,
 } from '../../../domain/edits/lessonCommands';
-import { openRoute, press } from '../../../test/app/drivers';
+import { openRoute, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { createFullStudio, UPGRADE_PROMPT, waitForServer } from '../../../test/app/studentDrivers';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -44,15 +44,15 @@ it.each([
   ['Days off', 'DaysOff'],
 ])('opens %s for this student', async (label, routeName) => {
   await openCard();
-  await press(label);
+  await pressControl(label);
   expect(getRouteParams(routeName)).toEqual({ studentId: 'mia' });
 });
 
 it('calls and emails the parent', async () => {
   const contact = { parentPhone: '+1 (312) 555-0100', parentEmail: 'wei@example.com' };
   const { device } = await openCard(new TestStudio().addStudent(contact));
-  await press('Call Wei Chen');
-  await press('Email Wei Chen');
+  await pressControl('Call Wei Chen');
+  await pressControl('Email Wei Chen');
   expect(device.sharing.openedUrls).toEqual(['tel:+13125550100', 'mailto:wei@example.com']);
 });
 
@@ -65,7 +65,7 @@ it('shows the latest notes, and every note under See all', async () => {
   await openCard(studio);
   expect(screen.getByText('Minuet')).toBeVisible();
   expect(screen.queryByText('Scales')).toBeNull();
-  await press('See all');
+  await pressControl('See all');
   expect(screen.getAllByText(/^(Minuet|Scales)$/).map(({ props }) => props.children)).toEqual([
     'Minuet',
     'Scales',
@@ -77,7 +77,7 @@ it('shows the closing balance and the rollover that archiving waives', async () 
   studio.recordPayment(20_000);
   studio.applyEdits(cancelOccurrence(studio.getLesson('2027-03-30'), 'rollover'));
   const app = await openCard(studio);
-  await press('Archive student');
+  await pressControl('Archive student');
   await app.pickDate('Last lesson', '2027-03-31');
   expect(screen.getByLabelText('Closing balance, Paid ahead, to refund, $40')).toBeOnTheScreen();
   expect(screen.getByText(/\$40 rolled over from Mar 30, so it is waived/)).toBeOnTheScreen();
@@ -85,29 +85,29 @@ it('shows the closing balance and the rollover that archiving waives', async () 
 
 it('archives at the latest lesson and undoes it', async () => {
   const { backend } = await openCard();
-  await press('Archive student');
-  await press('Archive');
+  await pressControl('Archive student');
+  await pressControl('Archive');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')).toMatchObject({
       student: { status: 'archived' },
       slots: [{ validTo: '2027-03-09' }],
     }),
   );
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByLabelText('Balance, $200, due for March')).toBeVisible();
 });
 
 it('restarts the last weekly lesson from today when unarchiving', async () => {
   await openCard(new TestStudio().addStudent({ status: 'archived' }));
-  await press('Unarchive');
+  await pressControl('Unarchive');
   expect(screen.getByRole('checkbox', { name: /^Every Tuesday/ })).toBeChecked();
-  await press('Restart lessons');
+  await pressControl('Restart lessons');
   expect(await screen.findByLabelText('Balance, $120, due for March')).toBeVisible();
 });
 
 it.each(['Unarchive', 'Add a sibling'])('blocks "%s" at the free limit', async (label) => {
   await openCard(createFullStudio().addStudent({ status: 'archived' }));
-  await press(label);
+  await pressControl(label);
   expect(screen.getByText(UPGRADE_PROMPT)).toBeOnTheScreen();
 });
 

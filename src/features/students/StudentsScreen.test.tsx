@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { chooseMenuItem, openTab, press, typeText } from '../../../test/app/drivers';
+import { chooseMenuItem, openTab, pressControl, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { createFullStudio, UPGRADE_PROMPT } from '../../../test/app/studentDrivers';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../test/builders/plans';
@@ -35,7 +35,7 @@ it('shows each active student’s lesson time and amount due', async () => {
 
 it('lists archived students under their own count', async () => {
   await openRoster();
-  await press('Archived · 1');
+  await pressControl('Archived · 1');
   expect(screen.getByLabelText(/^Ben Walsh/)).toBeVisible();
   expect(screen.getByLabelText('Active · 2')).not.toBeChecked();
 });
@@ -51,7 +51,7 @@ it('leads from a search without results to the archived matches', async () => {
   await openRoster();
   await typeText('Search students', 'walsh');
   expect(screen.getByText('No active student matches')).toBeVisible();
-  await press('Show archived matches');
+  await pressControl('Show archived matches');
   expect(screen.getByLabelText(/^Ben Walsh/)).toBeVisible();
 });
 
@@ -70,8 +70,8 @@ it('exports the students from the menu', async () => {
 
 it('leads from the upgrade prompt to the subscription', async () => {
   await openRoster(createFullStudio());
-  await press('Add student');
-  await press('See plans');
+  await pressControl('Add student');
+  await pressControl('See plans');
   expect(
     screen.UNSAFE_root.findAll(({ props }) => props.route?.name === 'Subscription'),
   ).not.toEqual([]);
@@ -81,6 +81,6 @@ it('blocks adding past five once the plan has expired', async () => {
   const studio = new TestStudio(EXPIRED_PLAN);
   for (let index = 0; index < 7; index += 1) studio.addStudent({ id: `s${index}`, slots: [] });
   await openRoster(studio);
-  await press('Add student');
+  await pressControl('Add student');
   expect(screen.getByText(UPGRADE_PROMPT)).toBeOnTheScreen();
 });

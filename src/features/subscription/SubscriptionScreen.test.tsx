@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openRoute, press } from '../../../test/app/drivers';
+import { openRoute, pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../test/builders/plans';
 import { buildTeacher, TestStudio } from '../../../test/builders/testStudio';
@@ -34,7 +34,7 @@ test.each([
     backend.setRecords('teacher', { teachers: [buildTeacher(PAID_PLAN)] });
     return PAID_PLAN;
   });
-  await press(label);
+  await pressControl(label);
 
   expect(
     await screen.findByLabelText('Pro, Active until Jun 15, 2099, your plan'),
@@ -51,7 +51,7 @@ test('a plan that expires at midnight is active until the previous day', async (
 test('a refused purchase shows the reason', async () => {
   const { billing } = await openSubscription();
   billing.purchase.mockRejectedValue(new ServiceError('refused', { message: 'Card declined.' }));
-  await press('Get Pro');
+  await pressControl('Get Pro');
 
   expect(screen.getByText('Card declined.')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('a refused purchase shows the reason', async () => {
 test('restoring an expired purchase is not reported as a success', async () => {
   const { billing } = await openSubscription();
   billing.restore.mockResolvedValue(EXPIRED_PLAN);
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText('There is no active purchase to restore.')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Edit } from '../../../domain/edits/edit';
 import { markAttendance, saveLessonNotes } from '../../../domain/edits/lessonCommands';
-import { actAsync, openRoute, press, signIn } from '../../../test/app/drivers';
+import { actAsync, openRoute, pressControl, signIn } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 import { ServiceError } from '../../services/serviceError';
@@ -34,7 +34,7 @@ async function renderOfflineWithEdits() {
 async function renderWithRefusedNotes() {
   const app = await renderApp();
   await restartWithQueue(app, [notesEdit]);
-  await press('Review');
+  await pressControl('Review');
   return app;
 }
 
@@ -69,14 +69,14 @@ describe('a conflict notice', () => {
   it('copies what was typed', async () => {
     const app = await renderWithRefusedNotes();
     const copyText = jest.spyOn(app.device.sharing, 'copyText');
-    await press('Copy');
+    await pressControl('Copy');
     expect(copyText).toHaveBeenCalledWith(`${notesEdit.description}\nHomework: Minuet in G`);
   });
 
   it('is dismissed after a confirmation', async () => {
     await renderWithRefusedNotes();
-    await press('Dismiss');
-    await press('Dismiss change');
+    await pressControl('Dismiss');
+    await pressControl('Dismiss change');
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
 });
@@ -85,19 +85,19 @@ describe('signing out with unsent changes', () => {
   async function requestSignOut() {
     await renderOfflineWithEdits();
     await openRoute('RenewSignIn');
-    await press('Sign out');
+    await pressControl('Sign out');
   }
 
   it('keeps them if the teacher declines', async () => {
     await requestSignOut();
-    await press('Stay signed in');
-    await press('Back');
+    await pressControl('Stay signed in');
+    await pressControl('Back');
     expect(await screen.findByText(/2 changes are saved on this phone/)).toBeOnTheScreen();
   });
 
   it('returns to sign-in if the teacher confirms', async () => {
     await requestSignOut();
-    await press('Sign out anyway');
+    await pressControl('Sign out anyway');
     expect(await screen.findByLabelText('Start a studio')).toBeOnTheScreen();
   });
 });
@@ -124,7 +124,7 @@ describe('the first sync', () => {
     const [, , , observer] = watchCollection.mock.lastCall!;
     await actAsync(() => observer.onError(new ServiceError('unknown')));
     await screen.findByText('Your studio didn’t load');
-    await press('Sign out');
+    await pressControl('Sign out');
     expect(await screen.findByLabelText('Start a studio')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { actAsync, openRoute, press, typeText } from '../../../test/app/drivers';
+import { actAsync, openRoute, pressControl, typeText } from '../../../test/app/drivers';
 import { advanceTime, enableFakeTimers, MINUTE_MS } from '../../../test/app/fakeTime';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../test/builders/testStudio';
@@ -12,7 +12,7 @@ async function startTimer(device = {}) {
     .addStudent()
     .addStudent({ id: 'leo', firstName: 'Leo', slots: [{ ...TUESDAY_SLOT, startTime: '16:30' }] });
   const app = await renderApp({ studio, device });
-  await press('Start lesson');
+  await pressControl('Start lesson');
   return app;
 }
 
@@ -36,7 +36,7 @@ test('a 30-minute timer locked for 20 minutes shows 10:00', async () => {
 test('a restart resumes the timer', async () => {
   const app = await startTimer();
   await app.restart(() => app.device.clock.advanceBy(12 * MINUTE_MS));
-  await press('Back to the timer');
+  await pressControl('Back to the timer');
   expect(screen.getByText('18:00')).toBeOnTheScreen();
 });
 
@@ -62,17 +62,17 @@ test('locking the phone leaves both chimes as notifications', async () => {
 
 test('pausing holds the countdown and withdraws the notifications', async () => {
   const app = await startTimer();
-  await press('Pause');
+  await pressControl('Pause');
   await advanceTime(40 * MINUTE_MS);
   expect(listPendingChimes(app)).toEqual([]);
-  await press('Resume');
+  await pressControl('Resume');
   await advanceTime(1000);
   expect(screen.getByText('29:59')).toBeOnTheScreen();
 });
 
 test('the toggle moves this run’s warning to 10 minutes', async () => {
   const app = await startTimer();
-  await press('10 min');
+  await pressControl('10 min');
   await lockPhone(app, 19);
   await advanceTime(MINUTE_MS);
   expect(app.device.chimePlayer.playedChimes).toEqual(['warning']);
@@ -87,13 +87,13 @@ test('the chime plays when notification permission is denied', async () => {
 
 test('Stop opens Notes with attendance preset', async () => {
   await startTimer();
-  await press('Stop and write notes');
+  await pressControl('Stop and write notes');
   expect(await screen.findByRole('radio', { name: 'Attended' })).toBeChecked();
 });
 
 test('the end presets attendance in Notes that are already open, and keeps their text', async () => {
   const app = await startTimer();
-  await press('Back');
+  await pressControl('Back');
   await openRoute('LessonNotes', { occurrenceId: 'mia-0_2027-03-15' });
   await typeText('Covered', 'Scales');
   await lockPhone(app, 29);
@@ -105,22 +105,22 @@ test('the end presets attendance in Notes that are already open, and keeps their
 test('the screen stays awake only while the timer runs', async () => {
   const { device } = await startTimer();
   expect(device.wakeLock.isHeld()).toBe(true);
-  await press('Stop and write notes');
+  await pressControl('Stop and write notes');
   expect(device.wakeLock.isHeld()).toBe(false);
 });
 
 test('a bar leads back to the timer from another screen', async () => {
   await startTimer();
-  await press('Back');
+  await pressControl('Back');
   await openRoute('DayList', { date: '2027-03-17' });
-  await press('Back to the timer');
+  await pressControl('Back to the timer');
   expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
 });
 
 test('starting a second lesson asks before it replaces the timer', async () => {
   await startTimer();
-  await press('Back');
-  await press('Start Leo Chen’s lesson');
-  await press('Start new timer');
+  await pressControl('Back');
+  await pressControl('Start Leo Chen’s lesson');
+  await pressControl('Start new timer');
   expect(screen.getByRole('heading', { name: 'Leo Chen' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { markAttendance, saveLessonNotes } from '../../../domain/edits/lessonCommands';
 import { addTrial } from '../../../domain/edits/trialCommands';
-import { press } from '../../../test/app/drivers';
+import { pressControl } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { TestStudio } from '../../../test/builders/testStudio';
 
@@ -41,7 +41,7 @@ it('opens a trial from the day’s list', async () => {
     addTrial('sam', profile, { date: '2027-03-16', startTime: '17:45', lengthMin: 30 }),
   );
   await renderApp({ studio });
-  await press('Sam Ortiz, 5:45 PM, Guitar, Trial');
+  await pressControl('Sam Ortiz, 5:45 PM, Guitar, Trial');
   expect(screen.getByText('Trial lesson')).toBeOnTheScreen();
 });
 
@@ -55,16 +55,16 @@ it('points to the next teaching day after the last lesson', async () => {
 describe('lessons that need attendance', () => {
   it('drops a lesson once it is marked', async () => {
     await renderApp({ studio: new TestStudio().addStudent() });
-    await press('Mark Mia Chen absent on Mar 9');
+    await pressControl('Mark Mia Chen absent on Mar 9');
     expect(screen.getByText('Mia marked absent. The $40 fee is still billed.')).toBeOnTheScreen();
     expect(screen.queryByText('Mar 9 · 4:00 PM')).not.toBeOnTheScreen();
   });
 
   it('marks all at once, with one Undo', async () => {
     await renderApp({ studio: new TestStudio().addStudent() });
-    await press('Mark all 2 attended');
+    await pressControl('Mark all 2 attended');
     expect(screen.queryByText('Needs attendance')).not.toBeOnTheScreen();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByLabelText('Mark all 2 attended')).toBeOnTheScreen();
   });
 });

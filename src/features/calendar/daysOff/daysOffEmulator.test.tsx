@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openRoute, press } from '../../../../test/app/drivers';
+import { openRoute, pressControl } from '../../../../test/app/drivers';
 import { renderEmulatorApp } from '../../../../test/app/renderEmulatorApp';
 import { TestStudio } from '../../../../test/builders/testStudio';
 import { getAdminFirestore } from '../../../../test/emulator/admin';
@@ -13,10 +13,10 @@ it('syncs a two-week break over 40 students, and its Undo, through the real rule
 
   await openRoute('DaysOff', { date: '2027-12-18' });
   await app.pickDate('Last day', '2027-12-31');
-  await press('Waive');
+  await pressControl('Waive');
   expect(screen.getByText('Billed goes from $6,400 to $3,200')).toBeOnTheScreen();
-  await press('Save');
-  await press('Undo');
+  await pressControl('Save');
+  await pressControl('Undo');
 
   // Only the Undo writes this status, and it is pushed after the cancellation of the same lesson.
   const restoredLessons = getAdminFirestore()

@@ -10,7 +10,7 @@ import {
   listDayEntries,
   listFirstDayProps,
 } from '../../../../test/app/calendarDrivers';
-import { openTab, press } from '../../../../test/app/drivers';
+import { openTab, pressControl } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { TestStudio, TUESDAY_SLOT } from '../../../../test/builders/testStudio';
 import { DropHighlight } from './DropHighlight';
@@ -58,7 +58,7 @@ it('moves only the lesson under the finger', async () => {
 it('undoes a move from the toast', async () => {
   await openCalendar();
   await dragLesson(getLessonPoint('2027-03-30'), getDayPoint('2027-04-01'));
-  await press('Undo');
+  await pressControl('Undo');
   expect(listDayEntries('Tuesday, Mar 30')).toEqual(['4:00 Mia']);
   expect(listDayEntries('Thursday, Apr 1')).toEqual([]);
 });

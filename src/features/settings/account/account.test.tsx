@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deleteAccountCallable } from '../../../../domain/api/account';
-import { actAsync, openRoute, press, typeText } from '../../../../test/app/drivers';
+import { actAsync, openRoute, pressControl, typeText } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { MEMORY_PASSWORD } from '../../../../test/fakes/memoryBackend';
 import type { MemoryBackend } from '../../../../test/fakes/memoryBackend';
@@ -22,14 +22,14 @@ function registerInterruptedDeletion(backend: MemoryBackend) {
 
 async function submitPassword(password = MEMORY_PASSWORD, buttonLabel = 'Delete my account') {
   await typeText('Password', password);
-  await press(buttonLabel);
+  await pressControl(buttonLabel);
 }
 
 async function interruptDeletion() {
   const app = await renderApp({ prepareBackend: registerInterruptedDeletion });
   await openRoute('DeleteAccount');
   await submitPassword();
-  await press('Delete for good');
+  await pressControl('Delete for good');
   await screen.findByText(/was interrupted/);
   registerDeletion(app.backend);
   return app;
@@ -39,7 +39,7 @@ test('an export while offline shows an error and shares nothing', async () => {
   const app = await renderApp();
   await openRoute('Settings');
   await app.goOffline();
-  await press(/^Export all data,/);
+  await pressControl(/^Export all data,/);
 
   expect(screen.getByText(/You’re offline. Check your connection/)).toBeOnTheScreen();
   expect(app.device.sharing.sharedFiles).toEqual([]);
@@ -58,14 +58,14 @@ test('declining the confirmation deletes nothing', async () => {
   const app = await renderApp({ prepareBackend: registerDeletion });
   await openRoute('DeleteAccount');
   await submitPassword();
-  await press('Keep my account');
+  await pressControl('Keep my account');
 
   expect(app.backend.functionCalls).toEqual([]);
 });
 
 test('an interrupted deletion can be retried', async () => {
   const app = await interruptDeletion();
-  await press('Finish deleting');
+  await pressControl('Finish deleting');
 
   expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
   expect(app.backend.findAccount(app.teacher.email)).toBeUndefined();
@@ -93,9 +93,9 @@ test('an account without a role can be deleted', async () => {
     prepareBackend: (server) => server.createAccount('new@example.com', MEMORY_PASSWORD),
   });
   registerDeletion(backend);
-  await press('Delete account');
+  await pressControl('Delete account');
   await submitPassword();
-  await press('Delete for good');
+  await pressControl('Delete for good');
 
   expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
   expect(backend.findAccount('new@example.com')).toBeUndefined();

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openRoute, press, toggleSwitch, typeText } from '../../../../test/app/drivers';
+import { openRoute, pressControl, toggleSwitch, typeText } from '../../../../test/app/drivers';
 import { renderClientApp, renderEmulatorApp } from '../../../../test/app/renderEmulatorApp';
 import { PAID_PLAN } from '../../../../test/builders/plans';
 import { TestStudio } from '../../../../test/builders/testStudio';
@@ -16,7 +16,7 @@ async function renderParentApp() {
 }
 
 async function exportData(sharing: FakeSharing) {
-  await press(/^Export all data,/);
+  await pressControl(/^Export all data,/);
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1), FUNCTION_WAIT_OPTIONS);
   return JSON.parse(sharing.sharedFiles[0]!.text);
 }
@@ -24,8 +24,8 @@ async function exportData(sharing: FakeSharing) {
 async function deleteAccount(password: string) {
   await openRoute('DeleteAccount');
   await typeText('Password', password);
-  await press('Delete my account');
-  await press('Delete for good');
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
   await screen.findByText('Your account has been deleted.', {}, FUNCTION_WAIT_OPTIONS);
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { approveEnrollmentCallable } from '../../../../domain/api/enrollment';
-import { openRoute, press, typeText } from '../../../../test/app/drivers';
+import { openRoute, pressControl, typeText } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { getServerStudio } from '../../../../test/app/studentDrivers';
 import { PAID_PLAN } from '../../../../test/builders/plans';
@@ -44,33 +44,33 @@ function failApprovals(backend: MemoryBackend) {
 it('saves the prefilled student, then approves the request', async () => {
   const { backend } = await openRequest();
   acceptApprovals(backend);
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(/on its way to lucia@example.com/)).toBeVisible();
   expect(getServerStudio(backend).students.get('request1')?.student).toMatchObject({
     firstName: 'Sam',
     instrument: 'Guitar',
     parentName: 'Lucia Ortiz',
   });
-  await press('Done');
+  await pressControl('Done');
   expect(screen.getByRole('tab', { name: 'Today' })).toBeVisible();
 });
 
 it('shows the code to share when the email failed', async () => {
   const { backend, device } = await openRequest();
   acceptApprovals(backend, false);
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(/couldn’t be sent/)).toBeVisible();
-  await press('Share');
+  await pressControl('Share');
   expect(device.sharing.sharedTexts[0]).toContain('K7MP 4XQD');
 });
 
 it('retries a failed approval without a second student', async () => {
   const { backend } = await openRequest();
   failApprovals(backend);
-  await press('Save');
+  await pressControl('Save');
   await screen.findByLabelText('Try again');
   acceptApprovals(backend);
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByText('Sam is enrolled')).toBeVisible();
   expect(getServerStudio(backend).students.size).toBe(1);
 });
@@ -78,11 +78,11 @@ it('retries a failed approval without a second student', async () => {
 it('resumes a failed approval after a restart without a second student', async () => {
   const app = await openRequest();
   failApprovals(app.backend);
-  await press('Save');
+  await pressControl('Save');
   await screen.findByLabelText('Try again');
   await app.restart(() => acceptApprovals(app.backend));
   await openRoute('StudentForm', { enrollmentRequestId: 'request1' });
-  await press('Send the invitation');
+  await pressControl('Send the invitation');
   expect(await screen.findByText('Sam is enrolled')).toBeVisible();
   expect(getServerStudio(app.backend).students.size).toBe(1);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createJoinCodeCallable } from '../../../../domain/api/families';
 import type { Family } from '../../../../domain/records/family';
 import type { Teacher } from '../../../../domain/records/teacher';
-import { actAsync, openRoute, press } from '../../../../test/app/drivers';
+import { actAsync, openRoute, pressControl } from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { buildFamily } from '../../../../test/builders/familyStudio';
 import { EXPIRED_PLAN, PAID_PLAN } from '../../../../test/builders/plans';
@@ -31,20 +31,20 @@ async function openCard(plan: Partial<Teacher>, family?: Family) {
 
 it('shares a new code with its link and its expiry in the studio’s time zone', async () => {
   const { device } = await openCard(PAID_PLAN);
-  await press('Create a join code');
+  await pressControl('Create a join code');
   expect(await screen.findByText('K7MP 4XQD')).toBeVisible();
-  await press('Share');
+  await pressControl('Share');
   expect(device.sharing.sharedTexts[0]).toMatch(/ledgerline:\/\/join\/K7MP4XQD\n.*until Mar 23/s);
 });
 
 it('replaces the code with the request once a parent redeems it', async () => {
   const { backend } = await openCard(PAID_PLAN);
-  await press('Create a join code');
+  await pressControl('Create a join code');
   const family: Family = { ...FAMILY, status: 'pending', pendingStudentIds: ['mia'] };
   await actAsync(() => backend.setRecords('teacher', { families: [family] }));
   expect(await screen.findByText('Chen family is waiting for your approval.')).toBeVisible();
   expect(screen.queryByText('K7MP 4XQD')).toBeNull();
-  await press('Review');
+  await pressControl('Review');
   expect(screen.getByRole('tab', { name: /^Families/ })).toBeSelected();
 });
 
@@ -52,7 +52,7 @@ it('shows why a code could not be created', async () => {
   const { backend } = await openCard(PAID_PLAN);
   const error = new ServiceError('unknown');
   backend.registerHandler(createJoinCodeCallable, () => Promise.reject(error));
-  await press('Create a join code');
+  await pressControl('Create a join code');
   expect(await screen.findByText(error.message)).toBeVisible();
 });
 

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { actAsync, openRoute, press, selectOption, typeText } from '../../../../test/app/drivers';
+import {
+  actAsync,
+  openRoute,
+  pressControl,
+  selectOption,
+  typeText,
+} from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import { waitForServer } from '../../../../test/app/studentDrivers';
 import { TestStudio } from '../../../../test/builders/testStudio';
@@ -14,7 +20,7 @@ it('applies a new rate from the first of next month', async () => {
   const { backend } = await openForm();
   await typeText('Rate per lesson', '45');
   expect(screen.getByText(/^April rises from \$160 to \$180\./)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.student).toMatchObject({
       ratePerLesson: 4500,
@@ -26,7 +32,7 @@ it('applies a new rate from the first of next month', async () => {
 it('names today’s rate while a new one is still ahead', async () => {
   await openForm();
   await typeText('Rate per lesson', '45');
-  await press('Save');
+  await pressControl('Save');
   await openRoute('StudentForm', { studentId: 'mia' });
   expect(screen.getByText('$45 applies from Apr 1. Today’s rate is $40.')).toBeOnTheScreen();
 });
@@ -34,11 +40,11 @@ it('names today’s rate while a new one is still ahead', async () => {
 it('applies a saved rate from the start afterwards', async () => {
   const { backend } = await openForm();
   await typeText('Rate per lesson', '45');
-  await press('Save');
+  await pressControl('Save');
   await openRoute('StudentForm', { studentId: 'mia' });
-  await press('Change date');
-  await press('From the start');
-  await press('Save');
+  await pressControl('Change date');
+  await pressControl('From the start');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.student).toMatchObject({ ratePerLesson: 4500, rateHistory: [] }),
   );
@@ -47,9 +53,9 @@ it('applies a saved rate from the start afterwards', async () => {
 it('corrects a rate from the start', async () => {
   const { backend } = await openForm();
   await typeText('Rate per lesson', '45');
-  await press('From the start');
+  await pressControl('From the start');
   expect(screen.getByText(/^March rises from \$200 to \$225\./)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.student).toMatchObject({ ratePerLesson: 4500, rateHistory: [] }),
   );
@@ -61,7 +67,7 @@ it('applies a new weekday from the chosen week', async () => {
   expect(screen.getByText(/^Starts Thursday, Mar 18\./)).toBeOnTheScreen();
   expect(screen.getByText(/^March drops from \$200 to \$160\./)).toBeOnTheScreen();
   await selectOption('Lesson 1 applies from', 'Week of Apr 5');
-  await press('Save');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.slots).toMatchObject([
       { id: 'mia-0', weekday: 4, revisions: [{ weekday: 2, beforeWeek: '2027-04-05' }] },
@@ -71,9 +77,9 @@ it('applies a new weekday from the chosen week', async () => {
 
 it('ends a removed lesson and states the effect', async () => {
   const { backend } = await openForm();
-  await press('Remove');
+  await pressControl('Remove');
   expect(screen.getByText(/^March drops from \$200 to \$80\./)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.slots).toMatchObject([{ validTo: '2027-03-15' }]),
   );
@@ -83,9 +89,9 @@ it('refuses a new lesson that overlaps another until its change applies', async 
   await openForm();
   await selectOption('Lesson 1 day', 'Thursday');
   await selectOption('Lesson 1 applies from', 'Week of Apr 5');
-  await press('Add another weekly lesson');
+  await pressControl('Add another weekly lesson');
   await selectOption('Lesson 2 day', 'Tuesday');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(/would overlap in the week of Mar 15/)).toBeOnTheScreen();
 });
 
@@ -95,7 +101,7 @@ it('keeps another phone’s edit to a field that the teacher left alone', async 
   const student = { ...studio.getRecords().student, parentPhone: '555 0100', ratePerLesson: 5000 };
   await actAsync(() => backend.setRecords('teacher', { students: [student] }));
   await typeText('School', 'Oak School');
-  await press('Save');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('mia')?.student).toEqual({ ...student, school: 'Oak School' }),
   );

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { addTrial } from '../../../../domain/edits/trialCommands';
-import { actAsync, openRoute, press, selectOption, typeText } from '../../../../test/app/drivers';
+import {
+  actAsync,
+  openRoute,
+  pressControl,
+  selectOption,
+  typeText,
+} from '../../../../test/app/drivers';
 import { renderApp } from '../../../../test/app/renderApp';
 import {
   createFullStudio,
@@ -32,11 +38,11 @@ it('saves a student with two weekly lessons', async () => {
   const app = await openForm();
   await fillStudentForm();
   await typeText('Rate per lesson', '37,50');
-  await press('Add another weekly lesson');
+  await pressControl('Add another weekly lesson');
   await selectOption('Lesson 2 day', 'Friday');
   await app.pickTime('Lesson 2 time', '09:15');
   await typeText('Lesson 2 location', ' School ');
-  await press('Save');
+  await pressControl('Save');
 
   await waitForServer(app.backend, ({ students }) =>
     expect([...students.values()]).toMatchObject([
@@ -56,7 +62,7 @@ it('shows each error beside its field and saves nothing', async () => {
   await typeText('Rate per lesson', '-5');
   await typeText('Lesson 1 length', '14');
   await typeText('Email', 'wei@');
-  await press('Save');
+  await pressControl('Save');
 
   for (const message of [
     'Type the student’s first name.',
@@ -73,14 +79,14 @@ it('shows each error beside its field and saves nothing', async () => {
 it('refuses overlapping lessons of the same student until one is removed', async () => {
   await openForm();
   await fillStudentForm();
-  await press('Add another weekly lesson');
+  await pressControl('Add another weekly lesson');
   await selectOption('Lesson 2 day', 'Tuesday');
   expect(screen.getByText(/^Overlaps their other lesson/)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Two weekly lessons overlap. Change one.')).toBeOnTheScreen();
 
-  await press('Remove lesson 2');
-  await press('Save');
+  await pressControl('Remove lesson 2');
+  await pressControl('Save');
   expect(await screen.findByText('Sam added.')).toBeOnTheScreen();
 });
 
@@ -91,13 +97,13 @@ it('warns of another student’s lesson and still saves', async () => {
   expect(
     screen.getByText(/^Overlaps Mia Chen, 4:00 – 4:30\sPM\. You can still save/),
   ).toBeVisible();
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Sam added.')).toBeOnTheScreen();
 });
 
 it('fills the instrument from a suggestion', async () => {
   await openForm(new TestStudio().addStudent({ instrument: 'Oud' }));
-  await press('Oud');
+  await pressControl('Oud');
   expect(screen.getByLabelText('Instrument')).toHaveDisplayValue('Oud');
 });
 
@@ -108,7 +114,7 @@ it('bills a long-standing student from the chosen date', async () => {
   expect(screen.getByText('First bill: $200 for 5 lessons in March.')).toBeOnTheScreen();
   await app.pickDate('Bill from', '2027-03-17');
   expect(screen.getByText('First bill: $80 for 2 lessons in March.')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   await waitForServer(app.backend, ({ students }) =>
     expect([...students.values()]).toMatchObject([
@@ -120,8 +126,8 @@ it('bills a long-standing student from the chosen date', async () => {
 it('asks before discarding typed text', async () => {
   await openForm();
   await typeText('First name', 'Sam');
-  await press('Cancel');
-  await press('Keep editing');
+  await pressControl('Cancel');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Sam');
 });
 
@@ -129,7 +135,7 @@ it('keeps the form when the phone cannot store the student', async () => {
   const { device } = await openForm();
   await fillStudentForm();
   device.storage.failWrites();
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Sam');
 });
@@ -146,7 +152,7 @@ it('copies a sibling’s contact', async () => {
 it('converts a trial into a linked student whose lessons start a week later', async () => {
   const { backend } = await openForm(addSamTrial(new TestStudio()), { trialId: 'sam' });
   await typeText('Rate per lesson', '40');
-  await press('Save');
+  await pressControl('Save');
 
   await waitForServer(backend, ({ students, trials }) => {
     expect(trials.get('sam')?.trial.convertedStudentId).toBe('sam');
@@ -161,14 +167,14 @@ it('blocks converting a trial at the free limit and loses nothing', async () => 
   const { backend } = await openForm(addSamTrial(createFullStudio()), { trialId: 'sam' });
   const studioBefore = getServerStudio(backend);
   await typeText('School', 'Oak School');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(UPGRADE_PROMPT)).toBeOnTheScreen();
   expect(getServerStudio(backend)).toEqual(studioBefore);
 
-  await press('See plans');
+  await pressControl('See plans');
   await actAsync(() => backend.setRecords('teacher', { teachers: [buildTeacher(PAID_PLAN)] }));
-  await press('Back');
-  await press('Save');
+  await pressControl('Back');
+  await pressControl('Save');
   await waitForServer(backend, ({ students }) =>
     expect(students.get('sam')?.student.school).toBe('Oak School'),
   );
