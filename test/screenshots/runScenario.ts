@@ -61,7 +61,7 @@ export async function runScenario(
     result.problems.push(...problems.map((problem) => `${name}: ${problem}`));
   }
 
-  async function capture(name: string): Promise<void> {
+  async function captureScreen(name: string): Promise<void> {
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await writeScreenshot(`${name}-${colorScheme}`);
@@ -83,7 +83,7 @@ export async function runScenario(
   }
 
   try {
-    await scenario.run({ ...phone, capture, captureMenu });
+    await scenario.run({ ...phone, captureScreen, captureMenu });
   } catch (error) {
     result.problems.push(error instanceof Error ? (error.stack ?? error.message) : String(error));
     await writeScreenshot(`${scenario.name.replace(/\W+/g, '-')}-failure`);

@@ -3,9 +3,9 @@ import type { Phone, PhoneOptions } from '../browser/harness/phone';
 
 export interface ScenarioContext extends Phone {
   /** Writes `<feature>-<name>-light.png` and `<feature>-<name>-dark.png`. */
-  capture(name: string): Promise<void>;
+  captureScreen(name: string): Promise<void>;
   /**
-   * Like `capture`, for the action menu that `menuButton` opens. A menu keeps the colour scheme
+   * Like `captureScreen`, for the action menu that `menuButton` opens. A menu keeps the colour scheme
    * that it opened in, so it is opened and closed once per scheme.
    */
   captureMenu(name: string, menuButton: Locator): Promise<void>;

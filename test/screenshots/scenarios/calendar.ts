@@ -13,9 +13,9 @@ import type { Scenario } from '../scenario';
 export const scenarios: Scenario[] = [
   {
     name: 'month and drag',
-    async run({ page, capture, today }) {
+    async run({ page, captureScreen, today }) {
       await openCalendar(page);
-      await capture('month');
+      await captureScreen('month');
 
       // The demo studio has Mia’s lesson on today’s weekday.
       const monthEnd = getMonthEnd(getMonth(today));
@@ -24,71 +24,71 @@ export const scenarios: Scenario[] = [
       await page.getByText('Hold a lesson').evaluate((legend) => legend.scrollIntoView());
       await holdEntry(page, getDayCell(page, lastLessonDate).getByText('Mia'));
       await movePointerTo(page, target);
-      await capture('dragging');
+      await captureScreen('dragging');
       await page.mouse.up();
       await page.getByRole('button', { name: 'Undo' }).waitFor();
-      await capture('dropped');
+      await captureScreen('dropped');
 
       await page.context().setOffline(true);
       await clickButton(page, 'Previous month');
       await page.getByText('You’re offline').first().waitFor({ state: 'attached' });
-      await capture('offline');
+      await captureScreen('offline');
     },
   },
   {
     name: 'day list and days off',
-    async run({ page, capture, captureMenu, today }) {
+    async run({ page, captureScreen, captureMenu, today }) {
       await openCalendar(page);
       await getDayCell(page, today).click();
       await page.getByRole('button', { name: 'Next day' }).waitFor();
-      await capture('day');
+      await captureScreen('day');
 
       await captureMenu('add-menu', page.getByRole('button', { name: 'Add to the calendar' }));
       await clickButton(page, 'Add to the calendar');
       await clickButton(page, 'Days off');
       await clickButton(page, 'Save');
       await page.getByText('Choose what happens to the fees.').waitFor();
-      await capture('days-off-unanswered');
+      await captureScreen('days-off-unanswered');
 
       await page.getByRole('radio', { name: 'Roll over' }).click();
       await page.getByText(/^Billed stays/).waitFor();
-      await capture('days-off-rollover');
+      await captureScreen('days-off-rollover');
 
       await page.getByRole('radio', { name: 'One student' }).click();
       await clickButton(page, 'Student');
       await page.getByRole('button', { name: /^Mia Chen(?!, \d)/ }).click();
       await page.getByRole('radio', { name: 'Waive' }).click();
-      await capture('days-off-student');
+      await captureScreen('days-off-student');
 
       await page.getByRole('radio', { name: 'Whole studio' }).click();
       await clickButton(page, 'Save');
       await page.getByRole('button', { name: 'Undo' }).waitFor();
-      await capture('days-off-saved');
+      await captureScreen('days-off-saved');
       await clickButton(page, 'Back');
-      await capture('days-off-month');
+      await captureScreen('days-off-month');
     },
   },
   {
     name: 'empty studio',
     studio: 'empty',
-    async run({ page, capture, today }) {
+    async run({ page, captureScreen, today }) {
       await openCalendar(page);
-      await capture('empty');
+      await captureScreen('empty');
       await getDayCell(page, today).click();
       await page.getByText('No lessons this day').waitFor();
-      await capture('day-empty');
+      await captureScreen('day-empty');
       await clickButton(page, 'Add a lesson');
       await clickButton(page, 'Days off');
       await page.getByText('No lessons to cancel').waitFor();
-      await capture('days-off-empty');
+      await captureScreen('days-off-empty');
     },
   },
   {
     name: 'large studio',
     studio: (today) => generateStudio({ today, studentCount: 100, monthCount: 0 }),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openCalendar(page);
-      await capture('large');
+      await captureScreen('large');
     },
   },
 ];

@@ -13,69 +13,69 @@ export const scenarios: Scenario[] = [
   {
     name: 'requests and chat',
     expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach/],
-    async run({ page, capture, teacherId }) {
+    async run({ page, captureScreen, teacherId }) {
       await openTab(page, 'Families');
       await page.getByRole('switch', { name: 'Enrollment link' }).click();
       await page.getByText('Copy link').waitFor();
-      await capture('list');
+      await captureScreen('list');
 
       await seedRecords(teacherId, {
         families: [buildPendingFamily('mia-chen', 'jun.chen@example.com')],
         enrollmentRequests: [buildEnrollmentRequest({ createdAt: Date.now() })],
       });
       await page.getByText('Lucia Ortiz').waitFor();
-      await capture('requests');
+      await captureScreen('requests');
       await clickButton(page, 'Approve Mia Chen');
-      await capture('move-student');
+      await captureScreen('move-student');
       await clickButton(page, 'Cancel');
 
       await clickButton(page, /^Chat with Chen family/);
       await page.getByText('blue book').waitFor();
-      await capture('chat');
+      await captureScreen('chat');
       await page.getByRole('textbox', { name: 'Message' }).fill('Yes, please.');
       await page.context().setOffline(true);
       await page.getByText('You’re offline', { exact: true }).waitFor();
-      await capture('chat-offline');
+      await captureScreen('chat-offline');
       await clickButton(page, 'Back');
-      await capture('offline');
+      await captureScreen('offline');
       await page.context().setOffline(false);
 
       await expirePlan(teacherId);
       await page.getByText('new approvals are paused').waitFor();
-      await capture('expired');
+      await captureScreen('expired');
       await clickButton(page, /^Chat with Chen family/);
       await page.getByText('blue book').waitFor();
-      await capture('chat-read-only');
+      await captureScreen('chat-read-only');
     },
   },
   {
     name: 'free tier and enrollment',
     studio: 'empty',
-    async run({ page, capture, teacherId, openApp }) {
+    async run({ page, captureScreen, teacherId, openApp }) {
       await openTab(page, 'Families');
       await page.getByText('Keep parents in the loop').waitFor();
-      await capture('free');
+      await captureScreen('free');
       await grantPlan(teacherId);
       await page.getByText('No families yet').waitFor();
-      await capture('empty');
+      await captureScreen('empty');
 
       await page.getByRole('switch', { name: 'Enrollment link' }).click();
       const url = await page.getByText(/\/enroll\//).innerText();
       await openApp(url.slice(url.indexOf('/enroll/')));
       await page.getByLabel('Student’s name').fill('Sam Ortiz');
-      await capture('enrollment');
+      await captureScreen('enrollment');
       await clickButton(page, 'Send request');
       await page.getByText('Type your name.').waitFor();
-      await capture('enrollment-errors');
+      await captureScreen('enrollment-errors');
       await page.getByLabel('Instrument').fill('Guitar');
       await page.getByLabel('Your name').fill('Lucia Ortiz');
       await page.getByLabel('Your email').fill('lucia@example.com');
       await clickButton(page, 'Send request');
       await page.getByText('Request sent').waitFor();
-      await capture('enrollment-sent');
+      await captureScreen('enrollment-sent');
       await openApp('/enroll/unknown');
       await page.getByText('Enrollment is closed').waitFor();
-      await capture('enrollment-closed');
+      await captureScreen('enrollment-closed');
     },
   },
   {
@@ -83,21 +83,21 @@ export const scenarios: Scenario[] = [
     studio: 'empty',
     session: 'signedOut',
     expectedMessages: [/status of 400/],
-    async run({ page, capture, parent }) {
+    async run({ page, captureScreen, parent }) {
       await clickButton(page, 'Join with code');
       await page.getByRole('textbox', { name: 'Code' }).fill('K7MP 4XQD');
-      await capture('join');
+      await captureScreen('join');
       await page.getByRole('textbox', { name: 'Email' }).fill(parent.email);
       await page.getByRole('textbox', { name: 'Password' }).fill(parent.password);
       await clickButton(page, 'Join studio');
       await page.getByText('We don’t recognize that code').waitFor();
-      await capture('join-wrong-code');
+      await captureScreen('join-wrong-code');
     },
   },
   {
     name: 'long names and thread',
     studio: createLongTextStudio,
-    async run({ page, capture, teacherId }) {
+    async run({ page, captureScreen, teacherId }) {
       await openTab(page, 'Families');
       await page.getByText('See plans').waitFor();
       await grantPlan(teacherId);
@@ -113,18 +113,18 @@ export const scenarios: Scenario[] = [
       });
       await seedRecords(teacherId, { families: [buildPendingFamily('student0', LONG_EMAIL)] });
       await page.getByText(LONG_EMAIL).waitFor();
-      await capture('long-names');
+      await captureScreen('long-names');
       await clickButton(page, /^Chat with/);
       await page.getByText('Message 99').waitFor();
       await page.getByRole('textbox', { name: 'Message' }).fill('Practise slowly. '.repeat(120));
-      await capture('chat-too-long');
+      await captureScreen('chat-too-long');
       await page.getByText('Message 95').hover();
       for (let step = 0; step < SCROLL_STEP_COUNT; step += 1) {
         await page.mouse.wheel(0, -600);
         await page.waitForTimeout(500);
       }
       await page.getByText('Message 0', { exact: true }).waitFor();
-      await capture('chat-earlier-pages');
+      await captureScreen('chat-earlier-pages');
     },
   },
 ];

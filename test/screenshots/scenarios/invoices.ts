@@ -73,41 +73,41 @@ export const scenarios: Scenario[] = [
   {
     name: 'list and preview',
     studio: createInvoiceStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openInvoices(page);
-      await capture('list');
+      await captureScreen('list');
       await clickButton(page, /^Theo Brandt, .*Sent$/);
       await waitForPreview(page);
-      await capture('preview-sent');
+      await captureScreen('preview-sent');
       await clickButton(page, 'Back');
       await clickButton(page, /^Mia Chen, .*Needs reissue$/);
       await waitForPreview(page);
-      await capture('preview-reissue');
+      await captureScreen('preview-reissue');
       await clickButton(page, 'Back');
       await page.getByRole('radio', { name: 'One student' }).click();
       await page.getByLabel('Student', { exact: true }).selectOption({ label: 'Mia Chen' });
       await clickButton(page, 'Next month');
       await page.getByText(/^Credit for/).waitFor();
-      await capture('one-student');
+      await captureScreen('one-student');
     },
   },
   {
     name: 'send',
     studio: createInvoiceStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openInvoices(page);
       let resumeRequest = () => {};
       const isResumed = new Promise<void>((resolve) => (resumeRequest = resolve));
       await page.route('**/sendInvoices', (route) => isResumed.then(() => route.continue()));
       await clickButton(page, 'Send 3 invoices');
       await page.getByText('Email 3 invoices?').waitFor();
-      await capture('confirm');
+      await captureScreen('confirm');
       await clickButton(page, 'Send now');
       await page.getByText('0 of 4 students done').waitFor();
-      await capture('progress');
+      await captureScreen('progress');
       resumeRequest();
       await page.getByText('1 sent, 2 not sent').waitFor();
-      await capture('results');
+      await captureScreen('results');
       await clickButton(page, 'Retry');
       await page.getByText('2 sent, 1 not sent').waitFor();
     },
@@ -116,31 +116,31 @@ export const scenarios: Scenario[] = [
     name: 'offline',
     studio: createInvoiceStudio,
     expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannel/],
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openInvoices(page);
       await clickButton(page, 'Share');
       await page.getByRole('button', { name: 'Mark 4 as sent' }).waitFor();
-      await capture('mark-as-sent');
+      await captureScreen('mark-as-sent');
       await clickButton(page, /^Omar Haddad, .*Draft$/);
       await waitForPreview(page);
       await page.context().setOffline(true);
       await page.getByText('You can still print or share.').last().waitFor();
-      await capture('offline');
+      await captureScreen('offline');
     },
   },
   {
     name: 'empty and settings',
     studio: (today) =>
       new TestStudio().addStudent({ billFrom: getMonthStart(getMonth(today)) }).listRecords(),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openInvoices(page);
-      await capture('first-invoice');
+      await captureScreen('first-invoice');
       await clickButton(page, 'Previous month');
       await page.getByText(/^Nothing to bill in/).waitFor();
-      await capture('empty');
+      await captureScreen('empty');
       await clickButton(page, 'Invoice settings');
       await page.getByLabel('Days to pay').waitFor();
-      await capture('settings');
+      await captureScreen('settings');
     },
   },
 ];

@@ -13,84 +13,84 @@ async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
 export const scenarios: Scenario[] = [
   {
     name: 'cancelling',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await clickButton(page, /^Mia Chen, 4:00/);
       await page.getByText('Start timer').waitFor();
-      await capture('detail');
+      await captureScreen('detail');
       await clickButton(page, 'Cancel lesson');
       await page.getByText('Roll fee over').waitFor();
-      await capture('cancel');
+      await captureScreen('cancel');
       await clickButton(page, /^Roll fee over/);
       await page.getByText('Restore lesson').waitFor();
-      await capture('rolled-over');
+      await captureScreen('rolled-over');
       await clickButton(page, /^Waive instead/);
       await page.getByText('The $40 fee is waived.').click();
-      await capture('waived');
+      await captureScreen('waived');
       await clickButton(page, 'Add notes');
       await page.getByText(/^This lesson is cancelled/).waitFor();
-      await capture('notes-cancelled');
+      await captureScreen('notes-cancelled');
     },
   },
   {
     name: 'notes and moving',
-    async run({ page, capture, today }) {
+    async run({ page, captureScreen, today }) {
       await clickButton(page, /^Mia Chen, 4:00/);
       await clickButton(page, 'Notes');
       await page.getByRole('radio', { name: 'Attended' }).click();
       await page.getByLabel('Covered').fill('Left-hand leaps in the Minuet; sight-reading.');
-      await capture('notes');
+      await captureScreen('notes');
       await clickButton(page, 'Set this homework again');
       await clickButton(page, 'Save');
       await page.getByText('Notes saved.').click();
-      await capture('attended');
+      await captureScreen('attended');
 
       await clickButton(page, 'Move');
       await pickValue(page, 'Time', '16:15');
       await page.getByText(/^Overlaps/).waitFor();
-      await capture('move-overlap');
+      await captureScreen('move-overlap');
       await pickValue(page, 'Date', getMonthStart(addMonths(getMonth(today), 1)));
-      await capture('move-month');
+      await captureScreen('move-month');
       await clickButton(page, 'Save');
       await page.getByText(/^Moved from/).waitFor();
-      await capture('moved');
+      await captureScreen('moved');
     },
   },
   {
     name: 'extra lesson',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Calendar');
       await clickButton(page, 'Add to the calendar');
       await page.getByRole('button', { name: 'Extra lesson' }).click();
       await clickButton(page, 'Student');
       await clickButton(page, /^Kai Tanaka/);
       await page.getByText(/rises from/).waitFor();
-      await capture('extra');
+      await captureScreen('extra');
       await page.getByRole('radio', { name: 'Other fee' }).click();
       await clickButton(page, 'Save');
-      await capture('extra-error');
+      await captureScreen('extra-error');
       await page.getByRole('radio', { name: 'No fee' }).click();
       await clickButton(page, 'Save');
       await page.getByText(/^Extra lesson added/).click();
       await openTab(page, 'Today');
       await clickButton(page, /^Kai Tanaka, .* Extra$/);
       await page.getByText('Delete extra lesson').waitFor();
-      await capture('extra-detail');
+      await captureScreen('extra-detail');
     },
   },
   {
     name: 'long text',
     studio: createLongTextStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await clickButton(page, /^Wilhelmina .*, 4:00/);
       await page.getByText('Start timer').waitFor();
-      await capture('long-text-detail');
+      await captureScreen('long-text-detail');
       await clickButton(page, 'Notes');
       await page.getByLabel('Covered').waitFor();
-      await capture('long-text-notes');
+      await captureScreen('long-text-notes');
       await clickButton(page, 'Close');
       await clickButton(page, 'Cancel lesson');
       await page.getByText('Roll fee over').waitFor();
-      await capture('long-text-cancel');
+      await captureScreen('long-text-cancel');
     },
   },
 ];

@@ -5,6 +5,7 @@ import type { Login } from '../../../dev/demo/seedStudio';
 import { getMonth } from '../../../domain/dates/calendar';
 import type { Membership } from '../../../domain/records/user';
 import { getUserRef } from '../../../functions/src/shared/references';
+import { openTab } from '../../browser/harness/controls';
 import { createLogin } from '../../browser/harness/seedAccounts';
 import { buildMembership, createChenStudio } from '../../builders/familyStudio';
 import { createLongTextStudio } from '../../builders/longTextStudio';
@@ -19,10 +20,6 @@ async function mergeMembership({ email }: Login, teacherId: string, fields: Part
   await getUserRef(uid).set({ memberships: { [teacherId]: fields } }, { merge: true });
 }
 
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();
 }
@@ -32,65 +29,65 @@ export const scenarios: Scenario[] = [
     name: 'approved family',
     session: 'parent',
     expectedMessages: [/ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach/],
-    async run({ page, capture, parent, teacherId }) {
+    async run({ page, captureScreen, parent, teacherId }) {
       await page.getByText('Balance due').waitFor();
-      await capture('home');
+      await captureScreen('home');
       await clickButton(page, /^Mia ·/);
       await page.getByText('Notes and homework').waitFor();
-      await capture('child');
+      await captureScreen('child');
       await clickButton(page, 'Back');
       await clickButton(page, 'Add a child or studio');
-      await capture('add-child');
+      await captureScreen('add-child');
       await clickButton(page, 'Back');
 
       await openTab(page, 'Invoices');
       await page.getByText('Paid', { exact: true }).first().waitFor();
-      await capture('invoices');
+      await captureScreen('invoices');
       await clickButton(page, /^\w+ \d{4}, Mia/);
       await page.getByText('Share PDF').waitFor();
-      await capture('invoice');
+      await captureScreen('invoice');
       await clickButton(page, 'Back');
       await openTab(page, 'Chat');
       await page.getByText('blue book').waitFor();
-      await capture('chat');
+      await captureScreen('chat');
 
       await openTab(page, 'Home');
       await mergeMembership(parent, teacherId, { pendingStudentCount: 1 });
       await page.getByText('has your request').waitFor();
       await page.context().setOffline(true);
       await page.getByText('Last updated').first().waitFor();
-      await capture('home-offline');
+      await captureScreen('home-offline');
       await page.context().setOffline(false);
 
       await mergeMembership(parent, teacherId, { status: 'pending', studentIds: [] });
       await page.getByText('Waiting for approval').first().waitFor();
-      await capture('waiting');
+      await captureScreen('waiting');
       await mergeMembership(parent, teacherId, { status: 'rejected', pendingStudentCount: 0 });
       await page.getByText('Request not approved').first().waitFor();
-      await capture('rejected');
+      await captureScreen('rejected');
       await mergeMembership(parent, teacherId, { status: 'removed' });
       await page.getByText('Your access has ended').first().waitFor();
-      await capture('removed');
+      await captureScreen('removed');
     },
   },
   {
     name: 'sibling paid ahead',
     session: 'parent',
-    async run({ page, capture, today, teacherId }) {
+    async run({ page, captureScreen, today, teacherId }) {
       const payment = createChenStudio().recordPayment(8000, getMonth(today));
       await seedRecords(teacherId, {
         payments: [{ ...payment, id: 'prepayment', studentId: 'leo-chen', paidOn: today }],
       });
       await openTab(page, 'Home');
       await page.getByText('paid ahead for Leo').waitFor();
-      await capture('home-sibling-paid-ahead');
+      await captureScreen('home-sibling-paid-ahead');
     },
   },
   {
     name: 'two studios with long names',
     studio: createLongTextStudio,
     session: 'signedOut',
-    async run({ page, capture, today, parent, teacherId, signIn }) {
+    async run({ page, captureScreen, today, parent, teacherId, signIn }) {
       const family = {
         familyId: 'long',
         displayName: 'Featherstonehaugh-Montgomerie family',
@@ -120,19 +117,19 @@ export const scenarios: Scenario[] = [
       await signIn(parent);
 
       await page.getByText(LONG_STUDIO_NAME).waitFor();
-      await capture('two-studios');
+      await captureScreen('two-studios');
       await clickButton(page, /^Wilhelmina ·/);
       await page.getByText('Notes and homework').waitFor();
-      await capture('child-long-name');
+      await captureScreen('child-long-name');
       await clickButton(page, 'Back');
       await openTab(page, 'Invoices');
-      await capture('invoices-empty');
+      await captureScreen('invoices-empty');
       await openTab(page, 'Chat');
       await page.getByText('No messages yet').waitFor();
-      await capture('chat-empty');
+      await captureScreen('chat-empty');
       await clickButton(page, 'Maple Street Music');
       await page.getByText('No messages yet').waitFor();
-      await capture('chat-paused');
+      await captureScreen('chat-paused');
     },
   },
 ];

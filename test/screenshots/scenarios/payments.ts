@@ -36,47 +36,47 @@ function createUnbilledStudio() {
 export const scenarios: Scenario[] = [
   {
     name: 'figures',
-    async run({ page, capture, captureMenu }) {
+    async run({ page, captureScreen, captureMenu }) {
       await openTab(page, 'Payments');
       await getButton(page, /^Billed,/).waitFor();
-      await capture('month');
+      await captureScreen('month');
       for (const figure of ['Billed', 'Received', 'Pending', 'Rolled over']) {
         await clickFirstButton(page, new RegExp(`^${figure},`));
         await getButton(page, 'Back').waitFor();
-        await capture(figure.toLowerCase().replace(' ', '-'));
+        await captureScreen(figure.toLowerCase().replace(' ', '-'));
         await goBack(page);
       }
       await clickFirstButton(page, 'Next month');
-      await capture('future-month');
+      await captureScreen('future-month');
       await clickFirstButton(page, /^Expected,/);
-      await capture('expected');
+      await captureScreen('expected');
       await goBack(page);
       await captureMenu('export', getButton(page, 'Export a year’s payments'));
     },
   },
   {
     name: 'new payment',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Payments');
       await clickFirstButton(page, 'Record payment');
       await clickFirstButton(page, 'Save');
       await page.getByText('Choose a student.').waitFor();
-      await capture('form-errors');
+      await captureScreen('form-errors');
       await clickFirstButton(page, 'Student');
-      await capture('student-chooser');
+      await captureScreen('student-chooser');
       await clickFirstButton(page, /^Mia Chen/);
-      await capture('form');
+      await captureScreen('form');
       await page.getByRole('checkbox', { name: 'Split with Leo' }).click();
       await page.getByLabel('Leo’s part').fill('120');
       await page.getByLabel('Mia’s part').fill('75');
-      await capture('form-split');
+      await captureScreen('form-split');
       await page.context().setOffline(true);
       await clickFirstButton(page, 'Save');
       await page
         .getByText(/You’re offline/)
         .last()
         .waitFor();
-      await capture('saved-offline');
+      await captureScreen('saved-offline');
       await page.getByText(/recorded for/).click();
       await clickFirstButton(page, 'Record payment');
       await clickFirstButton(page, 'Student');
@@ -84,84 +84,84 @@ export const scenarios: Scenario[] = [
       await page.getByLabel('Amount').fill('75');
       await clickFirstButton(page, 'Save');
       await getButton(page, 'Record anyway').waitFor();
-      await capture('duplicate-warning');
+      await captureScreen('duplicate-warning');
     },
     expectedMessages: [/ERR_INTERNET_DISCONNECTED/, /@firebase\/firestore/],
   },
   {
     name: 'statement',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Payments');
       await clickFirstButton(page, /^Who owes/);
       await getButton(page, /^Remind /)
         .first()
         .waitFor();
-      await capture('who-owes');
+      await captureScreen('who-owes');
       await clickFirstButton(page, /^Theo Brandt/);
-      await capture('statement');
+      await captureScreen('statement');
       await clickFirstButton(page, /^Songbook/);
       await page.getByLabel('Amount').fill('24');
-      await capture('edit-charge');
+      await captureScreen('edit-charge');
       await clickFirstButton(page, 'Save');
       await page.getByText(/saved for/).click();
       await clickFirstButton(page, /^Payment,/);
       await clickFirstButton(page, 'Refund');
       await page.getByLabel('Refund amount').fill('9000');
       await clickFirstButton(page, 'Save');
-      await capture('refund-error');
+      await captureScreen('refund-error');
       await page.getByLabel('Refund amount').fill('40');
       await clickFirstButton(page, 'Save');
       await page.getByText(/refund recorded/).click();
-      await capture('edit-payment');
+      await captureScreen('edit-payment');
       await clickFirstButton(page, /^Refund,/);
-      await capture('refund-details');
+      await captureScreen('refund-details');
     },
   },
   {
     name: 'no students',
     studio: 'empty',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Payments');
       await page.getByText('No tuition yet').waitFor();
-      await capture('empty');
+      await captureScreen('empty');
     },
   },
   {
     name: 'nothing billed',
     studio: createUnbilledStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Payments');
-      await capture('nothing-billed');
+      await captureScreen('nothing-billed');
       await clickFirstButton(page, /^Received,/);
-      await capture('received-empty');
+      await captureScreen('received-empty');
       await goBack(page);
       await clickFirstButton(page, /^Who owes/);
-      await capture('who-owes-empty');
+      await captureScreen('who-owes-empty');
       await goBack(page);
       await clickFirstButton(page, 'Add a charge or discount');
       await clickFirstButton(page, 'Save');
       await page.getByText('Say what this is for.').waitFor();
-      await capture('charge-errors');
+      await captureScreen('charge-errors');
     },
   },
   {
     name: 'large amounts',
     studio: createLargeAmountStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Payments');
-      await capture('large-month');
+      await captureScreen('large-month');
       await clickFirstButton(page, /^Billed,/);
-      await capture('large-billed');
+      await captureScreen('large-billed');
       await goBack(page);
       await clickFirstButton(page, 'Next month');
-      await capture('large-future-month');
+      await captureScreen('large-future-month');
       await clickFirstButton(page, /^Who owes/);
-      await capture('large-who-owes');
+      await captureScreen('large-who-owes');
       await clickFirstButton(page, /^Record payment from .* family/);
-      await capture('large-split');
+      await captureScreen('large-split');
       await clickFirstButton(page, 'Cancel');
       await clickFirstButton(page, /^Evangelineann/);
-      await capture('large-statement');
+      await captureScreen('large-statement');
     },
   },
 ];

@@ -30,23 +30,23 @@ function createReportScenario(name: string, studio: Scenario['studio']): Scenari
   return {
     name,
     studio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openReport(page);
       await page.getByText('By month').waitFor();
-      await capture(`${name}-year`);
+      await captureScreen(`${name}-year`);
       await clickFirstButton(page, /, Received so far,/);
       await page.getByText(/whichever month/).waitFor();
-      await capture(`${name}-received`);
+      await captureScreen(`${name}-received`);
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, 'Next year');
-      await capture(`${name}-next-year`);
+      await captureScreen(`${name}-next-year`);
       await clickFirstButton(page, /^January, Expected,/);
       await page.getByLabel(/^Expected, .*famil/).waitFor();
-      await capture(`${name}-expected`);
+      await captureScreen(`${name}-expected`);
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, 'Previous year');
       await clickFirstButton(page, 'Previous year');
-      await capture(`${name}-last-year`);
+      await captureScreen(`${name}-last-year`);
     },
   };
 }
@@ -57,19 +57,19 @@ export const scenarios: Scenario[] = [
   {
     name: 'locked',
     studio: 'free',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openReport(page);
       await page.getByText('See your year at a glance').waitFor();
-      await capture('locked');
+      await captureScreen('locked');
     },
   },
   {
     name: 'empty',
     studio: () => new TestStudio(PAID_PLAN).addStudent({ slots: [] }).listRecords(),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openReport(page);
       await page.getByText(/^No income in/).waitFor();
-      await capture('empty');
+      await captureScreen('empty');
     },
   },
 ];

@@ -24,86 +24,86 @@ function createLongNameStudio() {
 export const scenarios: Scenario[] = [
   {
     name: 'teacher',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSettings(page);
-      await capture('top');
+      await captureScreen('top');
       await scrollToVersion(page);
-      await capture('bottom');
+      await captureScreen('bottom');
       await clickFirstButton(page, /^Privacy,/);
       await page.getByText('Who sees what').waitFor();
-      await capture('privacy');
+      await captureScreen('privacy');
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, /^Currency and time zone,/);
       await page.getByLabel('Studio name').waitFor();
-      await capture('studio');
+      await captureScreen('studio');
       await page.getByLabel('Currency', { exact: true }).selectOption('JPY · Japanese Yen');
       await clickFirstButton(page, 'Time zone');
       await page.getByLabel('Search time zones').fill('united st');
       await page.getByText('New York').waitFor();
-      await capture('time-zones');
+      await captureScreen('time-zones');
       await clickFirstButton(page, /^New York,/);
       await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
-      await capture('studio-changed');
+      await captureScreen('studio-changed');
     },
   },
   {
     name: 'long names, permission denied',
     studio: createLongNameStudio,
     query: { notifications: 'denied' },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSettings(page);
       await page.getByText('Open settings').waitFor();
-      await capture('denied');
+      await captureScreen('denied');
       await clickFirstButton(page, /^Currency and time zone,/);
       await page.getByText(/^This phone is on/).scrollIntoViewIfNeeded();
-      await capture('studio-long');
+      await captureScreen('studio-long');
     },
   },
   {
     name: 'deletion',
     studio: 'empty',
     query: { notifications: 'undetermined' },
-    async run({ page, capture, teacherId }) {
+    async run({ page, captureScreen, teacherId }) {
       await openSettings(page);
       await page.getByText(/^Allow notifications/).waitFor();
-      await capture('undetermined');
+      await captureScreen('undetermined');
       await clickFirstButton(page, 'Delete account');
       await page.getByText('Deleted for good').waitFor();
-      await capture('delete');
+      await captureScreen('delete');
       await clickFirstButton(page, 'Delete my account');
       await page.getByText('Type your password.').waitFor();
-      await capture('delete-error');
+      await captureScreen('delete-error');
       await getFirestore().doc(`users/${teacherId}`).update({ isDeleting: true });
       await page.getByText('Finish deleting').waitFor();
-      await capture('delete-interrupted');
+      await captureScreen('delete-interrupted');
     },
   },
   {
     name: 'no role',
     session: 'signedOut',
-    async run({ page, capture, signIn }) {
+    async run({ page, captureScreen, signIn }) {
       const login = createLogin('new');
       await getAuth().createUser(login);
       await signIn(login);
       await page.getByText('Delete account').scrollIntoViewIfNeeded();
-      await capture('no-role');
+      await captureScreen('no-role');
       await clickFirstButton(page, 'Delete account');
       await page.getByLabel('Password', { exact: true }).fill(login.password);
-      await capture('no-role-delete');
+      await captureScreen('no-role-delete');
       await clickFirstButton(page, 'Delete my account');
       await page.getByText('Keep my account').waitFor();
-      await capture('delete-confirmation');
+      await captureScreen('delete-confirmation');
     },
   },
   {
     name: 'parent',
     session: 'parent',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSettings(page);
-      await capture('parent');
+      await captureScreen('parent');
       await clickFirstButton(page, 'Delete account');
       await page.getByText('Deleted for good').waitFor();
-      await capture('parent-delete');
+      await captureScreen('parent-delete');
     },
   },
 ];

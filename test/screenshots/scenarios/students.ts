@@ -55,52 +55,52 @@ function createEnrollmentStudio(today: CalendarDate) {
 export const scenarios: Scenario[] = [
   {
     name: 'roster',
-    async run({ page, capture, today }) {
+    async run({ page, captureScreen, today }) {
       await openTab(page, 'Students');
       await getButton(page, /^Ana Silva, Cello/).waitFor();
-      await capture('list');
+      await captureScreen('list');
       await page.getByLabel('Search students').fill('xylophone');
       await page.getByText('No active student matches').waitFor();
-      await capture('no-results');
+      await captureScreen('no-results');
       await clickFirstButton(page, 'Clear search');
       await page.getByRole('radio', { name: /^Archived/ }).click();
-      await capture('archived-list');
+      await captureScreen('archived-list');
       await clickFirstButton(page, /^\S+ \S+, \w+(, .* due)?$/);
-      await capture('archived-card');
+      await captureScreen('archived-card');
       await clickFirstButton(page, 'Unarchive');
-      await capture('unarchive');
+      await captureScreen('unarchive');
       await clickFirstButton(page, 'Keep archived');
       await clickFirstButton(page, 'Back');
       await page.getByRole('radio', { name: /^Active/ }).click();
       await clickFirstButton(page, /^Ava Kim, Voice/);
       await clickFirstButton(page, 'Archive student');
       await pickDate(page, 'Last lesson', today);
-      await capture('archive');
+      await captureScreen('archive');
     },
   },
   {
     name: 'card',
-    async run({ page, capture, teacherId }) {
+    async run({ page, captureScreen, teacherId }) {
       await openTab(page, 'Students');
       await clickFirstButton(page, /^Leo Chen, Piano/);
       await getButton(page, /^(Balance|Paid ahead),/).waitFor();
-      await capture('card');
+      await captureScreen('card');
       await scrollToHeading(page, 'Upcoming lessons');
-      await capture('card-linked-family');
+      await captureScreen('card-linked-family');
       await clickFirstButton(page, 'See all');
-      await capture('notes');
+      await captureScreen('notes');
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, /^Ben Walsh, Piano/);
       await scrollToHeading(page, 'Family access');
       await page.context().setOffline(true);
       await page.getByText(/A code needs a connection/).waitFor();
-      await capture('access-offline');
+      await captureScreen('access-offline');
       await page.context().setOffline(false);
       await clickFirstButton(page, 'Create a join code');
       await getButton(page, 'Share').waitFor();
       await scrollToHeading(page, 'Family access');
-      await capture('access-code');
+      await captureScreen('access-code');
       const family = {
         id: 'walsh',
         parentUserSubject: 'niamh',
@@ -113,13 +113,13 @@ export const scenarios: Scenario[] = [
       };
       await seedRecords(teacherId, { families: [family] });
       await getButton(page, 'Review').waitFor();
-      await capture('access-pending');
+      await captureScreen('access-pending');
     },
     expectedMessages: [/ERR_INTERNET_DISCONNECTED/, /@firebase\/firestore/],
   },
   {
     name: 'form',
-    async run({ page, capture, today }) {
+    async run({ page, captureScreen, today }) {
       await openTab(page, 'Students');
       await clickFirstButton(page, 'Add student');
       await page.getByLabel('First name').fill('Sam');
@@ -129,93 +129,93 @@ export const scenarios: Scenario[] = [
       await clickFirstButton(page, 'Done');
       await clickFirstButton(page, 'Save');
       await page.getByText('Type what they are learning.').waitFor();
-      await capture('form-error');
+      await captureScreen('form-error');
       await clickFirstButton(page, 'Guitar');
       await pickDate(page, 'Start date', '2021-09-07');
-      await capture('form-bill-from');
+      await captureScreen('form-bill-from');
       await clickFirstButton(page, 'Add another weekly lesson');
       const weekday = await page.getByLabel('Lesson 1 day').inputValue();
       await page.getByLabel('Lesson 2 day').selectOption(weekday);
       await scrollToHeading(page, 'Weekly lessons');
-      await capture('form-own-overlap');
+      await captureScreen('form-own-overlap');
       await clickFirstButton(page, 'Remove lesson 2');
       await scrollToHeading(page, 'Parent contact');
-      await capture('form-contact');
+      await captureScreen('form-contact');
       await clickFirstButton(page, 'Cancel');
       await clickFirstButton(page, 'Discard');
       await clickFirstButton(page, /^Ben Walsh, Piano/);
       await clickFirstButton(page, 'Edit');
       await page.getByLabel('Rate per lesson').fill('45');
       await pickDate(page, 'New rate from', addDays(today, 14));
-      await capture('edit-rate');
+      await captureScreen('edit-rate');
       await page.getByLabel('Lesson 1 day').selectOption({ label: 'Thursday' });
       await scrollToHeading(page, 'Weekly lessons');
-      await capture('edit-slot');
+      await captureScreen('edit-slot');
       await clickFirstButton(page, 'Save');
       await page.getByText('Changes saved.').waitFor();
-      await capture('card-after-edit');
+      await captureScreen('card-after-edit');
       await clickFirstButton(page, 'Edit');
       await getButton(page, 'Change date').waitFor();
-      await capture('edit-future-rate');
+      await captureScreen('edit-future-rate');
     },
   },
   {
     name: 'enrollment',
     studio: createEnrollmentStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Families');
       await clickFirstButton(page, /^Approve/);
       await page.getByText(/^Saving approves/).waitFor();
-      await capture('enrollment-form');
+      await captureScreen('enrollment-form');
       await page.route('**/approveEnrollment', (route) => route.abort(), { times: 1 });
       await clickFirstButton(page, 'Save');
       await getButton(page, 'Try again').waitFor();
-      await capture('enrollment-retry');
+      await captureScreen('enrollment-retry');
       await clickFirstButton(page, 'Try again');
       await page.getByText('Nora is enrolled').waitFor();
-      await capture('enrollment-done');
+      await captureScreen('enrollment-done');
     },
     expectedMessages: [/ERR_FAILED/],
   },
   {
     name: 'no students',
     studio: 'empty',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Students');
       await page.getByText('No students yet').waitFor();
-      await capture('empty');
+      await captureScreen('empty');
     },
   },
   {
     name: 'free limit',
     studio: 'free',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Students');
       await clickFirstButton(page, 'Add student');
-      await capture('upgrade-prompt');
+      await captureScreen('upgrade-prompt');
       await clickFirstButton(page, 'Not now');
       await clickFirstButton(page, /^Ben Walsh, Piano/);
       await scrollToHeading(page, 'Family access');
-      await capture('access-free');
+      await captureScreen('access-free');
     },
   },
   {
     name: 'large amounts',
     studio: createLargeAmountStudio,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTab(page, 'Students');
-      await capture('large-list');
+      await captureScreen('large-list');
       await clickFirstButton(page, /^Maximilianous .*flute ·/);
-      await capture('large-card');
+      await captureScreen('large-card');
       await scrollToHeading(page, 'Family access');
-      await capture('access-expired');
+      await captureScreen('access-expired');
       await clickFirstButton(page, 'Archive student');
-      await capture('large-archive');
+      await captureScreen('large-archive');
       await clickFirstButton(page, 'Keep active');
       await clickFirstButton(page, 'Edit');
-      await capture('large-form');
+      await captureScreen('large-form');
       await scrollToHeading(page, 'Weekly lessons');
-      await capture('large-slots');
+      await captureScreen('large-slots');
     },
   },
 ];

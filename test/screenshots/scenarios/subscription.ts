@@ -15,41 +15,41 @@ export const scenarios: Scenario[] = [
   {
     name: 'purchase',
     studio: 'free',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSubscription(page);
-      await capture('free');
+      await captureScreen('free');
       await clickFirstButton(page, 'Restore purchase');
       await page.getByText('There is no purchase to restore.').waitFor();
-      await capture('error');
+      await captureScreen('error');
       await clickFirstButton(page, 'Get Pro');
       await page
         .getByText(/^Active until/)
         .last()
         .waitFor();
-      await capture('paid');
+      await captureScreen('paid');
     },
   },
   {
     name: 'store unavailable',
     studio: 'free',
     query: { store: 'unavailable' },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSubscription(page);
       await page.getByText(/^Store purchases aren’t available/).waitFor();
-      await capture('unavailable');
+      await captureScreen('unavailable');
     },
   },
   {
     name: 'expired',
     studio: () => new TestStudio(EXPIRED_PLAN).addStudent().listRecords(),
     expectedMessages: [/ERR_INTERNET_DISCONNECTED/, /WebChannelConnection/],
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openSubscription(page);
-      await capture('expired');
+      await captureScreen('expired');
       await page.context().setOffline(true);
       await page.getByText('You’re offline. Connect to get Pro.').waitFor();
       await page.getByText('Restore purchase').scrollIntoViewIfNeeded();
-      await capture('offline');
+      await captureScreen('offline');
     },
   },
 ];

@@ -97,68 +97,68 @@ export const scenarios: Scenario[] = [
     name: 'conflicts',
     studio: 'free',
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await restartWithQueue(context);
       await page.getByText('2 changes couldn’t be synced.').waitFor();
-      await capture('conflict-banner');
+      await captureScreen('conflict-banner');
       await page.getByRole('button', { name: 'Review' }).click();
       await page.getByText('Not synced').waitFor();
-      await capture('conflict-notices');
+      await captureScreen('conflict-notices');
       await page.getByRole('button', { name: 'Copy' }).first().click();
       await page.getByText('Copied.').waitFor();
-      await capture('conflict-copied');
+      await captureScreen('conflict-copied');
       await page.getByRole('button', { name: 'Dismiss', exact: true }).first().click();
       await page.getByText('Dismiss this change?').waitFor();
-      await capture('conflict-dismiss');
+      await captureScreen('conflict-dismiss');
     },
   },
   {
     name: 'syncing and offline',
     studio: 'free',
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await page.getByRole('tab', { name: 'Today' }).waitFor();
       await blockFirestore(page);
       await restartWithQueue(context);
       await page.getByText('Syncing 2 changes…').waitFor();
-      await capture('syncing');
+      await captureScreen('syncing');
       await page.context().setOffline(true);
       await page.getByText('You’re offline. 2 changes are saved on this phone.').waitFor();
-      await capture('offline');
+      await captureScreen('offline');
     },
   },
   {
     name: 'expired sign-in',
     studio: 'free',
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await page.getByRole('tab', { name: 'Today' }).waitFor();
       // Firebase Auth keeps its user in localStorage, and the app keeps its data in IndexedDB.
       await page.evaluate(() => localStorage.clear());
       await restartWithQueue(context);
       await page.getByText(/sign-in has expired/).waitFor();
-      await capture('expired');
+      await captureScreen('expired');
       await page.getByRole('button', { name: 'Sign in', exact: true }).click();
       await page.getByText('Sign in again').waitFor();
-      await capture('renew-sign-in');
+      await captureScreen('renew-sign-in');
       await page.getByRole('button', { name: 'Sign out' }).click();
       await page.getByText('Sign out and lose changes?').waitFor();
-      await capture('sign-out');
+      await captureScreen('sign-out');
     },
   },
   {
     name: 'first sync',
     studio: 'empty',
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await page.getByRole('tab', { name: 'Today' }).waitFor();
       await blockFirestore(page);
       await restartWithRow(context, 'cache/cursors', {});
       await page.getByText('Loading your studio…').waitFor();
-      await capture('first-sync');
+      await captureScreen('first-sync');
       await page.context().setOffline(true);
       await page.getByText(/^Connect once/).waitFor();
-      await capture('first-sync-offline');
+      await captureScreen('first-sync-offline');
     },
   },
 ];

@@ -3,27 +3,27 @@ import type { Scenario } from '../scenario';
 export const scenarios: Scenario[] = [
   {
     name: 'running timer',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByRole('button', { name: 'Start lesson' }).click();
       await page.getByText(/^29:5\d$/).waitFor();
-      await capture('running');
+      await captureScreen('running');
       await page.getByRole('button', { name: 'Pause' }).click();
-      await capture('paused');
+      await captureScreen('paused');
       await page.getByRole('button', { name: 'Back', exact: true }).click();
-      await capture('bar-on-tab');
+      await captureScreen('bar-on-tab');
       await page.getByRole('button', { name: /^Leo Chen, / }).click();
-      await capture('bar-on-lesson');
+      await captureScreen('bar-on-lesson');
       await page.getByRole('button', { name: 'Start timer' }).click();
       await page.getByRole('button', { name: 'Start new timer' }).waitFor();
-      await capture('replace');
+      await captureScreen('replace');
     },
   },
   {
     name: 'reminder offer',
     query: { notifications: 'undetermined' },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByRole('button', { name: 'Turn on reminders' }).scrollIntoViewIfNeeded();
-      await capture('reminder-offer');
+      await captureScreen('reminder-offer');
     },
   },
 ];

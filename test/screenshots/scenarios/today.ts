@@ -6,27 +6,27 @@ import type { Scenario } from '../scenario';
 export const scenarios: Scenario[] = [
   {
     name: 'teaching day',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText(/^Up next/).waitFor();
-      await capture('next-lesson');
+      await captureScreen('next-lesson');
       await page.getByRole('button', { name: /^Mark Ben Walsh absent/ }).scrollIntoViewIfNeeded();
-      await capture('needs-attendance');
+      await captureScreen('needs-attendance');
     },
   },
   {
     name: 'evening',
     time: '20:15',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText('Nothing more today').waitFor();
-      await capture('evening');
+      await captureScreen('evening');
     },
   },
   {
     name: 'new studio',
     studio: 'empty',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText('No lessons today').waitFor();
-      await capture('new-studio');
+      await captureScreen('new-studio');
     },
   },
   {
@@ -35,20 +35,20 @@ export const scenarios: Scenario[] = [
       const slots = [{ ...TUESDAY_SLOT, weekday: getWeekday(addDays(today, 1)) }];
       return new TestStudio().addStudent({ slots, billFrom: addDays(today, -7) }).listRecords();
     },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText('No lessons today').waitFor();
-      await capture('free-day');
+      await captureScreen('free-day');
     },
   },
   {
     name: 'long text',
     studio: createLongTextStudio,
     time: '16:10',
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText(/^Now/).waitFor();
-      await capture('long-text');
+      await captureScreen('long-text');
       await page.getByRole('button', { name: /^Show \d+ more/ }).scrollIntoViewIfNeeded();
-      await capture('long-text-attendance');
+      await captureScreen('long-text-attendance');
     },
   },
 ];
