@@ -2,7 +2,11 @@ import { initializeApp } from 'firebase/app';
 import type { FirebaseApp, FirebaseOptions } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import type { Auth, Persistence } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { Functions } from 'firebase/functions';
@@ -25,8 +29,12 @@ export function createFirebaseSdk(
 ): FirebaseSdk {
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence });
-  // The persisted edit queue is JSON, which also omits undefined fields.
-  const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
+  const firestore = initializeFirestore(app, {
+    // The persisted edit queue is JSON, which also omits undefined fields.
+    ignoreUndefinedProperties: true,
+    // The app has its own cache. The default collector would keep a second copy of a first sync.
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
   const functions = getFunctions(app);
   const functionsUrl = `https://${functions.region}-${options.projectId}.cloudfunctions.net`;
   return { app, auth, firestore, functions, functionsUrl };
