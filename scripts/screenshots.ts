@@ -19,25 +19,35 @@ function isPhoneSize(value: string): value is PhoneSize {
   return value in PHONE_SIZES;
 }
 
-/** Usage: npm run screenshots -- [feature[/name]...] [--size WxH] [--text-scale N] [--output DIR] */
+function parsePositiveNumber(optionName: string, text: string): number {
+  const value = Number(text);
+  if (!(value > 0)) throw new ScriptError(`--${optionName} must be a positive number.`);
+  return value;
+}
+
+/**
+ * Usage: npm run screenshots -- [feature[/name]...] [--size WxH] [--text-scale N]
+ * [--pixel-ratio N] [--output DIR]
+ */
 function parseArguments(): { filters: string[]; options: CaptureOptions } {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       size: { type: 'string', default: '390x844' },
       'text-scale': { type: 'string', default: '1' },
+      'pixel-ratio': { type: 'string', default: '2' },
       output: { type: 'string', default: 'screenshots' },
     },
   });
   const { size, output } = values;
-  const textScale = Number(values['text-scale']);
+  const textScale = parsePositiveNumber('text-scale', values['text-scale']);
+  const pixelRatio = parsePositiveNumber('pixel-ratio', values['pixel-ratio']);
   if (!isPhoneSize(size)) {
     throw new ScriptError(`--size must be one of ${Object.keys(PHONE_SIZES).join(', ')}.`);
   }
-  if (!(textScale > 0)) throw new ScriptError('--text-scale must be a positive number.');
   return {
     filters: positionals,
-    options: { size, textScale, outputDirectory: path.resolve(output) },
+    options: { size, pixelRatio, textScale, outputDirectory: path.resolve(output) },
   };
 }
 
@@ -100,8 +110,8 @@ runScript(async () => {
   const results = await runScenarios(browser, scenarios, options);
   console.log(`Screenshots are in ${options.outputDirectory}`);
 
+  if (filters.length === 0) await requireEveryRoute(results);
   const failureCount = results.filter(({ problems }) => problems.length > 0).length;
   if (failureCount > 0)
     throw new ScriptError(`${failureCount} of ${results.length} scenarios failed.`);
-  if (filters.length === 0) await requireEveryRoute(results);
 });

@@ -15,6 +15,7 @@ const MAX_FRAME_COUNT = 8;
 export interface CaptureOptions {
   outputDirectory: string;
   size: PhoneSize;
+  pixelRatio: number;
   textScale: number;
 }
 
@@ -40,11 +41,11 @@ export async function runScenario(
   browser: Browser,
   feature: string,
   scenario: Scenario,
-  { outputDirectory, size, textScale }: CaptureOptions,
+  { outputDirectory, size, pixelRatio, textScale }: CaptureOptions,
 ): Promise<ScenarioResult> {
   const result: ScenarioResult = { fileNames: [], routeNames: [], problems: [] };
   const query = { ...scenario.query, fontScale: String(textScale) };
-  const phone = await openPhone(browser, { ...scenario, size, query });
+  const phone = await openPhone(browser, { ...scenario, size, pixelRatio, query });
   const { page } = phone;
 
   async function writeScreenshot(name: string): Promise<void> {

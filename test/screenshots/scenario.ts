@@ -12,7 +12,7 @@ export interface ScenarioContext extends Phone {
 }
 
 /** Each file in scenarios/ exports `scenarios: Scenario[]`; the file name is the feature. */
-export interface Scenario extends Omit<PhoneOptions, 'size'> {
+export interface Scenario extends Omit<PhoneOptions, 'size' | 'pixelRatio'> {
   name: string;
   /** Console errors or warnings that the scenario provokes on purpose. */
   expectedMessages?: RegExp[];

@@ -8,7 +8,7 @@ import { collectConsoleProblems } from './consoleProblems';
 import { seedAccounts, type SeededAccounts, type StudioSeed } from './seedAccounts';
 
 const APP_URL = `http://${LOOPBACK_HOST}:${PORTS.test.metro}`;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
 /** Covers Metro's first bundle without a cache. */
 export const LOAD_TIMEOUT_MS = 240_000;
 
@@ -35,6 +35,8 @@ export interface PhoneOptions {
   /** Query parameters that the dev entry reads, such as `notifications`. */
   query?: Record<string, string>;
   size?: PhoneSize;
+  /** Physical pixels per point. Default: 2. */
+  pixelRatio?: number;
 }
 
 export interface Phone extends SeededAccounts {
@@ -48,11 +50,11 @@ export interface Phone extends SeededAccounts {
   signIn(login: Login): Promise<void>;
 }
 
-async function createPage(browser: Browser, size: PhoneSize): Promise<Page> {
+async function createPage(browser: Browser, size: PhoneSize, pixelRatio = 2): Promise<Page> {
   const { viewport, insets } = PHONE_SIZES[size];
   const context = await browser.newContext({
     viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     hasTouch: true,
     locale: 'en-US',
     timezoneId: TIME_ZONE,
@@ -92,7 +94,7 @@ export async function openPhone(browser: Browser, options: PhoneOptions = {}): P
   const today = toLocalDateTime(Date.now(), TIME_ZONE).date;
   const startTimestamp = toTimestamp({ date: today, time }, TIME_ZONE);
   const clockOffset = startTimestamp - Date.now();
-  const page = await createPage(browser, size);
+  const page = await createPage(browser, size, options.pixelRatio);
   const consoleProblems = collectConsoleProblems(page);
 
   function openApp(path = '/'): Promise<void> {

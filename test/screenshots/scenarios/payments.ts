@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
         .last()
         .waitFor();
       await captureScreen('saved-offline');
-      await page.getByText(/recorded for/).click();
+      await page.getByText(/recorded for/).waitFor({ state: 'detached' });
       await clickFirstButton(page, 'Record payment');
       await clickFirstButton(page, 'Student');
       await clickFirstButton(page, /^Mia Chen/);
