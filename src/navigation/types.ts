@@ -9,7 +9,7 @@ export type TeacherTabParams = {
   Today: undefined;
   Calendar: undefined;
   Students: undefined;
-  Payments: { month: Month } | undefined;
+  Payments: { month?: Month } | undefined;
   Families: undefined;
 };
 
