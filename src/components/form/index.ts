@@ -3,5 +3,4 @@ export * from './controlledFields';
 export { DateField } from './DateField';
 export { createNextKeyProps, INPUT_PROPS } from './inputProps';
 export * from './inputSchemas';
-export { TimeField } from './TimeField';
 export { usePickerState } from './usePickerState';
