@@ -11,6 +11,7 @@ const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: IGNORED_PATHS.slice(1),
   setupFiles: ['<rootDir>/test/setup/emulatorEnvironment.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/emulatorRetries.ts'],
   transform: {
     [`/node_modules/(${PDFKIT_ES_MODULES})/`]: '<rootDir>/test/setup/esModuleTransformer.js',
     '\\.[jt]sx?$': 'babel-jest',
@@ -46,12 +47,13 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
       'react-native-gesture-handler/jestSetup',
       ...nodeProject.setupFiles,
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts', ...nodeProject.setupFilesAfterEnv],
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // A suite's first test also pays for module transforms and function cold starts.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeProject,
