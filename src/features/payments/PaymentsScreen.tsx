@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { clampMonth } from '../../../domain/billing/ledger';
 import { getMonth } from '../../../domain/dates/calendar';
+import type { Month } from '../../../domain/dates/calendar';
 import { Button, EmptyState, TabScreen } from '../../components/ui';
 import { useVisibleStudio } from '../../components/useVisibleStudio';
 import type { TeacherTabProps } from '../../navigation/types';
@@ -18,7 +20,8 @@ const MIN_INLINE_BUTTON_WINDOW_HEIGHT = 780;
 export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'>): ReactElement {
   const studio = useVisibleStudio();
   const today = useToday();
-  const month = clampMonth(route.params?.month ?? getMonth(today), today);
+  const [steppedMonth, setSteppedMonth] = useState<Month | null>(null);
+  const month = clampMonth(route.params?.month ?? steppedMonth ?? getMonth(today), today);
   const hasStudents = studio.students.size > 0;
   const { height, fontScale } = useWindowDimensions();
   const isButtonInline = height / fontScale >= MIN_INLINE_BUTTON_WINDOW_HEIGHT;
@@ -29,6 +32,12 @@ export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'
       onPress={() => navigation.navigate('PaymentForm', { month })}
     />
   );
+
+  /** A step uses local state, because changing a route parameter renders every navigator. */
+  function stepToMonth(newMonth: Month): void {
+    setSteppedMonth(newMonth);
+    if (route.params?.month) navigation.setParams({ month: undefined });
+  }
 
   return (
     <TabScreen
@@ -58,11 +67,7 @@ export function PaymentsScreen({ navigation, route }: TeacherTabProps<'Payments'
         />
       ) : (
         <>
-          <BillingMonthStepper
-            month={month}
-            onChange={(newMonth) => navigation.setParams({ month: newMonth })}
-            style={styles.stepper}
-          />
+          <BillingMonthStepper month={month} onChange={stepToMonth} style={styles.stepper} />
           <MonthFigures studio={studio} month={month} />
           {isButtonInline && recordButton}
           <OtherActions month={month} />
