@@ -31,7 +31,10 @@ const BENEFITS = [
 export function UpgradeOffer(): ReactElement {
   const { navigate } = useNavigation();
   return (
-    <TabScreen title="Families">
+    <TabScreen
+      title="Families"
+      footer={<Button label="See plans" onPress={() => navigate('Subscription')} />}
+    >
       <SyncBanner />
       <View style={styles.introduction}>
         <IconBadge icon="family-restroom" size={72} />
@@ -52,7 +55,6 @@ export function UpgradeOffer(): ReactElement {
           />
         ))}
       </ListCard>
-      <Button label="See plans" onPress={() => navigate('Subscription')} />
     </TabScreen>
   );
 }

@@ -48,6 +48,7 @@ export function BalanceCard({ studio }: { studio: StudioOverview }): ReactElemen
           label={onlyInvoice ? 'View invoice' : 'Invoices'}
           accessibilityLabel={onlyInvoice ? 'View invoice' : 'View invoices'}
           variant="tonal"
+          size="small"
           onPress={openInvoices}
         />
       )}

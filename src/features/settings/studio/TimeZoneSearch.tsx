@@ -29,7 +29,9 @@ export function TimeZoneSearch({ selectedTimeZone, onSelect }: TimeZoneSearchPro
         titleTone={isSelected ? 'blue' : undefined}
         subtitle={area}
         trailing={isSelected && <Icon name="check" tone="blue" />}
-        detail={formatTime(toLocalDateTime(clock.getTimestamp(), timeZone).time)}
+        detail={
+          isSelected ? undefined : formatTime(toLocalDateTime(clock.getTimestamp(), timeZone).time)
+        }
         hasChevron={false}
         onPress={() => onSelect(timeZone)}
       />
