@@ -178,3 +178,16 @@ describe('flushEdits', () => {
     await expect(flush).rejects.toMatchObject({ code: 'offline' });
   });
 });
+
+test('a bulk action reads at most ten receipts at once', async () => {
+  const phone = await launchTeacherPhone();
+  const fetchCommitTime = jest
+    .spyOn(phone.client.services.database, 'fetchCommitTime')
+    .mockImplementation(() => new Promise(() => undefined));
+  const students = Array.from({ length: 25 }, (_, index) =>
+    buildNewStudent({ id: `student${index}`, status: 'archived' }),
+  );
+  await phone.saveEdits(...students.map(addStudent));
+  await runPendingWork();
+  expect(fetchCommitTime).toHaveBeenCalledTimes(10);
+});

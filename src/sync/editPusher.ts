@@ -1,10 +1,13 @@
-import type { DatabaseService } from '../services/backend';
+import type { DatabaseService, PushOutcome } from '../services/backend';
 import type { EditQueue } from './editQueue';
 import { getRecordKey } from './queuedEdit';
 import type { QueuedEdit } from './queuedEdit';
 import { RetryTimer } from './retryTimer';
 
 const MAX_GROUP_SIZE = 100;
+
+/** Each receipt read is a temporary listener, and a whole group of them overloads the listen stream. */
+const MAX_CONCURRENT_RECEIPT_READS = 10;
 
 /** A number is the commit time, on the scale of `syncedAt`. */
 type PushResult = number | 'refused' | 'deferred';
@@ -88,7 +91,19 @@ export class EditPusher {
       return false;
     }
     if (!this.isEnabled) return false;
-    const results = await Promise.all(group.map((edit) => this.pushEdit(edit)));
+    const pushes = await Promise.all(
+      group.map(async ({ id, writes }) => ({
+        id,
+        outcome: await this.database.pushWrites(this.uid, writes, id),
+      })),
+    );
+    const results: PushResult[] = [];
+    for (let start = 0; start < pushes.length; start += MAX_CONCURRENT_RECEIPT_READS) {
+      const chunk = pushes.slice(start, start + MAX_CONCURRENT_RECEIPT_READS);
+      results.push(
+        ...(await Promise.all(chunk.map(({ id, outcome }) => this.fetchResult(id, outcome)))),
+      );
+    }
     if (this.isClosed) return false;
 
     this.recordResults(group, results);
@@ -118,11 +133,10 @@ export class EditPusher {
   }
 
   /** The server refuses a replay, so only the receipt tells whether the edit was ever committed. */
-  private async pushEdit({ id, writes }: QueuedEdit): Promise<PushResult> {
-    const outcome = await this.database.pushWrites(this.uid, writes, id);
+  private async fetchResult(editId: string, outcome: PushOutcome): Promise<PushResult> {
     if (outcome === 'deferred' || this.isClosed) return 'deferred';
     try {
-      const commitTime = await this.database.fetchCommitTime(this.uid, id);
+      const commitTime = await this.database.fetchCommitTime(this.uid, editId);
       return commitTime ?? (outcome === 'refused' ? 'refused' : 'deferred');
     } catch {
       return 'deferred';
