@@ -26,7 +26,7 @@ export function RestoreLessonsButton({
     const feeText = formatAmount(sumBy(cancelledLessons, ({ originalFee }) => originalFee));
     const isConfirmed = await confirm({
       title: `Restore ${countText}?`,
-      message: `This bills ${feeText} in fees again, and takes back any credit from rolling over.`,
+      message: `The ${feeText} in fees is billed as usual, with nothing waived or rolled over.`,
       confirmLabel: 'Restore',
     });
     if (!isConfirmed) return;
