@@ -79,15 +79,8 @@ export function toNewStudent(
   identity: Pick<NewStudent, 'id' | 'createdAt'>,
   today: CalendarDate,
 ): NewStudent {
-  const {
-    ratePerLesson,
-    slots,
-    billFrom,
-    rateScope,
-    rateFromDate,
-    replacesLatestRate,
-    ...profile
-  } = entry;
+  const { ratePerLesson, slots } = entry;
+  const profile = omitTuitionFields(entry);
   return { ...identity, profile, ratePerLesson, slots, billFrom: getBillFrom(entry, today) };
 }
 
@@ -132,15 +125,8 @@ export function updateStudentFromEntry(
   entry: TuitionEntry & Partial<StudentProfile>,
   now: LocalDateTime,
 ): Edit {
-  const {
-    ratePerLesson,
-    slots,
-    billFrom,
-    rateScope,
-    rateFromDate,
-    replacesLatestRate,
-    ...profile
-  } = entry;
+  const { ratePerLesson, slots, rateScope, rateFromDate, replacesLatestRate } = entry;
+  const profile = omitTuitionFields(entry);
   const isRateChanged =
     replacesLatestRate || ratePerLesson !== initialRecords.student.ratePerLesson;
   const fromDate = rateScope === 'fromDate' ? rateFromDate : null;
@@ -179,4 +165,22 @@ function toSlotChange(
   };
   const fromWeek = entry.fromWeek ?? getDefaultChangeWeek(initialSlot, enteredPattern, now);
   return { id, pattern, fromWeek };
+}
+
+function omitTuitionFields<Entry extends TuitionEntry>(
+  entry: Entry,
+): Omit<
+  Entry,
+  'ratePerLesson' | 'slots' | 'billFrom' | 'rateScope' | 'rateFromDate' | 'replacesLatestRate'
+> {
+  const {
+    ratePerLesson,
+    slots,
+    billFrom,
+    rateScope,
+    rateFromDate,
+    replacesLatestRate,
+    ...profile
+  } = entry;
+  return profile;
 }
