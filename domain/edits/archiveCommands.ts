@@ -14,6 +14,8 @@ import type { Edit, RecordWrite } from './edit';
 import { createOccurrenceWrite } from './lessonCommands';
 import { createSlotEndWrite, createSlotWrite } from './studentCommands';
 
+const WAIVED_FIELDS = { status: 'cancelled', cancelOutcome: 'waived' } as const;
+
 /** Ends every slot on `lastLessonDate` and waives the rollovers whose credit no lesson would use. */
 export function archiveStudent(
   records: StudentRecords,
@@ -26,13 +28,11 @@ export function archiveStudent(
     ...slots
       .filter(({ validTo }) => (validTo ?? MAX_DATE) > lastLessonDate)
       .map((slot) => createSlotEndWrite(slot, lastLessonDate)),
-    ...listLaterExtraLessonDeletions(records, lastLessonDate),
+    ...listLaterExtraLessonWrites(records, lastLessonDate),
   ]);
   let rollover = findUnusedRollover(previewEdits(records, [edit]), today);
   while (rollover) {
-    edit.writes.push(
-      createOccurrenceWrite(rollover, { status: 'cancelled', cancelOutcome: 'waived' }),
-    );
+    edit.writes.push(createOccurrenceWrite(rollover, WAIVED_FIELDS));
     rollover = findUnusedRollover(previewEdits(records, [edit]), today);
   }
   return edit;
@@ -68,14 +68,19 @@ function getLastSlotDate({ slots }: StudentRecords): CalendarDate {
   return slots.map(({ validTo }) => validTo ?? MIN_DATE).reduce(getLater, MIN_DATE);
 }
 
-function listLaterExtraLessonDeletions(
+/** Deletes the unmarked extra lessons after `lastLessonDate`, but waives one with notes to keep them. */
+function listLaterExtraLessonWrites(
   { occurrences }: StudentRecords,
   lastLessonDate: CalendarDate,
 ): RecordWrite[] {
   return occurrences
     .filter((record) => record.slotId === null && record.trialId === null && !hasAttendance(record))
     .filter(({ actualDate }) => actualDate !== null && actualDate > lastLessonDate)
-    .map(({ id }) => ({ collection: 'occurrences', id, fields: { isDeleted: true } }));
+    .map(({ id, covered, homework }) => ({
+      collection: 'occurrences',
+      id,
+      fields: covered || homework ? WAIVED_FIELDS : { isDeleted: true },
+    }));
 }
 
 /** Returns the latest rolled-over lesson whose credit is at least partly unused. */

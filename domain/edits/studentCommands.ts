@@ -1,12 +1,4 @@
-import {
-  addDays,
-  getEarlier,
-  getLater,
-  getMonth,
-  getMonthStart,
-  getWeekStart,
-  MIN_DATE,
-} from '../dates/calendar';
+import { addDays, getEarlier, getLater, getMonth, getMonthStart } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { isAfterNow } from '../dates/time';
 import type { LocalDateTime } from '../dates/time';
@@ -14,9 +6,9 @@ import type { Amount } from '../money/amount';
 import type { Slot, SlotPattern } from '../records/slot';
 import type { StudentProfile } from '../records/student';
 import { expandOccurrences } from '../schedule/expand';
-import { hasAttendance } from '../schedule/occurrence';
 import { revertLatestRate, reviseRate } from '../schedule/rates';
 import { isSamePattern, listOpenSlots, pickSlotPattern, reviseSlot } from '../schedule/slots';
+import { listBillFromWrites, listFirstWeekdayWrites } from '../students/billFrom';
 import { getFullName } from '../students/names';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
@@ -58,6 +50,8 @@ export interface StudentChanges {
   };
   slots?: readonly SlotChange[];
   removedSlotIds?: readonly string[];
+  /** Corrects the first date on which the slots yield lessons. */
+  billFrom?: CalendarDate;
 }
 
 /** Returns the later of `startDate` and the first of the current month, so a long-standing student starts without debt. */
@@ -96,7 +90,7 @@ export function updateStudent(
   now: LocalDateTime,
 ): Edit {
   const { student } = records;
-  const { profile = {}, rate, slots = [], removedSlotIds = [] } = changes;
+  const { profile = {}, rate, slots = [], removedSlotIds = [], billFrom } = changes;
   const baseRates = rate?.replacesLatest ? revertLatestRate(student) : student;
   const fields = {
     ...pickChangedFields<StudentProfile>(student, profile),
@@ -109,7 +103,10 @@ export function updateStudent(
     ...slots.map((change) => createSlotChangeWrite(records, change, now.date)),
     ...removedSlots.map((slot) => createSlotEndWrite(slot, getRemovalDate(records, slot, now))),
   ]);
-  if (fields.startDate) edit.writes.push(...listFirstPatternWrites(previewEdits(records, [edit])));
+  if (billFrom) edit.writes.push(...listBillFromWrites(previewEdits(records, [edit]), billFrom));
+  if (billFrom || fields.startDate) {
+    edit.writes.push(...listFirstWeekdayWrites(records, previewEdits(records, [edit])));
+  }
   return edit;
 }
 
@@ -171,22 +168,4 @@ function listEarlierStartWrites(
   return listOpenSlots(records)
     .filter((slot) => slot.validFrom === student.startDate && validFrom < slot.validFrom)
     .map(({ id }) => ({ collection: 'slots', id, fields: { validFrom } }));
-}
-
-/**
- * Drops the revisions that ended before the week of the start date, so that the weekday in force
- * in that week decides the first lesson. A slot with earlier attendance still needs them.
- */
-function listFirstPatternWrites(records: StudentRecords): RecordWrite[] {
-  const { startDate } = records.student;
-  const startWeek = getWeekStart(startDate);
-  const earlierLessons = expandOccurrences(records, { from: MIN_DATE, to: addDays(startWeek, -1) });
-  return listOpenSlots(records).flatMap(({ id, validFrom, revisions }): RecordWrite[] => {
-    const keptRevisions = revisions.filter(({ beforeWeek }) => beforeWeek > startWeek);
-    const isUnaffected =
-      validFrom > startDate ||
-      keptRevisions.length === revisions.length ||
-      earlierLessons.some((lesson) => lesson.slotId === id && hasAttendance(lesson));
-    return isUnaffected ? [] : [{ collection: 'slots', id, fields: { revisions: keptRevisions } }];
-  });
 }

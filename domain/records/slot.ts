@@ -25,7 +25,7 @@ export const slotSchema = z.extend(slotPatternSchema, {
   validTo: z.nullable(dateSchema),
   /**
    * Earlier patterns in ascending order. Each applies to weeks before the Monday `beforeWeek`.
-   * The first entry is always the original pattern, whose weekday fixes the slot's first week.
+   * The first entry's weekday fixes the slot's first week, even if that entry applies to no week.
    */
   revisions: z.array(z.extend(slotPatternSchema, { beforeWeek: dateSchema })),
   isDeleted: isDeletedSchema,

@@ -91,16 +91,23 @@ export function resolveSlotlessRecord(record: OccurrenceRecord): Occurrence | un
 }
 
 /** Resolves a stored lesson. Returns undefined if it has left the schedule. */
-export function resolveRecord(
-  records: StudentRecords,
-  record: OccurrenceRecord,
-): Occurrence | undefined {
+function resolveRecord(records: StudentRecords, record: OccurrenceRecord): Occurrence | undefined {
   if (record.weekStart === null) return resolveSlotlessRecord(record);
   const slot = records.slots.find(({ id }) => id === record.slotId);
   return slot && resolveSlotWeek(records.student, slot, record.weekStart, record);
 }
 
-/** A lesson outside its slot's validity stays on the schedule only if it has attendance. */
+/** Resolves a stored lesson whether or not it is on the schedule. */
+export function resolveStoredRecord(
+  records: StudentRecords,
+  record: OccurrenceRecord,
+): Occurrence | undefined {
+  if (record.weekStart === null) return resolveSlotlessRecord(record);
+  const slot = records.slots.find(({ id }) => id === record.slotId);
+  return slot && createSlotOccurrence(records.student, slot, record.weekStart, record);
+}
+
+/** A lesson with attendance stays on the schedule even outside its slot's validity. */
 function resolveSlotWeek(
   student: Student,
   slot: Slot,
@@ -109,9 +116,23 @@ function resolveSlotWeek(
 ): Occurrence | undefined {
   const occurrence = createSlotOccurrence(student, slot, weekStart, record);
   if (hasAttendance(occurrence)) return occurrence;
-  const hasStarted = weekStart >= getFirstWeek(slot, student.startDate);
+  const hasStarted =
+    weekStart >= getFirstWeek(slot, student.startDate) ||
+    (record !== undefined &&
+      isKeptBeforeFirstWeek(student, slot, record, occurrence.scheduledDate));
   const hasEnded = slot.validTo !== null && occurrence.actualDate > slot.validTo;
   return hasStarted && !hasEnded ? occurrence : undefined;
+}
+
+/** A later `slot.validFrom` keeps a cancellation, with its credit, and a lesson moved past that date. */
+function isKeptBeforeFirstWeek(
+  { startDate }: Student,
+  slot: Slot,
+  { status, actualDate }: OccurrenceRecord,
+  scheduledDate: CalendarDate,
+): boolean {
+  const isMovedPast = actualDate !== null && actualDate >= slot.validFrom;
+  return scheduledDate >= startDate && (status === 'cancelled' || isMovedPast);
 }
 
 function createSlotOccurrence(

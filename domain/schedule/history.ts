@@ -2,16 +2,16 @@ import { addMonths, getMonth, getMonthStart } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { memoizeByObject } from '../memoize';
 import type { StudentRecords } from '../studio/studio';
-import { resolveRecord } from './expand';
+import { resolveStoredRecord } from './expand';
 import { compareOccurrences, hasAttendance } from './occurrence';
 import type { Occurrence } from './occurrence';
 
 export const ATTENDANCE_MONTH_COUNT = 6;
 
-/** Lists the student's lessons that have a stored document, newest first. */
+/** Lists the student's lessons that have a stored document, on the schedule or not, newest first. */
 const listStoredOccurrences = memoizeByObject((records: StudentRecords): readonly Occurrence[] =>
   records.occurrences
-    .flatMap((record) => resolveRecord(records, record) ?? [])
+    .flatMap((record) => resolveStoredRecord(records, record) ?? [])
     .sort((first, second) => compareOccurrences(second, first)),
 );
 

@@ -2,7 +2,12 @@ import type { CalendarDate } from '../dates/calendar';
 import { memoizeByObject } from '../memoize';
 import { getFullName, splitFullName } from '../students/names';
 import type { StudentRecords, Studio, TrialRecords } from '../studio/studio';
-import { expandOccurrences, findOccurrence, resolveSlotlessRecord } from './expand';
+import {
+  expandOccurrences,
+  findOccurrence,
+  resolveSlotlessRecord,
+  resolveStoredRecord,
+} from './expand';
 import { compareOccurrences } from './occurrence';
 import type { DateRange, Occurrence } from './occurrence';
 
@@ -60,6 +65,16 @@ export function findLesson(studio: Studio, occurrenceId: string): Lesson | undef
   for (const records of studio.students.values()) {
     if (isSlotLesson && !records.slots.some(({ id }) => occurrenceId.startsWith(id))) continue;
     const occurrence = findOccurrence(records, occurrenceId);
+    if (occurrence) return toLesson(records, occurrence);
+  }
+  return undefined;
+}
+
+/** Returns the student's lesson whose document has `occurrenceId`, even if it has left the schedule. */
+export function findStoredLesson(studio: Studio, occurrenceId: string): Lesson | undefined {
+  for (const records of studio.students.values()) {
+    const record = records.occurrences.find(({ id }) => id === occurrenceId);
+    const occurrence = record && resolveStoredRecord(records, record);
     if (occurrence) return toLesson(records, occurrence);
   }
   return undefined;

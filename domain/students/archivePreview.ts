@@ -1,3 +1,4 @@
+import { isRolledOver } from '../billing/charges';
 import { causesReissue } from '../billing/effects';
 import { getLedger } from '../billing/ledger';
 import { addDays, MIN_DATE } from '../dates/calendar';
@@ -46,6 +47,7 @@ export function previewArchive(
     waivedLessons: edit.writes
       .filter((write) => write.collection === 'occurrences' && write.fields.cancelOutcome)
       .flatMap(({ id }) => findOccurrence(records, id) ?? [])
+      .filter(isRolledOver)
       .sort(compareOccurrences),
     needsReissue: causesReissue(records, [edit], today),
   };

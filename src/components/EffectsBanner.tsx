@@ -11,16 +11,19 @@ export function EffectsBanner({
   studentId,
   edit,
   maxMonthCount,
+  extraSentences = [],
 }: {
   studentId: string;
   edit: Edit;
   maxMonthCount?: number;
+  /** Follow the monthly totals. */
+  extraSentences?: readonly string[];
 }): ReactElement {
   const records = useStudentRecords(studentId);
   const today = useToday();
   const formatters = useFormatters();
   const effects = records ? listMonthEffects(records, [edit], today) : [];
-  const sentences = formatMonthEffects(effects, formatters, maxMonthCount);
+  const sentences = [...formatMonthEffects(effects, formatters, maxMonthCount), ...extraSentences];
   if (records && causesReissue(records, [edit], today)) {
     sentences.push('The invoice you sent will need a reissue.');
   }
