@@ -1,8 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.ledgerline';
 const BRAND_COLOR = '#1A73E8';
+const DARK_BRAND_COLOR = '#8AB4F8';
 const DARK_BACKGROUND_COLOR = '#202124';
 
 /** Android's default of 6 MB is too small for a studio with years of history. */
@@ -18,9 +27,43 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+/** Android's date and time dialogs and its text selection use this color, which defaults to teal. */
+const withAccentColor: ConfigPlugin = (config) => {
+  const name = 'colorAccent';
+  const { assignColorValue } = AndroidConfig.Colors;
+  const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
+  const lightConfig = withAndroidColors(config, (colorsConfig) => ({
+    ...colorsConfig,
+    modResults: assignColorValue(colorsConfig.modResults, { name, value: BRAND_COLOR }),
+  }));
+  const darkConfig = withAndroidColorsNight(lightConfig, (colorsConfig) => ({
+    ...colorsConfig,
+    modResults: assignColorValue(colorsConfig.modResults, { name, value: DARK_BRAND_COLOR }),
+  }));
+  return withAndroidStyles(darkConfig, (stylesConfig) => ({
+    ...stylesConfig,
+    modResults: assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: getAppThemeGroup(),
+      name,
+      value: `@color/${name}`,
+    }),
+  }));
+};
+
+/**
+ * expo-notifications always adds the push entitlement, which local notifications do not need. Mods
+ * run in reverse order of registration, so this one runs after those of `config.plugins`.
+ */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
 /** `assetsPath` is relative to the Expo project root, which is dev/ for the dev entry. */
 export function createAppConfig(assetsPath: string): ExpoConfig {
-  return withAsyncStorageSize({
+  const config: ExpoConfig = {
     name: 'Ledgerline',
     slug: 'ledgerline',
     scheme: 'ledgerline',
@@ -72,12 +115,11 @@ export function createAppConfig(assetsPath: string): ExpoConfig {
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
-      'expo-font',
       // The text is English, and the calendar's hit test counts columns from the left.
       ['expo-localization', { supportsRTL: false }],
-      '@react-native-community/datetimepicker',
     ],
-  });
+  };
+  return withoutPushEntitlement(withAccentColor(withAsyncStorageSize(config)));
 }
 
 export default createAppConfig('./assets');

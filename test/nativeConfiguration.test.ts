@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { DARK_COLORS, LIGHT_COLORS } from '../src/theme/colors';
 
 let nativeConfig;
 
@@ -48,6 +49,27 @@ test('Android raises the AsyncStorage size limit', () => {
 test('iOS requests neither the microphone nor any other protected resource', () => {
   const keys = Object.keys(nativeConfig.ios.infoPlist);
   expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+});
+
+test('iOS declares no entitlement, because every notification is local', () => {
+  expect(nativeConfig.ios.entitlements).toEqual({});
+});
+
+test.each([
+  ['colors', LIGHT_COLORS.primary],
+  ['colorsNight', DARK_COLORS.primary],
+])('Android’s accent in %s is the theme’s primary color', (fileName, color) => {
+  expect(nativeConfig.android[fileName].resources.color).toContainEqual({
+    $: { name: 'colorAccent' },
+    _: color,
+  });
+});
+
+test('Android’s app theme uses the accent color', () => {
+  const appTheme = nativeConfig.android.styles.resources.style.find(
+    ({ $ }) => $.name === 'AppTheme',
+  );
+  expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
 });
 
 test('iOS declares no background mode', () => {
