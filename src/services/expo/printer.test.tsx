@@ -29,6 +29,12 @@ test('sets the same margin for both platforms', async () => {
   });
 });
 
+test('prints at the page’s own text size, whatever the system font size', async () => {
+  await printer.printDocument(DOCUMENT);
+
+  expect(jest.mocked(printAsync).mock.lastCall?.[0]).toMatchObject({ textZoom: 100 });
+});
+
 test('resolves when the print dialog is dismissed', async () => {
   rejectPrintWith('ERR_PRINT_INCOMPLETE');
 

@@ -30,6 +30,8 @@ function createPrintOptions({ html, paperSize }: HtmlDocument): FilePrintOptions
     // Android reads only the `@page` rule and iOS only `margins`.
     html: `${html}<style>@page { margin: ${PAGE_MARGIN}pt; }</style>`,
     margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
+    // Android's WebView otherwise scales the page's text by the system font size.
+    textZoom: 100,
   };
 }
 
