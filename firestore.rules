@@ -373,9 +373,12 @@ service cloud.firestore {
       }
 
       // Each edit creates its receipt in its own batch. A replay would update it, and is denied.
+      // `studentId` signals a change of a slot, payment or adjustment to that student's family.
       match /receipts/{editId} {
         allow get: if isOwner();
-        allow create: if isRecordWrite(editId, []);
+        allow list: if isParentOfStudent(resource.data.studentId);
+        allow create: if isRecordWrite(editId, ['studentId'])
+          && isNullOrId(request.resource.data.get('studentId', null));
       }
 
       match /invoices/{invoiceId} {

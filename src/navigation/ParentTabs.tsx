@@ -21,7 +21,7 @@ export function ParentTabs(): ReactElement {
   const overviewLoader = useOverviewLoader(memberships);
   const unreadMessages = useUnreadMessages(memberships, 'parent');
   const isOnline = useIsOnline();
-  // A parent cannot listen to payments, so opening a tab that shows amounts reloads them.
+  // A parent cannot listen to the studio's settings or plan, so opening a tab reloads them.
   const reloadListeners = isOnline ? { tabPress: overviewLoader.loadOverview } : undefined;
   return (
     <OverviewLoaderContext value={overviewLoader}>

@@ -67,18 +67,20 @@ export interface DatabaseService {
   /**
    * Commits `writes` atomically with the create-only receipt `teachers/{teacherId}/receipts/{editId}`,
    * so the rules refuse a replay. The promise stays pending while offline and never rejects.
+   * The receipt stores `billedStudentId`, which signals the edit to `watchStudentChanges`.
    */
   pushWrites(
     teacherId: string,
     writes: readonly RecordWrite[],
     editId: string,
+    billedStudentId?: string,
   ): Promise<PushOutcome>;
   /**
    * Returns the `syncedAt` of the edit's receipt, or null if the edit was never committed. Rejects
    * with `ServiceError` if the server does not answer.
    */
   fetchCommitTime(teacherId: string, editId: string): Promise<number | null>;
-  /** Signals a change to the student or its lessons or invoices, for that student's parent. */
+  /** Signals a change to the student or any of its records, for that student's parent. */
   watchStudentChanges(teacherId: string, studentId: string, observer: Observer<void>): Unsubscribe;
   /** Skips the SDK's reconnection backoff. */
   reconnect(): Promise<void>;

@@ -1,5 +1,6 @@
 import { cancelOccurrence, saveLessonNotes } from '../../domain/edits/lessonCommands';
 import { archiveStudent } from '../../domain/edits/archiveCommands';
+import { deletePayment } from '../../domain/edits/paymentCommands';
 import { addStudent } from '../../domain/edits/studentCommands';
 import {
   createTeacherPhone,
@@ -52,6 +53,22 @@ test('edits of different records are sent without waiting for each other', async
   const pushWrites = holdPushes(phone);
   await phone.saveEdits(...['a', 'b', 'c'].map((id) => addStudent(buildNewStudent({ id }))));
   expect(pushWrites.mock.calls.map(([, writes]) => writes[0].id)).toEqual(['a', 'b', 'c']);
+});
+
+test('the receipt of a deleted payment names its student', async () => {
+  const phone = await launchTeacherPhone();
+  const studio = new TestStudio().addStudent();
+  const payment = studio.recordPayment(4000);
+  phone.backend.setRecords('teacher', { payments: [payment] });
+  await runPendingWork();
+  await phone.saveEdits(deletePayment(studio.getRecords(), payment));
+  expect(phone.backend.listReceipts('teacher')).toMatchObject([{ studentId: 'mia' }]);
+});
+
+test('the receipt of lesson notes names no student', async () => {
+  const phone = await launchTeacherPhone();
+  await writeNotes(phone, 'Scales');
+  expect(phone.backend.listReceipts('teacher')).toMatchObject([{ studentId: undefined }]);
 });
 
 test('a push in flight is not sent again after a reconnection', async () => {

@@ -1,3 +1,5 @@
+import type { RecordLookup } from '../../domain/edits/invertEdits';
+import { findBilledStudentId } from '../../domain/families/billedStudent';
 import type { DatabaseService, PushOutcome } from '../services/backend';
 import type { EditQueue } from './editQueue';
 import { getRecordKey } from './queuedEdit';
@@ -29,6 +31,7 @@ export class EditPusher {
     private readonly database: DatabaseService,
     private readonly uid: string,
     private readonly queue: EditQueue,
+    private readonly getRecord: RecordLookup,
     private readonly onPushed: () => void,
   ) {}
 
@@ -92,10 +95,13 @@ export class EditPusher {
     }
     if (!this.isEnabled) return false;
     const pushes = await Promise.all(
-      group.map(async ({ id, writes }) => ({
-        id,
-        outcome: await this.database.pushWrites(this.uid, writes, id),
-      })),
+      group.map(async ({ id, writes }) => {
+        const billedStudentId = findBilledStudentId(writes, this.getRecord);
+        return {
+          id,
+          outcome: await this.database.pushWrites(this.uid, writes, id, billedStudentId),
+        };
+      }),
     );
     const results: PushResult[] = [];
     for (let start = 0; start < pushes.length; start += MAX_CONCURRENT_RECEIPT_READS) {

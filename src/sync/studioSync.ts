@@ -95,8 +95,12 @@ export class StudioSync {
       onChange();
     });
     visibleRecords.addEdits(this.queue.getPendingEdits());
-    this.pusher = new EditPusher(services.database, uid, this.queue, () =>
-      this.requestCheckpoint(),
+    this.pusher = new EditPusher(
+      services.database,
+      uid,
+      this.queue,
+      (collection, id) => visibleRecords.index.getRecord(collection, id),
+      () => this.requestCheckpoint(),
     );
     this.pullers = new Map(COLLECTION_NAMES.map((name) => [name, this.createPuller(uid, name)]));
   }

@@ -250,6 +250,15 @@ describe('watchStudentChanges', () => {
     expect(observer.values).toHaveLength(dates.length + 1);
   });
 
+  test('signals a payment', async () => {
+    const { teacher, observer } = await watchAsParent('mia');
+    await observer.waitForValue();
+    const { id, ...fields } = new TestStudio().addStudent().recordPayment(4000);
+    const writes: RecordWrite[] = [{ collection: 'payments', id, fields }];
+    await teacher.services.database.pushWrites(teacher.uid, writes, randomUUID(), 'mia');
+    await observer.waitForValue(() => observer.values.length === 2);
+  });
+
   test('ends with one error for another family’s student', async () => {
     const { observer } = await watchAsParent('leo');
     await observer.waitForError();

@@ -57,7 +57,7 @@ const OWNER_WRITES = { create: OWNER, update: OWNER };
 const SERVER_ONLY_PATHS = [
   'joinCodes/ABCD2345',
   'enrollmentLinks/token',
-  'receipts/purchase',
+  'purchases/purchase',
   'throttles/owner',
   `${STUDIO}/invoiceClaims/mia_2027-03`,
   `${STUDIO}/counters/invoices`,
@@ -101,7 +101,11 @@ const TARGETS: Target[] = [
     getCreateFields: (caller) => ({ senderRole: caller.endsWith('Parent') ? 'parent' : 'teacher' }),
     allowedCallers: { ...FAMILY_READS, create: OWNER_AND_FAMILY },
   },
-  { path: `${STUDIO}/receipts/edit`, allowedCallers: { get: OWNER, create: OWNER } },
+  {
+    path: `${STUDIO}/receipts/edit`,
+    filter: ['studentId', 'mia'],
+    allowedCallers: { get: OWNER, query: ['approvedParent'], create: OWNER },
+  },
   ...SERVER_ONLY_PATHS.map((path) => ({ path, allowedCallers: {} })),
 ];
 
@@ -139,7 +143,7 @@ function buildDocuments(): Record<string, object> {
       sentAt: serverTimestamp(),
       readAt: null,
     },
-    [`${STUDIO}/receipts/edit`]: { syncedAt: serverTimestamp() },
+    [`${STUDIO}/receipts/edit`]: { studentId: 'mia', syncedAt: serverTimestamp() },
     ...Object.fromEntries(SERVER_ONLY_PATHS.map((path) => [path, { teacherId: 'owner' }])),
   };
 }
@@ -212,6 +216,25 @@ test.each(['students', 'occurrences', 'invoices', 'families', 'messages'])(
     expect(allowedCallers).toEqual(OWNER);
   },
 );
+
+test('nobody queries receipts without a constraint', async () => {
+  const allowedCallers = await listAllowedCallers((firestore) =>
+    getDocs(collection(firestore, STUDIO, 'receipts')),
+  );
+  expect(allowedCallers).toEqual([]);
+});
+
+test.each([
+  ['users/approvedParent', { role: 'teacher' }],
+  ['users/pendingParent', { 'memberships.owner.status': 'approved' }],
+  [`${STUDIO}/families/pending`, { status: 'approved' }],
+  [STUDIO, { planExpiresAt: PAID_PLAN.planExpiresAt + 1, syncedAt: serverTimestamp() }],
+])('nobody changes the access that %s grants', async (path, fields) => {
+  const allowedCallers = await listAllowedCallers((firestore) =>
+    updateDoc(doc(firestore, path), fields),
+  );
+  expect(allowedCallers).toEqual([]);
+});
 
 test('no parent reads a trial’s lesson', async () => {
   const allowedCallers = await listAllowedCallers((firestore) =>

@@ -5,7 +5,7 @@ import { updateAdjustment } from '../../domain/edits/adjustmentCommands';
 import { archiveStudent } from '../../domain/edits/archiveCommands';
 import type { Edit } from '../../domain/edits/edit';
 import { cancelOccurrence, deleteExtraLesson } from '../../domain/edits/lessonCommands';
-import { addStudent, MAX_OPEN_SLOT_COUNT } from '../../domain/edits/studentCommands';
+import { addStudent, MAX_OPEN_SLOT_COUNT, updateStudent } from '../../domain/edits/studentCommands';
 import { convertTrial, deleteTrial, updateTrial } from '../../domain/edits/trialCommands';
 import { listLessons } from '../../domain/schedule/lessons';
 import { PAID_PLAN } from '../builders/plans';
@@ -94,6 +94,22 @@ test('accepts a student with the maximum slot count', async () => {
   expect(MAXIMUM_SLOTS).toHaveLength(MAX_OPEN_SLOT_COUNT);
   await assertSucceeds(commitEdits(...listEditCycle(studio, edit)));
 });
+
+test.each(['2027-02-01', '2027-03-24'] as const)(
+  'accepts billFrom %s together with a new weekday',
+  async (billFrom) => {
+    const studio = new TestStudio().addStudent({ startDate: '2021-09-07' });
+    const { commitEdits } = await seedTeacher(studio);
+    const pattern = { ...TUESDAY_SLOT, weekday: 4 as const };
+    const slots = [{ id: 'mia-0', pattern, fromWeek: '2027-03-15' as const }];
+    const edit = updateStudent(
+      studio.getRecords(),
+      { slots, billFrom },
+      { date: studio.today, time: '12:00' },
+    );
+    await assertSucceeds(commitEdits(...listEditCycle(studio, edit)));
+  },
+);
 
 test('accepts an archive that ends every slot and waives a month of rollovers', async () => {
   const studio = new TestStudio().addStudent({ slots: MAXIMUM_SLOTS });

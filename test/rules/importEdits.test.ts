@@ -4,8 +4,15 @@ import {
   summarizeImport,
   undoImport,
 } from '../../domain/csv/import/importCommands';
+import { cancelOccurrence, restoreOccurrence } from '../../domain/edits/lessonCommands';
 import { getRemainingStudentCount } from '../../domain/studio/plan';
-import { buildRosterCsv, previewText, readImportFixture } from '../builders/importPreview';
+import {
+  buildRosterCsv,
+  importText,
+  previewText,
+  readImportFixture,
+} from '../builders/importPreview';
+import { TestStudio } from '../builders/testStudio';
 import { seedTeacher, setUpRulesEnvironment } from './rulesEnvironment';
 import { buildSampleStudio } from './sampleStudio';
 
@@ -21,6 +28,15 @@ test('accepts an import with archived students and opening balances, and its und
   studio.applyEdits(...edits);
   const undoEdits = undoImport(summarizeImport(studio.getStudio(), 'import'));
   await assertSucceeds(commitEdits(...edits, ...undoEdits));
+});
+
+test('accepts the undo of an import whose student has a restored lesson', async () => {
+  const studio = new TestStudio();
+  const importId = importText(studio, 'Name,Instrument,Rate,Lesson,Length\nAda,Harp,40,Tue 4pm,30');
+  const lesson = studio.getLesson('2027-04-06', `${importId}-0`);
+  studio.applyEdits(cancelOccurrence(lesson, 'waived'), restoreOccurrence(lesson));
+  const { commitEdits } = await seedTeacher(studio);
+  await assertSucceeds(commitEdits(...undoImport(summarizeImport(studio.getStudio(), importId))));
 });
 
 describe('an import over the free limit', () => {

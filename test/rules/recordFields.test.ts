@@ -175,6 +175,7 @@ describe.each(COLLECTIONS)('%s', (collection) => {
 test.each<[Collection, object]>([
   ['teachers', { plan: 'pro' }],
   ['teachers', { planExpiresAt: PAID_PLAN.planExpiresAt }],
+  ['teachers', { isDeleting: true }],
   ['teachers', { authSubject: 'another' }],
   ['teachers', { enrollmentLink: { token: 'token', enabled: true } }],
   ['students', { familyId: 'chen' }],

@@ -174,6 +174,14 @@ describe('the overview', () => {
     await expectText('Arpeggios');
   });
 
+  it('reloads when the teacher records a payment', async () => {
+    const { backend } = await renderParentApp();
+    await expectLabel(MIA_CARD);
+    const { id, ...fields } = createChenStudio().recordPayment(4000);
+    backend.commitEdit('teacher', [{ collection: 'payments', id, fields }], 'edit', 'mia');
+    await expectText('$360');
+  });
+
   it('reloads on returning to the foreground', async () => {
     const { backend, device } = await renderParentApp();
     await actAsync(() => device.lifecycle.setIsForeground(false));

@@ -13,6 +13,7 @@ export function commitWrites(
   teacherId: string,
   writes: readonly RecordWrite[],
   editId: string,
+  billedStudentId?: string,
 ): Promise<void> {
   const batch = writeBatch(firestore);
   const teacherRef = getTeacherRef(firestore, teacherId);
@@ -32,6 +33,6 @@ export function commitWrites(
       mergeFields(teacherRef, { activeStudentIds });
     }
   }
-  addReceipt(batch, firestore, teacherId, editId);
+  addReceipt(batch, firestore, teacherId, editId, billedStudentId);
   return batch.commit();
 }

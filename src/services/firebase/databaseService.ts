@@ -51,9 +51,9 @@ export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
     watchStudentChanges: (...parameters) =>
       watchStudentChanges(firestore, snapshots, ...parameters),
 
-    async pushWrites(teacherId, writes, editId) {
+    async pushWrites(...parameters) {
       pendingPushCount += 1;
-      const outcome = await pushWrites(sdk, teacherId, writes, editId);
+      const outcome = await pushWrites(sdk, ...parameters);
       pendingPushCount -= 1;
       return outcome;
     },

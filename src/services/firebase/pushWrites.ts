@@ -13,12 +13,13 @@ export async function pushWrites(
   teacherId: string,
   writes: readonly RecordWrite[],
   editId: string,
+  billedStudentId?: string,
 ): Promise<PushOutcome> {
   try {
     // The SDK queues a write under the current user and sends it only as that user.
     await auth.authStateReady();
     if (auth.currentUser?.uid !== teacherId) return 'deferred';
-    await commitWrites(firestore, teacherId, writes, editId);
+    await commitWrites(firestore, teacherId, writes, editId, billedStudentId);
     return 'committed';
   } catch (error) {
     const code = getFirebaseErrorCode(error);

@@ -10,8 +10,12 @@ export function addReceipt(
   firestore: Firestore,
   teacherId: string,
   editId: string,
+  billedStudentId: string | undefined,
 ): void {
-  batch.set(getReceiptRef(firestore, teacherId, editId), { syncedAt: serverTimestamp() });
+  batch.set(getReceiptRef(firestore, teacherId, editId), {
+    ...(billedStudentId && { studentId: billedStudentId }),
+    syncedAt: serverTimestamp(),
+  });
 }
 
 export function fetchCommitTime(

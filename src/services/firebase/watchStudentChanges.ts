@@ -5,11 +5,12 @@ import type { Unsubscribe } from '../serviceError';
 import { getCollectionRef } from './references';
 import type { ServerSnapshots } from './serverSnapshots';
 
-const WATCHED_COLLECTIONS = ['occurrences', 'invoices'] as const;
+/** A parent may not read slots, payments or adjustments. Their edits' receipts name the student. */
+const WATCHED_COLLECTIONS = ['occurrences', 'invoices', 'receipts'] as const;
 
 /**
  * Every write sets `syncedAt`, so the newest document of a collection reveals any change to it:
- * subscribing costs three document reads, and each change one more. The first signal comes when
+ * subscribing costs four document reads, and each change one more. The first signal comes when
  * all listeners are current, which covers a change made before that moment.
  */
 export function watchStudentChanges(

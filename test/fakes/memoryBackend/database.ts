@@ -38,10 +38,11 @@ export function createMemoryDatabase(connection: MemoryConnection): DatabaseServ
       );
     },
 
-    async pushWrites(teacherId, writes, editId) {
+    async pushWrites(teacherId, writes, editId, billedStudentId) {
       await connection.waitUntilOnline();
       if (!isSignedInAs(teacherId)) return 'deferred';
-      return server.commitEdit(teacherId, copyValue(writes), editId) ? 'committed' : 'refused';
+      const isCommitted = server.commitEdit(teacherId, copyValue(writes), editId, billedStudentId);
+      return isCommitted ? 'committed' : 'refused';
     },
 
     async fetchCommitTime(teacherId, editId) {
@@ -57,7 +58,7 @@ export function createMemoryDatabase(connection: MemoryConnection): DatabaseServ
         { onValue: () => observer.onValue(), onError: (error) => observer.onError(error) },
         () => {
           const { occurrences, invoices } = server.listRecords(teacherId);
-          const records = [...occurrences, ...invoices];
+          const records = [...occurrences, ...invoices, ...server.listReceipts(teacherId)];
           return [getStudent(), records.filter((record) => record.studentId === studentId)];
         },
       );

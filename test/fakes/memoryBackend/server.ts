@@ -15,6 +15,12 @@ export interface MemoryAccount extends AuthUser {
   password: string;
 }
 
+interface Receipt {
+  syncedAt: number;
+  commitIndex: number;
+  studentId: string | undefined;
+}
+
 /** The accounts and documents that every client shares. Its methods bypass the rules, except `commitEdit`. */
 export class MemoryServer {
   /** Emits after every change. */
@@ -29,7 +35,7 @@ export class MemoryServer {
   private readonly profilesByUid = new Map<string, UserProfile>();
   /** Each collection is in commit order. */
   private readonly collections = new Map<string, Map<string, PulledRecord>>();
-  private readonly receiptsByPath = new Map<string, { syncedAt: number; commitIndex: number }>();
+  private readonly receiptsByPath = new Map<string, Receipt>();
   private readonly messagesByTeacherId = new Map<string, Map<string, Message>>();
   private lastServerTime = 0;
   private accountCount = 0;
@@ -96,7 +102,12 @@ export class MemoryServer {
   }
 
   /** Commits an edit with its receipt, and returns false if the rules deny it. */
-  commitEdit(teacherId: string, writes: readonly RecordWrite[], editId: string) {
+  commitEdit(
+    teacherId: string,
+    writes: readonly RecordWrite[],
+    editId: string,
+    studentId?: string,
+  ) {
     if (this.getReceipt(teacherId, editId)) return false;
     const changes = evaluateWrites(
       teacherId,
@@ -108,7 +119,7 @@ export class MemoryServer {
     const syncedAt = this.advanceServerTime() - this.getCommitDelayMs() * 1000;
     this.storeChanges(teacherId, changes, syncedAt);
     const commitIndex = this.receiptsByPath.size;
-    this.receiptsByPath.set(`${teacherId}/${editId}`, { syncedAt, commitIndex });
+    this.receiptsByPath.set(`${teacherId}/${editId}`, { syncedAt, commitIndex, studentId });
     this.writeCount += changes.length + 1;
     this.changes.emit();
     return true;
@@ -116,6 +127,12 @@ export class MemoryServer {
 
   getReceipt(teacherId: string, editId: string) {
     return this.receiptsByPath.get(`${teacherId}/${editId}`);
+  }
+
+  listReceipts(teacherId: string) {
+    return [...this.receiptsByPath]
+      .filter(([path]) => path.startsWith(`${teacherId}/`))
+      .map(([, receipt]) => receipt);
   }
 
   /** Lists a studio's messages, newest first. */
