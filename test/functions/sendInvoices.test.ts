@@ -111,6 +111,18 @@ test('a rejected recipient stays a draft and does not stop the others', async ()
   expect(await queryRecords(teacher.uid, 'invoices')).toMatchObject([{ studentId: 'mia' }]);
 });
 
+test('the next invoice takes the number of a rejected one', async () => {
+  const studio = new TestStudio()
+    .addStudent({ id: 'ben', parentEmail: createRecipient(REJECTED_DOMAIN) })
+    .addStudent({ id: 'zoe', parentEmail: createRecipient() });
+  const { teacher } = await createTeacherWithStudent({}, studio);
+  await sendInvoices(teacher, { studentIds: ['ben', 'mia'] });
+
+  await sendInvoices(teacher, { studentIds: ['zoe'] });
+
+  expect(await listNumbersByStudent(teacher.uid)).toEqual({ zoe: 1, mia: 2 });
+});
+
 test('marks an invoice as sent without an email', async () => {
   const { teacher, parentEmail } = await createTeacherWithStudent();
 

@@ -3,13 +3,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { SEND_INVOICES_TIMEOUT_SECONDS } from '../../../domain/api/invoices';
 import type { DeliveryOutcome } from '../../../domain/api/invoices';
-import { toLocalDateTime } from '../../../domain/dates/timeZone';
 import { areChargesEqual, serializeCharges } from '../../../domain/invoices/status';
 import type { Invoice } from '../../../domain/records/invoice';
 import { requireTeacher } from '../shared/callerChecks';
 import { readRecord } from '../shared/readRecords';
-import { getCollectionRef, getTeacherRef } from '../shared/references';
+import { getTeacherRef } from '../shared/references';
 import { setRecord } from '../shared/writeRecords';
+import { allocateNumber, freeNumber, getCountersRef, readCounters } from './invoiceCounters';
 
 /** Emails attempted per studio and UTC day. */
 export const DAILY_EMAIL_LIMIT = 500;
@@ -25,8 +25,8 @@ export interface ClaimRequest {
 }
 
 /**
- * The exclusive right to deliver one invoice, at `teachers/{uid}/invoiceClaims/{invoiceId}`. It is
- * deleted when the invoice is stored. After a failure it remains, so the retry keeps the number.
+ * The exclusive right to deliver one invoice, at `teachers/{uid}/invoiceClaims/{invoiceId}`. It
+ * outlives its call only if the email may have been delivered, and then reserves the number.
  */
 export interface Claim {
   invoice: Invoice;
@@ -34,20 +34,16 @@ export interface Claim {
   leaseId: string;
   /** Epoch milliseconds. Null after a reported failure; a past value means that the holder crashed. */
   leaseExpiresAt: number | null;
+  /** Whether this claim replaced one whose email may have been delivered. */
+  isRetry: boolean;
+  /** Whether this claim allocated `invoice.number`. */
+  hasNewNumber: boolean;
 }
 
 export type ClaimRefusal = Extract<
   DeliveryOutcome,
   'alreadySent' | 'inProgress' | 'dailyLimitReached'
 >;
-
-/** Stored at `teachers/{uid}/counters/invoices`. */
-interface InvoiceCounters {
-  lastNumber: number;
-  /** The UTC date that `emailCount` counts. */
-  emailDate: string;
-  emailCount: number;
-}
 
 /** Claims `requests` in one transaction, numbering new invoices in order. Results are keyed by student id. */
 export function claimInvoices(
@@ -76,15 +72,18 @@ export function claimInvoices(
       } else if (sentTo !== null && counters.emailCount >= DAILY_EMAIL_LIMIT) {
         results.set(studentId, 'dailyLimitReached');
       } else {
-        const number = (storedInvoice ?? previousClaim?.invoice)?.number ?? counters.lastNumber + 1;
-        counters.lastNumber = Math.max(counters.lastNumber, number);
+        const existingNumber = (storedInvoice ?? previousClaim?.invoice)?.number;
+        const number = existingNumber ?? allocateNumber(counters);
         if (sentTo !== null) counters.emailCount += 1;
-        const claim = createClaim(
-          teacherId,
-          { ...request.invoice, number },
-          previousClaim,
-          timestamp,
-        );
+        const invoice = reconcileInvoice({ ...request.invoice, number }, previousClaim?.invoice);
+        const claim: Claim = {
+          invoice,
+          messageId: createMessageId(teacherId, invoice),
+          leaseId: randomUUID(),
+          leaseExpiresAt: timestamp + LEASE_DURATION_MS,
+          isRetry: previousClaim !== undefined,
+          hasNewNumber: existingNumber === undefined,
+        };
         transaction.set(getClaimRef(teacherId, id), claim);
         results.set(studentId, claim);
       }
@@ -102,38 +101,30 @@ export function completeClaim(teacherId: string, claim: Claim): Promise<boolean>
   });
 }
 
-/** Ends the lease without storing the invoice, so that a retry can start at once. */
+/** Ends the lease after an email of unknown outcome, so that a retry can start at once. */
 export async function releaseClaim(teacherId: string, claim: Claim): Promise<void> {
   await writeIfLeaseIsHeld(teacherId, claim, (transaction, claimRef) => {
     transaction.update(claimRef, { leaseExpiresAt: null });
   });
 }
 
-function createClaim(
-  teacherId: string,
-  invoice: Invoice,
-  previousClaim: Claim | undefined,
-  timestamp: number,
-): Claim {
-  const hasCrashedEmail = previousClaim?.leaseExpiresAt && previousClaim.invoice.sentTo;
-  const claimedInvoice = hasCrashedEmail
-    ? reconcileInvoice(invoice, previousClaim.invoice)
-    : invoice;
-  return {
-    invoice: claimedInvoice,
-    messageId: createMessageId(teacherId, claimedInvoice),
-    leaseId: randomUUID(),
-    leaseExpiresAt: timestamp + LEASE_DURATION_MS,
-  };
+/** Undoes the claim after an email that was certainly not delivered, which frees a new number. */
+export async function cancelClaim(teacherId: string, claim: Claim): Promise<void> {
+  if (claim.isRetry) return releaseClaim(teacherId, claim);
+  await writeIfLeaseIsHeld(teacherId, claim, (transaction, claimRef) => {
+    transaction.delete(claimRef);
+    if (claim.hasNewNumber) freeNumber(transaction, teacherId, claim.invoice.number);
+  });
 }
 
 /**
- * The parent may hold the PDF of `crashedInvoice`. Equal charges therefore repeat its revision and
+ * The parent may hold the PDF of `attemptedInvoice`. Equal charges therefore repeat its revision and
  * dates, and changed charges take the next revision.
  */
-function reconcileInvoice(invoice: Invoice, crashedInvoice: Invoice): Invoice {
-  const { revision, issuedOn, dueOn } = crashedInvoice;
-  return areChargesEqual(invoice, crashedInvoice)
+function reconcileInvoice(invoice: Invoice, attemptedInvoice: Invoice | undefined): Invoice {
+  if (!attemptedInvoice?.sentTo) return invoice;
+  const { revision, issuedOn, dueOn } = attemptedInvoice;
+  return areChargesEqual(invoice, attemptedInvoice)
     ? { ...invoice, revision, issuedOn, dueOn }
     : { ...invoice, revision: revision + 1 };
 }
@@ -162,28 +153,6 @@ function writeIfLeaseIsHeld(
   });
 }
 
-async function readCounters(
-  transaction: Transaction,
-  teacherId: string,
-  timestamp: number,
-): Promise<InvoiceCounters> {
-  const snapshot = await transaction.get(getCountersRef(teacherId));
-  const counters = snapshot.data() as InvoiceCounters | undefined;
-  // The teacher can change the studio's time zone, which must not reset the count.
-  const emailDate = toLocalDateTime(timestamp, 'UTC').date;
-  return {
-    lastNumber: counters?.lastNumber ?? (await readLastNumber(transaction, teacherId)),
-    emailDate,
-    emailCount: counters?.emailDate === emailDate ? counters.emailCount : 0,
-  };
-}
-
-/** Continues the numbering of a studio whose invoices were restored without their counter. */
-async function readLastNumber(transaction: Transaction, teacherId: string): Promise<number> {
-  const query = getCollectionRef(teacherId, 'invoices').orderBy('number', 'desc').limit(1);
-  return (await transaction.get(query)).docs[0]?.get('number') ?? 0;
-}
-
 async function readClaim(
   transaction: Transaction,
   teacherId: string,
@@ -194,8 +163,4 @@ async function readClaim(
 
 function getClaimRef(teacherId: string, invoiceId: string): DocumentReference {
   return getTeacherRef(teacherId).collection('invoiceClaims').doc(invoiceId);
-}
-
-export function getCountersRef(teacherId: string): DocumentReference {
-  return getTeacherRef(teacherId).collection('counters').doc('invoices');
 }

@@ -11,7 +11,8 @@ import type { SignedInClient } from '../../../test/emulator/clients';
 import { createMailer } from '../mail/mailer';
 import type { Mailer } from '../mail/mailer';
 import { queryRecords } from '../shared/readRecords';
-import { DAILY_EMAIL_LIMIT, getCountersRef, LEASE_DURATION_MS } from './claims';
+import { DAILY_EMAIL_LIMIT, LEASE_DURATION_MS } from './claims';
+import { getCountersRef } from './invoiceCounters';
 import { sendInvoices } from './sendInvoices';
 
 jest.mock('firebase-functions/logger');
@@ -91,6 +92,19 @@ function haltAfterAcceptance() {
   });
 }
 
+/** Sends through a session that drops after the SMTP server has accepted the message. */
+function sendMarchWithLostReply() {
+  return sendMarch({
+    sender: {
+      ...mailer,
+      async sendMessage(message) {
+        await mailer.sendMessage(message);
+        throw Object.assign(new Error('Connection closed unexpectedly'), { code: 'ECONNECTION' });
+      },
+    },
+  });
+}
+
 async function waiveLesson() {
   const { writes } = cancelOccurrence(studio.getLesson('2027-03-16'), 'waived');
   await teacher.services.database.pushWrites(teacher.uid, writes, 'waive');
@@ -131,6 +145,24 @@ describe('when SMTP is down', () => {
     expect(await listInvoices()).toMatchObject([{ number: 1 }, { number: 2 }]);
   });
 
+  test('the next invoice takes the number of one that is never retried', async () => {
+    await sendMarchWhileSmtpIsDown(['mia']);
+
+    await sendMarch({ studentIds: ['ben'] });
+
+    expect(await listInvoices()).toMatchObject([{ studentId: 'ben', number: 1 }]);
+  });
+
+  test('a failed reissue does not free the number of the sent invoice', async () => {
+    await sendMarch();
+    await waiveLesson();
+    await sendMarchWhileSmtpIsDown();
+
+    await sendMarch({ studentIds: ['ben'] });
+
+    expect(await listInvoices()).toMatchObject([{ number: 2 }, { number: 1 }]);
+  });
+
   test('a reissue leaves the earlier snapshot', async () => {
     await sendMarch();
     const sentInvoices = await listInvoices();
@@ -138,6 +170,32 @@ describe('when SMTP is down', () => {
 
     expect(await sendMarchWhileSmtpIsDown()).toEqual(['mailUnavailable']);
     expect(await listInvoices()).toEqual(sentInvoices);
+  });
+});
+
+describe('after a session that dropped before its reply', () => {
+  beforeEach(sendMarchWithLostReply);
+
+  test('no other invoice takes the number', async () => {
+    await sendMarch({ studentIds: ['ben'] });
+
+    expect(await listInvoices()).toMatchObject([{ studentId: 'ben', number: 2 }]);
+  });
+
+  test('a retry that certainly fails keeps the number reserved', async () => {
+    await sendMarchWhileSmtpIsDown();
+
+    await sendMarch({ studentIds: ['ben', 'mia'] });
+
+    expect(await listInvoices()).toMatchObject([{ number: 2 }, { number: 1 }]);
+  });
+
+  test('a retry with changed charges is the next revision', async () => {
+    await waiveLesson();
+
+    await sendMarch();
+
+    expect(await listInvoices()).toMatchObject([{ number: 1, revision: 2 }]);
   });
 });
 

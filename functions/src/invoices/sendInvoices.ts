@@ -13,12 +13,12 @@ import { buildIssuedDocument, buildNextRevision } from '../../../domain/invoices
 import { getInvoiceStatus, isInvoiceCurrent } from '../../../domain/invoices/status';
 import type { Teacher } from '../../../domain/records/teacher';
 import type { StudentRecords } from '../../../domain/studio/studio';
-import { isRecipientRejected } from '../mail/mailer';
 import type { Mailer } from '../mail/mailer';
+import { isCertainlyUndelivered, isRecipientRejected } from '../mail/mailErrors';
 import { requireTeacher } from '../shared/callerChecks';
 import type { Caller } from '../shared/createCallable';
 import { loadStudentGroup } from '../shared/readRecords';
-import { claimInvoices, completeClaim, releaseClaim } from './claims';
+import { cancelClaim, claimInvoices, completeClaim, releaseClaim } from './claims';
 import type { Claim, ClaimRequest } from './claims';
 import { buildInvoiceEmail } from './invoiceEmail';
 
@@ -114,7 +114,8 @@ async function deliverInvoice(
         await mailer.sendMessage(email);
       } catch (error) {
         logger.warn('The SMTP server did not accept the invoice.', error, logFields);
-        await releaseClaim(teacher.id, claim);
+        if (isCertainlyUndelivered(error)) await cancelClaim(teacher.id, claim);
+        else await releaseClaim(teacher.id, claim);
         return isRecipientRejected(error) ? 'recipientRejected' : 'mailUnavailable';
       }
     }

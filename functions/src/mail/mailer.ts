@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-import type { NodemailerError } from 'nodemailer';
 
 export interface MailSettings {
   host: string;
@@ -67,10 +66,4 @@ export function createMailer(settings: MailSettings): Mailer {
     },
     close: () => transport.close(),
   };
-}
-
-/** Returns whether `error`, from `sendMessage`, is a permanent rejection of the recipient. */
-export function isRecipientRejected(error: unknown): boolean {
-  const { command, permanent } = error as NodemailerError;
-  return command === 'RCPT TO' && permanent === true;
 }
