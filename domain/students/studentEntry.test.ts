@@ -3,7 +3,8 @@ import type { LocalDateTime } from '../dates/time';
 import { archiveStudent } from '../edits/archiveCommands';
 import { updateStudent } from '../edits/studentCommands';
 import { CommandError } from '../result';
-import { previewChangeDate, previewFirstBill, updateStudentFromEntry } from './studentEntry';
+import { previewChangeDate, updateStudentFromEntry } from './entryChanges';
+import { previewFirstBill } from './newStudentEntry';
 import type { SlotEntry, TuitionEntry } from './studentEntry';
 
 const NOW: LocalDateTime = { date: '2027-03-16', time: '15:52' };
@@ -11,7 +12,7 @@ const SLOT: SlotEntry = { ...TUESDAY_SLOT, slotId: 'mia-0', fromWeek: null };
 const ENTRY: TuitionEntry = {
   startDate: '2027-03-01',
   ratePerLesson: 4000,
-  billFrom: '2027-03-01',
+  billFrom: null,
   rateScope: 'fromDate',
   rateFromDate: '2027-04-01',
   replacesLatestRate: false,

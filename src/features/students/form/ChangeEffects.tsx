@@ -1,28 +1,55 @@
 import type { ReactElement } from 'react';
-import type { RecordWrite } from '../../../../domain/edits/edit';
-import { updateStudentFromEntry } from '../../../../domain/students/studentEntry';
+import { updateStudent } from '../../../../domain/edits/studentCommands';
+import type { StudentChanges } from '../../../../domain/edits/studentCommands';
+import { getEntryChanges } from '../../../../domain/students/entryChanges';
 import type { StudentRecords } from '../../../../domain/studio/studio';
+import { previewEdits } from '../../../../domain/studio/studioIndex';
 import { EffectsBanner } from '../../../components/EffectsBanner';
-import { useNow } from '../../../store/environmentHooks';
+import { useFormatters, useNow } from '../../../store/environmentHooks';
+import { formatBillFromEffects } from './billFromText';
 import type { StudentControl } from './formSchema';
 import { useTuitionEntry } from './useStudentForm';
+
+type FormSection = 'profile' | 'slots';
 
 interface ChangeEffectsProps {
   control: StudentControl;
   records: StudentRecords;
-  /** The banner renders only while the form changes a record of this collection. */
-  collection: RecordWrite['collection'];
+  /** The banner renders only while a billed value of this section is changed. */
+  section: FormSection;
 }
 
 /** States the combined effect of the form's changes on the monthly totals. */
 export function ChangeEffects({
   control,
   records,
-  collection,
+  section,
 }: ChangeEffectsProps): ReactElement | null {
   const now = useNow();
+  const formatters = useFormatters();
   const entry = useTuitionEntry(control);
-  const edit = entry && updateStudentFromEntry(records, records, entry, now);
-  if (!edit?.writes.some((write) => write.collection === collection)) return null;
-  return <EffectsBanner studentId={records.student.id} edit={edit} maxMonthCount={2} />;
+  const changes = entry && getEntryChanges(records, records, entry, now);
+  if (!changes || !isSectionChanged(changes, section)) return null;
+
+  const edit = updateStudent(records, changes, now);
+  return (
+    <EffectsBanner
+      studentId={records.student.id}
+      edit={edit}
+      maxMonthCount={2}
+      extraSentences={formatBillFromEffects(
+        records,
+        previewEdits(records, [edit]),
+        now.date,
+        formatters,
+      )}
+    />
+  );
+}
+
+function isSectionChanged(changes: StudentChanges, section: FormSection): boolean {
+  const { profile, rate, billFrom, slots = [], removedSlotIds = [] } = changes;
+  return section === 'profile'
+    ? Boolean(rate ?? billFrom ?? profile?.startDate)
+    : slots.length + removedSlotIds.length > 0;
 }

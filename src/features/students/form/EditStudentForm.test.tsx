@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { markAttendance } from '../../../../domain/edits/lessonCommands';
 import {
   actAsync,
   openRoute,
@@ -93,6 +94,39 @@ it('refuses a new lesson that overlaps another until its change applies', async 
   await selectOption('Lesson 2 day', 'Tuesday');
   await pressControl('Save');
   expect(await screen.findByText(/would overlap in the week of Mar 15/)).toBeOnTheScreen();
+});
+
+describe('Bill from', () => {
+  const createStudio = () => new TestStudio().addStudent({ startDate: '2021-09-07' });
+
+  it('moves earlier and states the new balance', async () => {
+    const app = await openForm(createStudio());
+    await app.pickDate('Bill from', '2027-02-10');
+    expect(
+      screen.getByText('February rises from $0 to $80. The balance goes from $200 to $280.'),
+    ).toBeOnTheScreen();
+    await pressControl('Save');
+    await waitForServer(app.backend, ({ students }) =>
+      expect(students.get('mia')?.slots).toMatchObject([{ validFrom: '2027-02-10' }]),
+    );
+  });
+
+  it('counts the marked lessons that a later date leaves billed', async () => {
+    const studio = createStudio();
+    studio.applyEdits(markAttendance(studio.getLesson('2027-03-02'), 'attended'));
+    const app = await openForm(studio);
+    await app.pickDate('Bill from', '2027-03-17');
+    expect(
+      screen.getByText(/from \$200 to \$120\. 1 earlier lesson stays billed/),
+    ).toBeOnTheScreen();
+  });
+
+  it('moves earlier together with the start date', async () => {
+    const app = await openForm();
+    await app.pickDate('Start date', '2027-01-01');
+    await app.pickDate('Bill from', '2027-02-01');
+    expect(screen.getByText(/The balance goes from \$200 to \$360\./)).toBeOnTheScreen();
+  });
 });
 
 it('keeps another phone’s edit to a field that the teacher left alone', async () => {

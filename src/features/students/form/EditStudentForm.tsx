@@ -3,7 +3,7 @@ import type { Edit } from '../../../../domain/edits/edit';
 import { requireRecords } from '../../../../domain/edits/requireRecords';
 import { CommandError } from '../../../../domain/result';
 import { findOverlapWeek } from '../../../../domain/students/ownOverlaps';
-import { updateStudentFromEntry } from '../../../../domain/students/studentEntry';
+import { updateStudentFromEntry } from '../../../../domain/students/entryChanges';
 import type { StudentEntry } from '../../../../domain/students/studentEntry';
 import type { StudentRecords, Studio } from '../../../../domain/studio/studio';
 import { previewEdits } from '../../../../domain/studio/studioIndex';
@@ -15,6 +15,7 @@ import { ContactCards } from './ContactCards';
 import { getEditValues } from './formValues';
 import { ProfileCard } from './ProfileCard';
 import { RateChangeFields } from './RateChangeFields';
+import { SavedBillFromField } from './SavedBillFromField';
 import { SlotsCard } from './SlotsCard';
 import { useStudentForm } from './useStudentForm';
 
@@ -55,11 +56,12 @@ export function EditStudentForm({ records }: { records: StudentRecords }): React
     >
       <ProfileCard form={form}>
         <RateChangeFields control={control} student={student} />
-        <ChangeEffects control={control} records={records} collection="students" />
+        <SavedBillFromField control={control} records={records} />
+        <ChangeEffects control={control} records={records} section="profile" />
       </ProfileCard>
       {student.status === 'active' && (
         <SlotsCard form={form} records={records}>
-          <ChangeEffects control={control} records={records} collection="slots" />
+          <ChangeEffects control={control} records={records} section="slots" />
         </SlotsCard>
       )}
       <ContactCards form={form} />

@@ -5,7 +5,7 @@ import type { Edit } from '../../../../domain/edits/edit';
 import { addStudent } from '../../../../domain/edits/studentCommands';
 import type { NewStudent } from '../../../../domain/edits/studentCommands';
 import type { StudentPrefill } from '../../../../domain/students/prefill';
-import { toNewStudent } from '../../../../domain/students/studentEntry';
+import { toNewStudent } from '../../../../domain/students/newStudentEntry';
 import type { StudentEntry } from '../../../../domain/students/studentEntry';
 import { FREE_STUDENT_LIMIT } from '../../../../domain/studio/plan';
 import type { Studio } from '../../../../domain/studio/studio';
@@ -15,9 +15,10 @@ import { useToday } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { useStudentRecords } from '../../../store/studioHooks';
 import { useStudentLimit } from '../useStudentLimit';
-import { BillFromField, SlotsFirstBill } from './BillFromField';
 import { ContactCards } from './ContactCards';
+import { SlotsFirstBill } from './FirstBillBanner';
 import { getNewValues } from './formValues';
+import { NewBillFromField } from './NewBillFromField';
 import { ProfileCard } from './ProfileCard';
 import { SlotsCard } from './SlotsCard';
 import { useStudentForm } from './useStudentForm';
@@ -81,7 +82,7 @@ export function NewStudentForm({
         />
       )}
       <ProfileCard form={form}>
-        <BillFromField control={form.control} />
+        <NewBillFromField control={form.control} />
       </ProfileCard>
       <SlotsCard form={form} records={savedRecords}>
         <SlotsFirstBill control={form.control} />

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { getLater } from '../../../../domain/dates/calendar';
 import { getDefaultChangeWeek, isSamePattern } from '../../../../domain/schedule/slots';
 import { findEarlierOverlap } from '../../../../domain/students/ownOverlaps';
-import { previewChangeDate } from '../../../../domain/students/studentEntry';
+import { previewChangeDate } from '../../../../domain/students/entryChanges';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Banner } from '../../../components/ui';
 import { useFormatters, useNow } from '../../../store/environmentHooks';

@@ -47,7 +47,7 @@ export function createFormSchemas(amountSyntax: AmountSyntax): FormSchemas {
   const tuitionSchema = z.object({
     startDate: profileFields.startDate,
     ratePerLesson: createAmountInputSchema(amountSyntax),
-    billFrom: dateSchema,
+    billFrom: z.nullable(dateSchema),
     rateScope: z.enum(['fromDate', 'fromStart']),
     rateFromDate: dateSchema,
     replacesLatestRate: z.boolean(),

@@ -44,7 +44,7 @@ function toStudentValues(
     parentPhone: student.parentPhone ?? '',
     startDate: student.startDate ?? today,
     ratePerLesson: ratePerLesson === null ? '' : toAmountText(ratePerLesson, decimalSeparator),
-    billFrom: getMonthStart(getMonth(today)),
+    billFrom: null,
     rateScope: 'fromDate',
     rateFromDate: getMonthStart(addMonths(getMonth(today), 1)),
     replacesLatestRate: false,

@@ -1,46 +1,21 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { getMonth } from '../../../../domain/dates/calendar';
 import { formatCount } from '../../../../domain/formatters';
-import {
-  getBillFrom,
-  isBillFromEditable,
-  previewFirstBill,
-} from '../../../../domain/students/studentEntry';
-import { DateField } from '../../../components/form';
+import { isBillFromEditable, previewFirstBill } from '../../../../domain/students/newStudentEntry';
 import { Banner } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { formatNearMonth } from '../../payments/lineText';
 import type { StudentControl } from './formSchema';
 import { useTuitionEntry } from './useStudentForm';
 
-/** Renders only for a start date before the current month. */
-export function BillFromField({ control }: { control: StudentControl }): ReactElement | null {
-  const today = useToday();
-  const startDate = useWatch({ control, name: 'startDate' });
-  const { field } = useController({ control, name: 'billFrom' });
-  if (!isBillFromEditable(startDate, today)) return null;
-  return (
-    <>
-      <DateField
-        label="Bill from"
-        hint="Lessons before this date aren’t scheduled or billed."
-        value={getBillFrom({ startDate, billFrom: field.value }, today)}
-        minDate={startDate}
-        onChange={field.onChange}
-      />
-      <FirstBillBanner control={control} />
-    </>
-  );
-}
-
-/** Shows the first bill unless `BillFromField` already does. */
+/** Shows the first bill unless `NewBillFromField` already does. */
 export function SlotsFirstBill({ control }: { control: StudentControl }): ReactElement | null {
   const startDate = useWatch({ control, name: 'startDate' });
   return isBillFromEditable(startDate, useToday()) ? null : <FirstBillBanner control={control} />;
 }
 
-function FirstBillBanner({ control }: { control: StudentControl }): ReactElement | null {
+export function FirstBillBanner({ control }: { control: StudentControl }): ReactElement | null {
   const today = useToday();
   const formatters = useFormatters();
   const entry = useTuitionEntry(control);
