@@ -24,6 +24,7 @@ export const LESSON_APPEARANCES = {
   rollover: { label: 'Rolled over', tone: 'violet', icon: 'redo' },
   waived: { label: 'Waived', tone: 'neutral', icon: 'money-off' },
   cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'event-busy' },
+  unscheduled: { label: 'Off the schedule', tone: 'neutral', icon: 'event-busy' },
 } as const satisfies Record<string, LessonAppearance>;
 
 /** Describes a lesson by its status, or by its kind while it is still scheduled. */

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { archiveStudent } from '../../../domain/edits/archiveCommands';
 import {
   cancelOccurrence,
   markAttendance,
   saveLessonNotes,
 } from '../../../domain/edits/lessonCommands';
-import { openRoute, pressControl } from '../../../test/app/drivers';
+import { openRoute, pressControl, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { createFullStudio, UPGRADE_PROMPT, waitForServer } from '../../../test/app/studentDrivers';
 import { TestStudio } from '../../../test/builders/testStudio';
@@ -70,6 +71,31 @@ it('shows the latest notes, and every note under See all', async () => {
     'Minuet',
     'Scales',
   ]);
+});
+
+describe('the notes of a lesson that left the schedule', () => {
+  const studio = new TestStudio().addStudent();
+  studio.applyEdits(saveLessonNotes(studio.getLesson('2027-03-16'), { covered: 'Minuet' }));
+  studio.applyEdits(archiveStudent(studio.getRecords(), '2027-03-09', '2027-03-16'));
+
+  it('stay under See all', async () => {
+    await openCard(studio);
+    await pressControl('See all');
+    expect(screen.getByLabelText(/Off the schedule, Covered: Minuet$/)).toBeVisible();
+  });
+
+  it('can be edited without billing the lesson', async () => {
+    const { backend } = await openCard(studio);
+    await pressControl('See all');
+    await pressControl(/Off the schedule/);
+    await typeText('Covered', 'Minuet in G');
+    await pressControl('Save');
+    await waitForServer(backend, ({ students }) =>
+      expect(students.get('mia')?.occurrences).toMatchObject([
+        { covered: 'Minuet in G', status: 'scheduled' },
+      ]),
+    );
+  });
 });
 
 it('shows the closing balance and the rollover that archiving waives', async () => {

@@ -29,10 +29,12 @@ const ATTENDANCE_OPTIONS: Option<Attendance>[] = [
 
 interface NotesFormProps {
   lesson: Lesson;
+  /** Attendance would bill a lesson that has left the schedule, so the form then omits it. */
+  isOnSchedule: boolean;
   presetStatus: Attendance | undefined;
 }
 
-export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElement {
+export function NotesForm({ lesson, isOnSchedule, presetStatus }: NotesFormProps): ReactElement {
   const goBack = useGoBack();
   const editor = useNotesEditor(lesson, presetStatus);
   const previousHomework = usePreviousHomework(lesson);
@@ -53,7 +55,7 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
   return (
     <FormScreen title="Lesson notes" cancelLabel="Close" onSave={submitNotes} isSaving={isSaving}>
       <LessonSummaryCard lesson={lesson}>
-        {editor.attendance ? (
+        {isOnSchedule && editor.attendance ? (
           <SegmentedControl
             accessibilityLabel="Attendance"
             options={ATTENDANCE_OPTIONS}
@@ -61,7 +63,10 @@ export function NotesForm({ lesson, presetStatus }: NotesFormProps): ReactElemen
             onChange={editor.changeAttendance}
           />
         ) : (
-          <Banner tone="neutral" message="This lesson is cancelled. You can still keep notes." />
+          <Banner
+            tone="neutral"
+            message={`This lesson is ${isOnSchedule ? 'cancelled' : 'off the schedule'}. You can still keep notes.`}
+          />
         )}
       </LessonSummaryCard>
       <Card>

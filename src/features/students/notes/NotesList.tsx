@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { findOccurrence } from '../../../../domain/schedule/expand';
 import { listLessonNotes } from '../../../../domain/schedule/history';
 import type { Occurrence } from '../../../../domain/schedule/occurrence';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Card, Chip, EmptyState, NoteBox, Text, useContentPadding } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
 import { spacing } from '../../../theme';
-import { getLessonAppearance } from '../../lessons/lessonAppearance';
+import { getLessonAppearance, LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
 
 export function NotesList({ records }: { records: StudentRecords }): ReactElement {
   return (
     <FlatList
       data={listLessonNotes(records)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <NotesCard lesson={item} />}
+      renderItem={({ item }) => (
+        <NotesCard lesson={item} isOnSchedule={findOccurrence(records, item.id) !== undefined} />
+      )}
       ListEmptyComponent={
         <EmptyState
           icon="edit-note"
@@ -28,12 +31,17 @@ export function NotesList({ records }: { records: StudentRecords }): ReactElemen
   );
 }
 
-function NotesCard({ lesson }: { lesson: Occurrence }): ReactElement {
+interface NotesCardProps {
+  lesson: Occurrence;
+  isOnSchedule: boolean;
+}
+
+function NotesCard({ lesson, isOnSchedule }: NotesCardProps): ReactElement {
   const { navigate } = useNavigation();
   const { formatDate } = useFormatters();
   const { actualDate, covered, homework } = lesson;
   const dateText = formatDate(actualDate);
-  const appearance = getLessonAppearance(lesson);
+  const appearance = isOnSchedule ? getLessonAppearance(lesson) : LESSON_APPEARANCES.unscheduled;
   const notes = [
     { label: 'Covered', text: covered },
     { label: 'Homework', text: homework },
