@@ -6,7 +6,12 @@ import {
 import { TestStudio } from '../../../test/builders/testStudio';
 import { addAdjustment } from '../../edits/adjustmentCommands';
 import { listLastSlotPatterns } from '../../edits/archiveCommands';
-import { cancelOccurrence } from '../../edits/lessonCommands';
+import {
+  cancelOccurrence,
+  moveOccurrence,
+  restoreOccurrence,
+  saveLessonNotes,
+} from '../../edits/lessonCommands';
 import { findLatestImport, summarizeImport, undoImport } from './importCommands';
 
 const OWING_STUDENT_CSV =
@@ -67,6 +72,14 @@ describe('undoImport', () => {
     expect(studio.listRecords().teachers[0]?.activeStudentIds).toEqual(['mia']);
   });
 
+  it('is allowed again after a cancellation is undone', () => {
+    const { studio, importId, studentId } = importOwingStudent();
+    const lesson = studio.getLesson('2027-03-23', studentId);
+    studio.applyEdits(cancelOccurrence(lesson, 'rollover'), restoreOccurrence(lesson));
+    studio.applyEdits(...undoImport(summarizeImport(studio.getStudio(), importId)));
+    expect(studio.getStudio().students.size).toBe(0);
+  });
+
   it.each<[string, (studio: TestStudio, studentId: string) => unknown]>([
     ['a payment', (studio, studentId) => studio.recordPayment(4000, '2027-03', studentId)],
     ['an invoice', (studio, studentId) => studio.issueInvoice('2027-03', studentId)],
@@ -74,6 +87,25 @@ describe('undoImport', () => {
       'a cancelled lesson',
       (studio, studentId) =>
         studio.applyEdits(cancelOccurrence(studio.getLesson('2027-03-23', studentId), 'waived')),
+    ],
+    [
+      'a moved lesson',
+      (studio, studentId) =>
+        studio.applyEdits(
+          moveOccurrence(
+            studio.getStudio(),
+            studio.getLesson('2027-03-23', studentId),
+            '2027-03-24',
+            '16:00',
+          ),
+        ),
+    ],
+    [
+      'notes',
+      (studio, studentId) =>
+        studio.applyEdits(
+          saveLessonNotes(studio.getLesson('2027-03-23', studentId), { homework: 'Scales' }),
+        ),
     ],
     [
       'another charge',

@@ -4,6 +4,7 @@ import { addAdjustment } from '../../edits/adjustmentCommands';
 import { createEdit } from '../../edits/edit';
 import type { Edit, RecordWrite } from '../../edits/edit';
 import { addStudent } from '../../edits/studentCommands';
+import type { OccurrenceRecord } from '../../records/occurrence';
 import type { Student } from '../../records/student';
 import { CommandError } from '../../result';
 import { getFullName } from '../../students/names';
@@ -68,7 +69,7 @@ export function findLatestImport(
   return { ...summarizeImport(studio, latest.importId), createdAt: latest.createdAt };
 }
 
-/** Deletes the students of an import together with their slots and opening balances. */
+/** Deletes the students of an import together with their slots, lessons and opening balances. */
 export function undoImport({ students, blockingStudent }: ImportSummary): Edit[] {
   if (blockingStudent) {
     throw new CommandError(
@@ -76,9 +77,10 @@ export function undoImport({ students, blockingStudent }: ImportSummary): Edit[]
     );
   }
   const fields = { isDeleted: true };
-  return students.map(({ student, slots, adjustments }) =>
+  return students.map(({ student, slots, occurrences, adjustments }) =>
     createEdit(`Undo importing ${getFullName(student)}`, [
       ...adjustments.map(({ id }): RecordWrite => ({ collection: 'adjustments', id, fields })),
+      ...occurrences.map(({ id }): RecordWrite => ({ collection: 'occurrences', id, fields })),
       ...slots.map(({ id }): RecordWrite => ({ collection: 'slots', id, fields })),
       // Archiving removes the student from `Teacher.activeStudentIds`.
       { collection: 'students', id: student.id, fields: { ...fields, status: 'archived' } },
@@ -94,7 +96,15 @@ function hasOtherRecords(records: StudentRecords): boolean {
   const { student, occurrences, payments, invoices, adjustments } = records;
   return (
     student.familyId !== null ||
-    occurrences.length + payments.length + invoices.length > 0 ||
+    payments.length + invoices.length > 0 ||
+    occurrences.some(hasEdits) ||
     adjustments.some(({ id }) => id !== getOpeningBalanceId(student.id))
+  );
+}
+
+/** A slot's lesson keeps its document after every edit to it is undone. */
+function hasEdits({ slotId, status, actualDate, covered, homework }: OccurrenceRecord): boolean {
+  return (
+    slotId === null || status !== 'scheduled' || actualDate !== null || covered + homework !== ''
   );
 }
