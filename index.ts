@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { initializeApp } from 'firebase/app';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/expo/createDeviceServices';
@@ -8,7 +9,7 @@ import { createPhonePersistence } from './src/services/firebase/createPhonePersi
 import { readFirebaseOptions } from './src/services/firebase/readFirebaseOptions';
 import type { Services } from './src/services/services';
 
-const sdk = createFirebaseSdk(readFirebaseOptions(), createPhonePersistence());
+const sdk = createFirebaseSdk(initializeApp(readFirebaseOptions()), createPhonePersistence());
 const services: Services = { ...createFirebaseServices(sdk), ...createDeviceServices() };
 
 registerRootComponent(() => createElement(App, { services }));

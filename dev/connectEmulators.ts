@@ -14,8 +14,14 @@ export function connectEmulators(
   ports: EmulatorPorts,
 ): FirebaseSdk {
   connectAuthEmulator(sdk.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(sdk.firestore, host, ports.firestore);
   connectFunctionsEmulator(sdk.functions, host, ports.functions);
-  const functionsUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${sdk.functions.region}`;
-  return { ...sdk, functionsUrl };
+  return {
+    ...sdk,
+    functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${sdk.functions.region}`,
+    createFirestore() {
+      const firestore = sdk.createFirestore();
+      connectFirestoreEmulator(firestore, host, ports.firestore);
+      return firestore;
+    },
+  };
 }

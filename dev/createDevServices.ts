@@ -1,7 +1,6 @@
+import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, type Persistence } from 'firebase/auth';
-import { NativeModules, Platform } from 'react-native';
-import type { Clock } from '../src/services/device';
-import { systemClock } from '../src/services/expo/clock';
+import { NativeModules } from 'react-native';
 import { createDeviceServices } from '../src/services/expo/createDeviceServices';
 import { createFirebaseSdk } from '../src/services/firebase/createFirebaseSdk';
 import { createFirebaseServices } from '../src/services/firebase/createFirebaseServices';
@@ -10,6 +9,7 @@ import type { DeviceServices, Services } from '../src/services/services';
 import { createFakeBilling } from '../test/fakes/billing';
 import { connectEmulators } from './connectEmulators';
 import { EMULATOR_FIREBASE_OPTIONS, PORTS } from './emulators';
+import type { PreviewOptions } from './preview/readPreviewOptions';
 import { createBrowserDeviceServices } from './standIns/createBrowserDeviceServices';
 
 interface Runtime {
@@ -17,25 +17,15 @@ interface Runtime {
   emulatorHost: string;
   persistence: Persistence;
   device: DeviceServices;
-  /** False keeps the production billing, which sells nothing. */
   hasFakeStore: boolean;
 }
 
-/** Returns a clock that runs from the `now` query parameter (an ISO 8601 time), if there is one. */
-function createUrlClock(): Clock {
-  const now = new URLSearchParams(window.location.search).get('now');
-  if (now === null) return systemClock;
-  const offset = Date.parse(now) - Date.now();
-  if (Number.isNaN(offset)) throw new Error(`Query parameter now=${now} is not an ISO 8601 time.`);
-  return { getTimestamp: () => Date.now() + offset };
-}
-
-function createBrowserRuntime(): Runtime {
+function createBrowserRuntime(options: PreviewOptions): Runtime {
   return {
     emulatorHost: window.location.hostname,
     persistence: browserLocalPersistence,
-    device: createBrowserDeviceServices(createUrlClock()),
-    hasFakeStore: new URLSearchParams(window.location.search).get('store') !== 'unavailable',
+    device: createBrowserDeviceServices(options),
+    hasFakeStore: options.hasFakeStore,
   };
 }
 
@@ -50,12 +40,16 @@ function createPhoneRuntime(): Runtime {
   };
 }
 
-/** Connects the production services to the emulators and replaces the app store with a fake. */
-export function createDevServices(): Services {
-  const { emulatorHost, persistence, device, hasFakeStore } =
-    Platform.OS === 'web' ? createBrowserRuntime() : createPhoneRuntime();
+/**
+ * Connects the production services to the emulators and replaces the app store with a fake.
+ * `previewOptions` is null on a phone.
+ */
+export function createDevServices(previewOptions: PreviewOptions | null): Services {
+  const { emulatorHost, persistence, device, hasFakeStore } = previewOptions
+    ? createBrowserRuntime(previewOptions)
+    : createPhoneRuntime();
   const ports = process.env.EXPO_PUBLIC_EMULATOR_PROFILE === 'test' ? PORTS.test : PORTS.dev;
-  const sdk = createFirebaseSdk(EMULATOR_FIREBASE_OPTIONS, persistence);
+  const sdk = createFirebaseSdk(initializeApp(EMULATOR_FIREBASE_OPTIONS), persistence);
   const backend = createFirebaseServices(connectEmulators(sdk, emulatorHost, ports));
   const services = { ...backend, ...device };
   return hasFakeStore ? { ...services, billing: createFakeBilling(services) } : services;

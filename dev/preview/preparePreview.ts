@@ -15,13 +15,8 @@ const PHONE_STYLE_SHEET = `
   textarea { field-sizing: content; }
 `;
 
-/** Makes the browser draw the app as a phone does, at the `fontScale` query parameter's text size. */
-export function preparePreview(): void {
-  const parameter = new URLSearchParams(window.location.search).get('fontScale') ?? '1';
-  const fontScale = Number(parameter);
-  if (!(fontScale > 0)) {
-    throw new Error(`Query parameter fontScale=${parameter} is not a positive number.`);
-  }
+/** Makes the browser draw the app as a phone does whose text size setting is `fontScale`. */
+export function preparePreview(fontScale: number): void {
   emulateFontScale(fontScale);
   const style = document.createElement('style');
   style.textContent = PHONE_STYLE_SHEET;

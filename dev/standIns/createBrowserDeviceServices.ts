@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
-import type { Clock, NotificationPermission } from '../../src/services/device';
+import type { Clock } from '../../src/services/device';
 import { createChimePlayer } from '../../src/services/expo/chimePlayer';
 import { haptics } from '../../src/services/expo/haptics';
 import { lifecycle } from '../../src/services/expo/lifecycle';
 import { getRegionSettings } from '../../src/services/expo/region';
 import { createWakeLock } from '../../src/services/expo/wakeLock';
 import type { DeviceServices } from '../../src/services/services';
+import type { PreviewOptions } from '../preview/readPreviewOptions';
 import { browserConnectivity } from './browserConnectivity';
 import { browserFilePicker } from './browserFilePicker';
 import { browserPickers } from './browserPickers';
@@ -25,11 +26,17 @@ declare global {
 }
 
 /** Combines the production implementations that run in a browser with stand-ins for the rest. */
-export function createBrowserDeviceServices(clock: Clock): DeviceServices {
+export function createBrowserDeviceServices({
+  clockOffsetMs,
+  permission,
+  hasExactAlarmSettings,
+}: PreviewOptions): DeviceServices {
+  const clock: Clock = { getTimestamp: () => Date.now() + clockOffsetMs };
   const mediaStore = createMemoryMediaStore();
   const push = createRecordingPushGateway({
     getTimestamp: clock.getTimestamp,
-    permission: getUrlPermission(),
+    permission,
+    hasExactAlarmSettings,
   });
   window.pushGateway = push;
 
@@ -51,10 +58,4 @@ export function createBrowserDeviceServices(clock: Clock): DeviceServices {
     filePicker: browserFilePicker,
     HtmlPreview: IframePreview,
   };
-}
-
-/** Reads the `notifications` query parameter: `denied`, `undetermined` or, by default, `granted`. */
-function getUrlPermission(): NotificationPermission {
-  const value = new URLSearchParams(window.location.search).get('notifications');
-  return value === 'denied' || value === 'undetermined' ? value : 'granted';
 }

@@ -18,6 +18,7 @@ export interface AuthService {
   signUp(email: string, password: string): Promise<AuthUser>;
   /** Resolves whether or not `email` has an account. */
   sendPasswordReset(email: string): Promise<void>;
+  /** Also ends every database listener and discards the pushes that were not sent. */
   signOut(): Promise<void>;
 }
 

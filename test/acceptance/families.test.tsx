@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
+import { collection, getDocsFromServer, getFirestore, query, where } from 'firebase/firestore';
 import { getFamilyOverviewCallable } from '../../domain/api/families';
 import { addDays, getMonth, getNextWeekday } from '../../domain/dates/calendar';
 import { saveLessonNotes } from '../../domain/edits/lessonCommands';
@@ -46,7 +46,7 @@ async function countReadableDocuments(
   teacherId: string,
   [collectionName, field, value]: Filter,
 ) {
-  const ref = collection(client.sdk.firestore, 'teachers', teacherId, collectionName);
+  const ref = collection(getFirestore(client.firebaseApp), 'teachers', teacherId, collectionName);
   try {
     return (await getDocsFromServer(query(ref, where(field, '==', value)))).size;
   } catch (error) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
+import type { FirebaseApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { connectEmulators } from '../../dev/connectEmulators';
@@ -8,7 +9,6 @@ import type { FamilySeed, Login } from '../../dev/demo/seedStudio';
 import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/emulators';
 import type { RecordLists } from '../../domain/records/collections';
 import { createFirebaseSdk } from '../../src/services/firebase/createFirebaseSdk';
-import type { FirebaseSdk } from '../../src/services/firebase/createFirebaseSdk';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { BackendServices } from '../../src/services/services';
 import { buildTeacher } from '../builders/testStudio';
@@ -18,7 +18,7 @@ import { NetworkProxy } from './networkProxy';
 /** One phone's connection to the emulators, with the production services. */
 export interface TestClient {
   services: BackendServices;
-  sdk: FirebaseSdk;
+  firebaseApp: FirebaseApp;
   /** Cuts every connection: Auth and Functions requests fail, and Firestore requests stay pending. */
   goOffline(): void;
   goOnline(): void;
@@ -44,19 +44,21 @@ export function createLogin(): Login {
 export async function createClient(): Promise<TestClient> {
   const proxy = new NetworkProxy();
   const ports = await proxy.start();
+  // Apps with different names share no user and no cache.
+  const firebaseApp = initializeApp(EMULATOR_FIREBASE_OPTIONS, randomUUID());
   const sdk = connectEmulators(
-    createFirebaseSdk(EMULATOR_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID()),
+    createFirebaseSdk(firebaseApp, inMemoryPersistence),
     LOOPBACK_HOST,
     ports,
   );
   const client: TestClient = {
     services: createFirebaseServices(sdk),
-    sdk,
+    firebaseApp,
     goOffline: () => proxy.goOffline(),
     goOnline: () => proxy.goOnline(),
     async close() {
       if (!openClients.delete(client)) return;
-      await deleteApp(sdk.app);
+      await deleteApp(firebaseApp);
       await proxy.close();
     },
   };

@@ -198,6 +198,22 @@ test('reconnect keeps a pending write and does not repeat reported records', asy
   expect(listRecords(observer.values.slice(1))).toMatchObject([{ id: 'mia' }]);
 });
 
+test('a write that is pending at sign-out does not commit after the next sign-in', async () => {
+  const teacher = await createTeacher();
+  const { auth } = teacher.services;
+  const { email, password } = teacher.login;
+  teacher.goOffline();
+  void pushStudentFields(teacher, 'mia', { grade: '5' });
+  // A failed request gives the SDK time to queue the write and closes Auth's dead connection.
+  await auth.signIn(email, password).catch(() => undefined);
+  await auth.signOut();
+  teacher.goOnline();
+  await auth.signIn(email, password);
+  // Writes commit in order, so a surviving write would precede this one.
+  await pushStudentFields(teacher, 'leo', { grade: '6' });
+  expect(await readRecord(teacher.uid, 'students', 'mia')).toMatchObject({ grade: null });
+});
+
 test('a pending write commits after overlapping calls of reconnect', async () => {
   const teacher = await createTeacher();
   const { database } = teacher.services;

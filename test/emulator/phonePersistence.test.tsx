@@ -1,4 +1,4 @@
-import { deleteApp } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
 import { connectEmulators } from '../../dev/connectEmulators';
 import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from '../../dev/emulators';
 import { createFirebaseSdk } from '../../src/services/firebase/createFirebaseSdk';
@@ -11,9 +11,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 function launchApp() {
-  const sdk = createFirebaseSdk(EMULATOR_FIREBASE_OPTIONS, createPhonePersistence());
+  const firebaseApp = initializeApp(EMULATOR_FIREBASE_OPTIONS);
+  const sdk = createFirebaseSdk(firebaseApp, createPhonePersistence());
   const { auth } = createFirebaseServices(connectEmulators(sdk, LOOPBACK_HOST, PORTS.test));
-  return { auth, closeApp: () => deleteApp(sdk.app) };
+  return { auth, closeApp: () => deleteApp(firebaseApp) };
 }
 
 test('the signed-in user survives a restart', async () => {

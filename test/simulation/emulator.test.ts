@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { getAuth, signOut } from 'firebase/auth';
 import { seedStudio } from '../../dev/demo/seedStudio';
 import { COLLECTION_NAMES, parseRecord } from '../../domain/records/collections';
 import type { RecordLists } from '../../domain/records/collections';
@@ -18,7 +19,8 @@ async function createEnvironment(): Promise<SimulationEnvironment> {
     login,
     async createClient() {
       const client = await signInClient(login);
-      return { ...client, expireSignIn: () => client.services.auth.signOut() };
+      // The SDK signs a revoked user out by itself, which keeps its listeners and pending writes.
+      return { ...client, expireSignIn: () => signOut(getAuth(client.firebaseApp)) };
     },
     async readRecords() {
       const entries = COLLECTION_NAMES.map(async (name) => {

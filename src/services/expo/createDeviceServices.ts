@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../services';
 import { createChimePlayer } from './chimePlayer';
-import { systemClock } from './clock';
 import { createConnectivity } from './connectivity';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
@@ -19,7 +18,7 @@ import { createWakeLock } from './wakeLock';
 export function createDeviceServices(): DeviceServices {
   return {
     storage,
-    clock: systemClock,
+    clock: { getTimestamp: () => Date.now() },
     connectivity: createConnectivity(),
     lifecycle,
     region: getRegionSettings(),

@@ -7,11 +7,10 @@ import {
 } from 'firebase/auth';
 import type { Auth, User } from 'firebase/auth';
 import type { AuthService, AuthUser } from '../backend';
-import { ServiceError } from '../serviceError';
-import type { FirebaseSdk } from './createFirebaseSdk';
 import { getFirebaseErrorCode, mapErrors, toServiceError } from './errors';
+import type { FirestoreConnection } from './firestoreConnection';
 
-export function createAuthService({ auth }: FirebaseSdk): AuthService {
+export function createAuthService(auth: Auth, connection: FirestoreConnection): AuthService {
   return {
     watchUser: (onUser) => onAuthStateChanged(auth, (user) => onUser(user && toAuthUser(user))),
     signIn: (email, password) =>
@@ -28,15 +27,12 @@ export function createAuthService({ auth }: FirebaseSdk): AuthService {
       sendPasswordResetEmail(auth, email).catch((error: unknown) => {
         if (getFirebaseErrorCode(error) !== 'auth/user-not-found') throw toServiceError(error);
       }),
-    signOut: () => mapErrors(() => signOut(auth)),
+    signOut: () =>
+      mapErrors(async () => {
+        await connection.reset();
+        await signOut(auth);
+      }),
   };
-}
-
-/** Waits until the persisted user is restored, and throws if nobody is signed in. */
-export async function requireUser(auth: Auth): Promise<User> {
-  await auth.authStateReady();
-  if (!auth.currentUser) throw new ServiceError('unauthenticated');
-  return auth.currentUser;
 }
 
 function toAuthUser({ uid, email }: User): AuthUser {

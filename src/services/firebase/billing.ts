@@ -1,20 +1,22 @@
+import type { Auth } from 'firebase/auth';
 import { getDocFromServer } from 'firebase/firestore';
 import { parseRecord } from '../../../domain/records/collections';
 import type { Billing } from '../backend';
 import { ServiceError } from '../serviceError';
-import { requireUser } from './authService';
-import type { FirebaseSdk } from './createFirebaseSdk';
 import { mapErrors } from './errors';
+import type { FirestoreConnection } from './firestoreConnection';
 import { getTeacherRef } from './references';
 
 /** Reads the plan that the server holds. The app has no store billing library, so it sells nothing. */
-export function createBilling({ auth, firestore }: FirebaseSdk): Billing {
+export function createBilling(auth: Auth, connection: FirestoreConnection): Billing {
   return {
     priceLabel: null,
     getPlan: () =>
       mapErrors(async () => {
-        const { uid } = await requireUser(auth);
-        const snapshot = await getDocFromServer(getTeacherRef(firestore, uid));
+        await auth.authStateReady();
+        if (!auth.currentUser) throw new ServiceError('unauthenticated');
+        const { uid } = auth.currentUser;
+        const snapshot = await getDocFromServer(getTeacherRef(connection.firestore, uid));
         const { plan, planExpiresAt } = parseRecord('teachers', uid, snapshot.data() ?? {});
         return { plan, planExpiresAt };
       }),

@@ -21,17 +21,17 @@ import { messageSchema } from '../../../domain/records/message';
 import type { Message } from '../../../domain/records/message';
 import type { ChatService, Observer, ThreadAddress } from '../backend';
 import type { Unsubscribe } from '../serviceError';
-import type { FirebaseSdk } from './createFirebaseSdk';
 import { getFirebaseErrorCode, mapErrors } from './errors';
+import type { FirestoreConnection } from './firestoreConnection';
 import { parseDocuments } from './parseDocuments';
 import { getCollectionRef } from './references';
 import { mapObserver, ServerSnapshots } from './serverSnapshots';
 
-export function createChatService({ firestore }: FirebaseSdk): ChatService {
+export function createChatService(connection: FirestoreConnection): ChatService {
   const snapshots = new ServerSnapshots();
 
   function getMessagesRef(teacherId: string): CollectionReference {
-    return getCollectionRef(firestore, teacherId, 'messages');
+    return getCollectionRef(connection.firestore, teacherId, 'messages');
   }
 
   function createPageQuery({ teacherId, familyId }: ThreadAddress, messageCount: number): Query {

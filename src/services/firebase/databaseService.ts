@@ -1,37 +1,25 @@
-import { disableNetwork, doc, enableNetwork } from 'firebase/firestore';
+import type { Auth } from 'firebase/auth';
+import { doc } from 'firebase/firestore';
 import { userProfileSchema } from '../../../domain/records/user';
 import type { DatabaseService } from '../backend';
 import { ServiceError } from '../serviceError';
-import type { FirebaseSdk } from './createFirebaseSdk';
 import { mapErrors } from './errors';
+import type { FirestoreConnection } from './firestoreConnection';
 import { pushWrites } from './pushWrites';
 import { fetchCommitTime } from './receipts';
 import { ServerSnapshots } from './serverSnapshots';
 import { watchCollection } from './watchCollection';
 import { watchStudentChanges } from './watchStudentChanges';
 
-export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
-  const { firestore } = sdk;
+export function createDatabaseService(
+  auth: Auth,
+  connection: FirestoreConnection,
+): DatabaseService {
   const snapshots = new ServerSnapshots();
-  let pendingPushCount = 0;
-  let pendingRestart: Promise<void> | null = null;
-
-  /**
-   * Overlapping calls share one restart. `enableNetwork` on an enabled network opens a second
-   * stream beside each open one, which fails an SDK assertion and stops Firestore until relaunch.
-   */
-  function restartStreams(): Promise<void> {
-    pendingRestart ??= disableNetwork(firestore)
-      .then(() => enableNetwork(firestore))
-      .finally(() => {
-        pendingRestart = null;
-      });
-    return pendingRestart;
-  }
 
   return {
     watchUserProfile(uid, observer) {
-      const unsubscribe = snapshots.watchDocument(doc(firestore, 'users', uid), {
+      const unsubscribe = snapshots.watchDocument(doc(connection.firestore, 'users', uid), {
         onValue(snapshot) {
           const result = userProfileSchema.safeParse(snapshot.data());
           if (result.success || !snapshot.exists()) {
@@ -46,25 +34,25 @@ export function createDatabaseService(sdk: FirebaseSdk): DatabaseService {
       return unsubscribe;
     },
 
-    watchCollection: (...parameters) => watchCollection(firestore, snapshots, ...parameters),
+    watchCollection: (...parameters) =>
+      watchCollection(connection.firestore, snapshots, ...parameters),
 
     watchStudentChanges: (...parameters) =>
-      watchStudentChanges(firestore, snapshots, ...parameters),
+      watchStudentChanges(connection.firestore, snapshots, ...parameters),
 
-    async pushWrites(...parameters) {
-      pendingPushCount += 1;
-      const outcome = await pushWrites(sdk, ...parameters);
-      pendingPushCount -= 1;
-      return outcome;
-    },
+    pushWrites: (...parameters) =>
+      connection.trackPush(pushWrites(auth, connection.firestore, ...parameters)),
 
-    fetchCommitTime: (teacherId, editId) => fetchCommitTime(firestore, teacherId, editId),
+    fetchCommitTime: (teacherId, editId) =>
+      fetchCommitTime(connection.firestore, teacherId, editId),
 
     // Restarting the streams keeps resume tokens and queued writes. A healthy, idle connection is
     // left alone, because Firestore may bill a resumed query as a new one.
     reconnect: () =>
       mapErrors(async () => {
-        if (snapshots.isServingCache() || pendingPushCount > 0) await restartStreams();
+        if (snapshots.isServingCache() || connection.hasPendingPush()) {
+          await connection.restartStreams();
+        }
       }),
   };
 }

@@ -1,15 +1,16 @@
 import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
 import type { RecordWrite } from '../../../domain/edits/edit';
 import type { PushOutcome } from '../backend';
 import { commitWrites } from './commitWrites';
-import type { FirebaseSdk } from './createFirebaseSdk';
 import { getFirebaseErrorCode } from './errors';
 
 /** The same writes would fail again with these codes and block every later edit. */
 const INVALID_WRITE_CODES = ['invalid-argument', 'out-of-range'];
 
 export async function pushWrites(
-  { auth, firestore }: FirebaseSdk,
+  auth: Auth,
+  firestore: Firestore,
   teacherId: string,
   writes: readonly RecordWrite[],
   editId: string,

@@ -1,3 +1,0 @@
-import type { Clock } from '../device';
-
-export const systemClock: Clock = { getTimestamp: () => Date.now() };
