@@ -145,3 +145,13 @@ export function formatCount(
 export function joinDetails(parts: readonly (string | null | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Adds a full stop unless `text` has one, as "4:00 p.m." and "1 avr." do. */
+export function endSentence(text: string): string {
+  return text.endsWith('.') ? text : `${text}.`;
+}
+
+/** Replaces the spaces of `text` with non-breaking ones. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00a0');
+}

@@ -1,7 +1,7 @@
 import type { LedgerLine } from '../../../domain/billing/lines';
 import { addMonths, getYear } from '../../../domain/dates/calendar';
 import type { CalendarDate, Month } from '../../../domain/dates/calendar';
-import { formatCount } from '../../../domain/formatters';
+import { formatCount, preventLineBreaks } from '../../../domain/formatters';
 import type { Formatters } from '../../../domain/formatters';
 import { METHOD_LABELS } from './methodLabels';
 
@@ -24,7 +24,7 @@ export function formatLine(line: LedgerLine, formatters: Formatters): LineText {
       return {
         title: formatCount(line.occurrences.length, 'lesson'),
         caption: line.occurrences
-          .map(({ actualDate }) => formatShortDate(actualDate).replaceAll(' ', '\u00a0'))
+          .map(({ actualDate }) => preventLineBreaks(formatShortDate(actualDate)))
           .join(', '),
       };
     case 'rollover':

@@ -16,3 +16,10 @@ export function clickFirstButton(page: Page, name: string | RegExp) {
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
+
+/** Sets the date or time field named `label` through its picker. */
+export async function pickValue(page: Page, label: string, value: string) {
+  await clickFirstButton(page, label);
+  await page.getByLabel(/^Selected (date|time)$/).fill(value);
+  await clickFirstButton(page, 'Done');
+}
