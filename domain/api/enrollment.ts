@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { createRequiredTextSchema, emailSchema, idSchema, MAX_LENGTH } from '../records/fields';
+import { toSingleLine } from '../singleLine';
 import { defineCallable } from './callable';
 import { issuedJoinCodeSchema } from './families';
 
@@ -14,12 +15,7 @@ export function buildEnrollmentUrl(functionUrl: string, token: string): string {
   return `${functionUrl}/${token}`;
 }
 
-/** Replaces each run of whitespace and control characters with one space, and trims the result. */
-function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
-}
-
-const singleLineSchema = z.string().check(z.overwrite(collapseWhitespace));
+const singleLineSchema = z.string().check(z.overwrite(toSingleLine));
 
 /** The fields of the enrollment form, in the app and on the web. */
 export const enrollmentFormSchema = z.object({
@@ -35,7 +31,7 @@ export const enrollmentFormSchema = z.object({
     singleLineSchema,
     createRequiredTextSchema(MAX_LENGTH.name, 'Type your name.'),
   ),
-  parentEmail: z.pipe(singleLineSchema, emailSchema),
+  parentEmail: z.pipe(singleLineSchema.check(z.minLength(1, 'Type your email.')), emailSchema),
 });
 
 const invitationSchema = z.extend(issuedJoinCodeSchema, { isEmailSent: z.boolean() });

@@ -3,7 +3,7 @@ import type { Membership, UserProfile } from '../records/user';
 export type MembershipNoticeKind = 'pending' | 'rejected' | 'removed';
 
 /** Something that a parent is told about their access to one studio. */
-export interface MembershipNotice {
+interface MembershipNotice {
   /** Differs for each rejection, so that dismissing one does not hide the next. */
   id: string;
   kind: MembershipNoticeKind;

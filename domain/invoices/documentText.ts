@@ -5,6 +5,7 @@ import { sumBy } from '../lists';
 import { memoizeByKey } from '../memoize';
 import type { Amount } from '../money/amount';
 import type { Credit, InvoiceLine } from '../records/invoice';
+import { toSingleLine } from '../singleLine';
 import type { InvoiceDocument } from './document';
 
 export interface LabelledText {
@@ -164,9 +165,4 @@ function formatDueNote(document: InvoiceDocument, formatters: Formatters): strin
     return `${formatters.formatExactAmount(prepaidAmount)} paid ahead. Thank you!`;
   }
   return paidAmount > 0 ? 'Paid in full. Thank you!' : 'Nothing to pay';
-}
-
-/** Replaces line breaks and other control characters, which a pasted name may contain. */
-function toSingleLine(text: string): string {
-  return text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, ' ').trim();
 }

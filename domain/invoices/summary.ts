@@ -11,7 +11,7 @@ export interface StudentInvoice extends StudentMonth {
 }
 
 /** Each invoice is in exactly one count. `sentCount` includes paid and partly paid invoices. */
-export interface InvoiceSummary {
+interface InvoiceSummary {
   sentCount: number;
   draftCount: number;
   reissueCount: number;

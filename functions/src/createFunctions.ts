@@ -9,7 +9,7 @@ import { createStudioFunctions } from './studio/createStudioFunctions';
 import { createSubscriptionFunctions } from './subscription/createSubscriptionFunctions';
 import type { ReceiptVerifier } from './subscription/receiptVerifier';
 
-export interface FunctionDependencies {
+interface FunctionDependencies {
   mail: MailConfig;
   receiptVerifier: ReceiptVerifier;
 }

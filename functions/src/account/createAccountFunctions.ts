@@ -5,16 +5,13 @@ import { deleteAccount } from './deleteAccount';
 import { exportAccountData } from './exportAccountData';
 
 export function createAccountFunctions(): CloudFunctions {
+  const options = { memory: '512MiB' } as const;
   return {
-    exportAccountData: createCallable(exportAccountDataCallable, exportAccountData, {
-      memory: '512MiB',
-    }),
+    exportAccountData: createCallable(exportAccountDataCallable, exportAccountData, options),
     deleteAccount: createCallable(
       deleteAccountCallable,
       (_request, caller) => deleteAccount(caller),
-      {
-        memory: '512MiB',
-      },
+      options,
     ),
   };
 }

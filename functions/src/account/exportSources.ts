@@ -4,7 +4,7 @@ import type { Membership, UserProfile } from '../../../domain/records/user';
 import { getCollectionRef, getRecordRef, getTeacherRef } from '../shared/references';
 import { getOwnedQueries } from './ownedQueries';
 
-export interface ExportSource {
+interface ExportSource {
   /** Unique among an account's sources. Pages follow the ascending order of keys. */
   key: string;
   section: string;

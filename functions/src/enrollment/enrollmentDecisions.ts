@@ -2,9 +2,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { EnrollmentInvitation } from '../../../domain/api/enrollment';
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../../../domain/dates/time';
+import { MILLISECONDS_PER_DAY } from '../../../domain/dates/time';
 import type { EnrollmentRequest } from '../../../domain/records/family';
-import { getJoinCodesRef, issueJoinCode, requireStudent } from '../families/joinCodes';
+import { getJoinCodesRef, issueJoinCode } from '../families/joinCodes';
 import { createMailer } from '../mail/mailer';
 import type { MailMessage, MailSettings } from '../mail/mailer';
 import { requirePaidTeacher, requireTeacher } from '../shared/callerChecks';
@@ -13,6 +13,7 @@ import { createRefusedError } from '../shared/errors';
 import { readRateLimit } from '../shared/rateLimit';
 import type { RateLimit } from '../shared/rateLimit';
 import { readRecord } from '../shared/readRecords';
+import { requireStudent } from '../shared/requireStudent';
 import { updateRecord } from '../shared/writeRecords';
 import { buildInvitationEmail } from './invitationEmail';
 
@@ -20,7 +21,7 @@ import { buildInvitationEmail } from './invitationEmail';
 const EMAIL_LIMIT: RateLimit = {
   name: 'invitationEmails',
   maxCount: 30,
-  windowMs: MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE,
+  windowMs: MILLISECONDS_PER_DAY,
 };
 
 interface Approval {

@@ -6,9 +6,10 @@ import { getReplacedFamilyId } from '../../../domain/families/joinRequests';
 import { requirePaidTeacher, requireTeacher } from '../shared/callerChecks';
 import type { Caller } from '../shared/createCallable';
 import { createRefusedError } from '../shared/errors';
+import { requireStudent } from '../shared/requireStudent';
 import { linkStudent, readFamilyState, revokeAccess, writeFamilyState } from './familyState';
 import type { FamilyState } from './familyState';
-import { listPreapprovedCodeRefs, requireStudent } from './joinCodes';
+import { listPreapprovedCodeRefs } from './joinCodes';
 
 export function approveJoinRequest(approval: JoinRequestApproval, caller: Caller): Promise<null> {
   const { familyId, studentId } = approval;

@@ -2,19 +2,17 @@ import { randomInt } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { IssuedJoinCode } from '../../../domain/api/families';
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../../../domain/dates/time';
+import { MILLISECONDS_PER_DAY } from '../../../domain/dates/time';
 import {
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
   JOIN_CODE_VALID_DAYS,
 } from '../../../domain/families/joinCode';
-import type { Student } from '../../../domain/records/student';
 import { requirePaidTeacher } from '../shared/callerChecks';
 import type { Caller } from '../shared/createCallable';
-import { createRefusedError } from '../shared/errors';
-import { readRecord } from '../shared/readRecords';
+import { requireStudent } from '../shared/requireStudent';
 
-const JOIN_CODE_VALID_MS = JOIN_CODE_VALID_DAYS * MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
+const JOIN_CODE_VALID_MS = JOIN_CODE_VALID_DAYS * MILLISECONDS_PER_DAY;
 
 /** `joinCodes/{code}`. Timestamps are epoch milliseconds. */
 export interface JoinCode {
@@ -78,16 +76,4 @@ export async function listPreapprovedCodeRefs(
   return docs
     .filter((document) => document.data().enrollmentRequestId !== null)
     .map(({ ref }) => ref);
-}
-
-/** Returns the student, or throws if it is deleted or has not reached the server. */
-export async function requireStudent(
-  transaction: Transaction,
-  teacherId: string,
-  studentId: string,
-): Promise<Student> {
-  const student = await readRecord(teacherId, 'students', studentId, transaction);
-  if (!student) throw createRefusedError('This student hasn’t synced yet. Try again in a moment.');
-  if (student.isDeleted) throw createRefusedError('This student has been deleted.');
-  return student;
 }

@@ -40,10 +40,7 @@ export interface Claim {
   hasNewNumber: boolean;
 }
 
-export type ClaimRefusal = Extract<
-  DeliveryOutcome,
-  'alreadySent' | 'inProgress' | 'dailyLimitReached'
->;
+type ClaimRefusal = Extract<DeliveryOutcome, 'alreadySent' | 'inProgress' | 'dailyLimitReached'>;
 
 /** Claims `requests` in one transaction, numbering new invoices in order. Results are keyed by student id. */
 export function claimInvoices(

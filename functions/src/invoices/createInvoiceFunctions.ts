@@ -1,5 +1,6 @@
 import { sendInvoicesCallable } from '../../../domain/api/invoices';
 import type { MailConfig } from '../mail/mailConfig';
+import { createMailer } from '../mail/mailer';
 import { createCallable } from '../shared/createCallable';
 import type { CloudFunctions } from '../shared/createCallable';
 
@@ -9,10 +10,7 @@ export function createInvoiceFunctions(mail: MailConfig): CloudFunctions {
       sendInvoicesCallable,
       async (request, caller) => {
         // All functions share one bundle, so a static import would load pdfkit in every cold start.
-        const [{ createMailer }, { sendInvoices }] = await Promise.all([
-          import('../mail/mailer'),
-          import('./sendInvoices'),
-        ]);
+        const { sendInvoices } = await import('./sendInvoices');
         const mailer = createMailer(mail.getSettings());
         try {
           return await sendInvoices(request, caller, mailer, Date.now());

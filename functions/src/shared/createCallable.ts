@@ -15,7 +15,7 @@ export interface Caller {
   authenticatedAt: number;
 }
 
-export type CloudCallable<Response> = CallableFunction<unknown, Promise<Response>>;
+type CloudCallable<Response> = CallableFunction<unknown, Promise<Response>>;
 
 /** Functions keyed by their deployed name. */
 export type CloudFunctions = Record<string, HttpsFunction>;

@@ -9,7 +9,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export interface RateLimitState {
+interface RateLimitState {
   isExhausted: boolean;
   /** Counts one event when the transaction commits. */
   recordEvent(): void;

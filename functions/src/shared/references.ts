@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import type { CollectionName } from '../../../domain/records/collections';
 
-export type SubcollectionName = Exclude<CollectionName, 'teachers'> | 'messages';
+type SubcollectionName = Exclude<CollectionName, 'teachers'> | 'messages';
 
 export function getUserRef(uid: string): DocumentReference {
   return getFirestore().collection('users').doc(uid);

@@ -4,7 +4,7 @@ import type { CollectionName, RecordOf } from '../../../domain/records/collectio
 import { getRecordRef } from './references';
 
 /** A `Transaction` or a `WriteBatch`. */
-export interface Writer {
+interface Writer {
   set(ref: DocumentReference, data: DocumentData): unknown;
   update(ref: DocumentReference, data: DocumentData): unknown;
 }

@@ -52,6 +52,12 @@ it('sends nothing with an invalid email', async () => {
   expect(listRequests(backend, submitEnrollmentCallable)).toEqual([]);
 });
 
+it('asks for an email that is blank', async () => {
+  await renderEnrollmentApp();
+  await submitForm(' ');
+  await expectText('Type your email.');
+});
+
 it('keeps the form when the server refuses it', async () => {
   const { backend } = await renderEnrollmentApp();
   backend.registerHandler(submitEnrollmentCallable, () =>

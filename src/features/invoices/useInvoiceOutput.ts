@@ -5,7 +5,7 @@ import { renderInvoicesHtml } from '../../../domain/invoices/html';
 import { useToast } from '../../components/ui';
 import { useServices } from '../../store/StoresProvider';
 
-export interface InvoiceOutput {
+interface InvoiceOutput {
   printInvoices(): Promise<void>;
   shareInvoices(): Promise<void>;
   isPending: boolean;

@@ -4,7 +4,7 @@ import { useFormatters } from '../../store/environmentHooks';
 import { useIsPlanPaid, useStudioSelector, useTeacher } from '../../store/studioHooks';
 import { useSupportedTimeZone } from '../../store/useZonedNow';
 
-export interface PlanSummary {
+interface PlanSummary {
   status: 'free' | 'paid' | 'expired';
   /** "3 of 5 students", "Active until Apr 15, 2027" or "Pro ended on Mar 1, 2027". */
   description: string;

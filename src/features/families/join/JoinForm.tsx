@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,12 +8,13 @@ import { joinCodeSchema } from '../../../../domain/families/joinCode';
 import { createNextKeyProps, emailInputSchema, FormTextField } from '../../../components/form';
 import { Banner, Button, SegmentedControl } from '../../../components/ui';
 import { useSession } from '../../../store/sessionHooks';
-import { fonts, spacing, typography } from '../../../theme';
+import { fonts, typography } from '../../../theme';
 import {
   ACCOUNT_FIELD_PROPS,
   newPasswordInputSchema,
   passwordInputSchema,
 } from '../../auth/credentials';
+import { ForgotPasswordButton } from '../../auth/ForgotPasswordButton';
 import { useJoinStudio } from './useJoinStudio';
 import type { AccountMode } from './useJoinStudio';
 
@@ -40,7 +40,6 @@ const MODE_OPTIONS = [
 ] as const;
 
 export function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
-  const { navigate } = useNavigation();
   const [selectedMode, setSelectedMode] = useState<'signUp' | 'signIn'>('signUp');
   const isSignedOut = useSession().status === 'signedOut';
   const accountMode = isSignedOut ? selectedMode : 'current';
@@ -91,15 +90,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
           />
         </>
       )}
-      {accountMode === 'signIn' && (
-        <Button
-          label="Forgot password?"
-          variant="plain"
-          size="small"
-          onPress={() => navigate('ResetPassword', { email: getValues('email') })}
-          style={styles.forgotPassword}
-        />
-      )}
+      {accountMode === 'signIn' && <ForgotPasswordButton getEmail={() => getValues('email')} />}
       <Banner tone="red" message={errorMessage} />
       <Button label="Join studio" isLoading={isPending} onPress={submitForm} />
     </>
@@ -108,5 +99,4 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
 
 const styles = StyleSheet.create({
   code: { fontFamily: fonts.bold, fontSize: typography.heading.fontSize, letterSpacing: 3 },
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });

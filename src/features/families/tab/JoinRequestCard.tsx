@@ -43,19 +43,6 @@ export function JoinRequestCard({ request }: { request: JoinRequest }): ReactEle
     }
   }
 
-  async function rejectRequest(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Reject this request?',
-      message: `${account} won’t see ${firstName}’s lessons, and will need a new code to ask again.`,
-      confirmLabel: 'Reject request',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    if (await runAction(() => functions.callFunction(rejectJoinRequestCallable, requestKey))) {
-      showToast({ message: 'Request rejected.' });
-    }
-  }
-
   return (
     <RequestCard
       studentName={student ? getFullName(student) : 'Deleted student'}
@@ -64,10 +51,11 @@ export function JoinRequestCard({ request }: { request: JoinRequest }): ReactEle
         replacedFamily &&
         `${firstName} is already in the account of ${describeAccount(replacedFamily)}.`
       }
-      errorMessage={errorMessage}
-      isPending={isPending}
       onApprove={student && approveRequest}
-      onReject={rejectRequest}
+      isApproving={isPending}
+      approvalErrorMessage={errorMessage}
+      rejectionMessage={`${account} won’t see ${firstName}’s lessons, and will need a new code to ask again.`}
+      sendRejection={() => functions.callFunction(rejectJoinRequestCallable, requestKey)}
     />
   );
 }

@@ -1,36 +1,58 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Banner, Button, Card, Columns, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Columns,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../../components/ui';
+import { useServerAction } from '../../../components/useServerAction';
 import { useIsOnline } from '../../../store/environmentHooks';
 import { useIsPlanPaid } from '../../../store/studioHooks';
 import { spacing } from '../../../theme';
-
-type Decision = 'approve' | 'reject';
 
 interface RequestCardProps {
   studentName: string;
   /** The lines below the name. */
   details: readonly string[];
   warning?: string | null;
-  errorMessage: string | null;
-  isPending: boolean;
   /** Null if the request can only be rejected. */
   onApprove: (() => void) | null;
-  onReject(): void;
+  isApproving?: boolean;
+  approvalErrorMessage?: string | null;
+  /** What the confirmation says that rejecting does. */
+  rejectionMessage: string;
+  sendRejection(): Promise<unknown>;
 }
 
 /** A join or enrollment request. Rejecting works on any plan. */
 export function RequestCard(props: RequestCardProps): ReactElement {
-  const { studentName, details, warning, errorMessage, isPending, onApprove, onReject } = props;
+  const { studentName, details, warning, onApprove, isApproving, approvalErrorMessage } = props;
   const isPlanPaid = useIsPlanPaid();
   const isOnline = useIsOnline();
-  const [decision, setDecision] = useState<Decision | null>(null);
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const rejection = useServerAction();
 
-  function submitDecision(nextDecision: Decision): void {
-    setDecision(nextDecision);
-    if (nextDecision === 'approve') onApprove?.();
-    else onReject();
+  function approveRequest(): void {
+    rejection.clearError();
+    onApprove?.();
+  }
+
+  async function rejectRequest(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Reject this request?',
+      message: props.rejectionMessage,
+      confirmLabel: 'Reject request',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await rejection.runAction(props.sendRejection))) {
+      showToast({ message: 'Request rejected.' });
+    }
   }
 
   return (
@@ -47,24 +69,24 @@ export function RequestCard(props: RequestCardProps): ReactElement {
         </View>
       </View>
       <Banner tone="amber" message={warning} />
-      <Banner tone="red" message={errorMessage} />
+      <Banner tone="red" message={rejection.errorMessage ?? approvalErrorMessage} />
       <Columns>
         <Button
           label="Reject"
           accessibilityLabel={`Reject ${studentName}`}
           variant="tonal"
           size="small"
-          isLoading={isPending && decision === 'reject'}
-          isDisabled={!isOnline}
-          onPress={() => submitDecision('reject')}
+          isLoading={rejection.isPending}
+          isDisabled={!isOnline || isApproving}
+          onPress={rejectRequest}
         />
         <Button
           label="Approve"
           accessibilityLabel={`Approve ${studentName}`}
           size="small"
-          isLoading={isPending && decision === 'approve'}
-          isDisabled={!isOnline || !isPlanPaid || !onApprove}
-          onPress={() => submitDecision('approve')}
+          isLoading={isApproving}
+          isDisabled={!isOnline || !isPlanPaid || !onApprove || rejection.isPending}
+          onPress={approveRequest}
         />
       </Columns>
     </Card>

@@ -37,7 +37,7 @@ export function useInvoiceDelivery(): InvoiceDelivery {
   const [report, setReport] = useState<DeliveryReport | null>(null);
   const [isReportVisible, setIsReportVisible] = useState(false);
 
-  async function deliverRemaining({
+  async function deliverRemainingInvoices({
     request,
     results: earlierResults,
   }: DeliveryReport): Promise<void> {
@@ -82,11 +82,11 @@ export function useInvoiceDelivery(): InvoiceDelivery {
     isPending,
     errorMessage,
     isReportVisible,
-    startDelivery: (request) => deliverRemaining({ request, results: [] }),
+    startDelivery: (request) => deliverRemainingInvoices({ request, results: [] }),
     async retryFailures() {
       if (!report) return;
       const results = report.results.filter(({ outcome }) => classifyOutcome(outcome) !== 'failed');
-      await deliverRemaining({ ...report, results });
+      await deliverRemainingInvoices({ ...report, results });
     },
     hideReport: () => setIsReportVisible(false),
   };

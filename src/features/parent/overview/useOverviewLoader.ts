@@ -20,7 +20,7 @@ import type { ApprovedMembership } from './overviewHooks';
 /** A teacher's edits come in bursts, and each load reads all of the children's records. */
 const CHANGE_DEBOUNCE_MS = 1000;
 
-export interface OverviewLoader {
+interface OverviewLoader {
   /** Never rejects; a failure sets `errorMessage`. */
   loadOverview(): Promise<void>;
   /** True until a load has finished for the current memberships. */
