@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native';
 import type { Message } from '../../../domain/records/message';
 import type { Role } from '../../../domain/records/user';
-import { Banner, Screen } from '../../components/ui';
+import { Banner, Divider, Screen } from '../../components/ui';
 import type { ThreadAddress } from '../../services/backend';
 import { useSupportedTimeZone } from '../../store/useZonedNow';
 import { spacing } from '../../theme';
@@ -44,6 +44,7 @@ export function ThreadScreen(props: ThreadScreenProps): ReactElement {
       isScrollable={false}
       footer={readOnlyNotice ?? <Composer thread={thread} role={role} onSent={scrollToNewest} />}
     >
+      <Divider />
       {state.isDisconnected && state.history && (
         <View style={styles.banner}>
           <Banner

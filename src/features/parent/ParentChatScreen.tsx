@@ -25,14 +25,15 @@ export function ParentChatScreen(): ReactElement {
   }
 
   const { teacherId, familyId, studioName, timeZone, isPlanPaid } = studio;
-  const header = (
-    <>
+  const header =
+    studios.length === 1 ? (
       <HeaderBar title={studioName} />
-      {studios.length > 1 && (
+    ) : (
+      <>
+        <HeaderBar title="Chat" />
         <StudioSwitcher studios={studios} selectedStudio={studio} onSelect={setSelectedTeacherId} />
-      )}
-    </>
-  );
+      </>
+    );
   return (
     <ThreadScreen
       key={`${teacherId}/${familyId}`}

@@ -17,6 +17,13 @@ it('lists an invoice with what is left to pay and how to pay it', async () => {
   await expectText('Checks to Maple Street Music');
 });
 
+it('says that a partly paid invoice was due once its date has passed', async () => {
+  const now = { date: '2027-03-20', time: '10:00' } as const;
+  await renderParentApp({ studio: createInvoicedStudio(), now });
+  await openTab('Invoices');
+  await expectLabel('March 2027, Mia · $160 was due Mar 16, $200, Partly paid');
+});
+
 it('opens the only unpaid invoice from the balance', async () => {
   await renderParentApp({ studio: createInvoicedStudio() });
   await pressControl('View invoice');

@@ -40,7 +40,9 @@ export function PlanCard({
             <Text variant="title">{name}</Text>
             {isCurrent && <Chip label="Your plan" tone="green" icon="check" />}
           </View>
-          <Text tone="secondary">{caption}</Text>
+          <Text variant="bodyStrong" tone={isHighlighted ? 'blue' : 'secondary'}>
+            {caption}
+          </Text>
         </View>
       </View>
       <Checklist items={features} icon="check-circle" tone={tone} />

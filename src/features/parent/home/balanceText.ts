@@ -3,13 +3,15 @@ import type { StudioOverview } from '../../../../domain/families/overview';
 import { hasDebt, listUnpaidInvoices } from '../../../../domain/families/overviewQueries';
 import type { Formatters } from '../../../../domain/formatters';
 import { sumBy } from '../../../../domain/lists';
+import { formatDueText } from '../dueText';
 
 /** Returns the lines below the balance, such as "March invoice · due Mar 20". */
 export function listBalanceCaptions(
   studio: StudioOverview,
   today: CalendarDate,
-  { formatAmount, formatMonthName, formatShortDate }: Formatters,
+  formatters: Formatters,
 ): string[] {
+  const { formatAmount, formatMonthName } = formatters;
   if (hasDebt(studio) && studio.children.some(({ balance }) => balance < 0)) {
     return studio.children
       .filter(({ balance }) => balance !== 0)
@@ -28,7 +30,7 @@ export function listBalanceCaptions(
   const { billMonth, dueOn } = firstInvoice;
   const subject =
     invoices.length === 1 ? `${formatMonthName(billMonth)} invoice` : `${invoices.length} invoices`;
-  const captions = [`${subject} · ${dueOn < today ? 'was due' : 'due'} ${formatShortDate(dueOn)}`];
+  const captions = [`${subject} · ${formatDueText(dueOn, today, formatters)}`];
   const uninvoicedAmount = studio.balance - sumBy(invoices, ({ pendingAmount }) => pendingAmount);
   if (uninvoicedAmount > 0)
     captions.push(`Includes ${formatAmount(uninvoicedAmount)} not invoiced yet`);

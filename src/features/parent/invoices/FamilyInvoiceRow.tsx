@@ -11,6 +11,7 @@ import { Avatar, Chip, ListRow } from '../../../components/ui';
 import { useZonedNow } from '../../../store/useZonedNow';
 import type { Tone } from '../../../theme';
 import { INVOICE_STATUS_CHIPS } from '../../invoices/InvoiceStatusChip';
+import { formatDueText } from '../dueText';
 import { useStudioFormatters } from '../overview/overviewHooks';
 
 const STATUS_CHIPS: Record<FamilyInvoiceStatus, { label: string; tone: Tone }> = {
@@ -28,8 +29,10 @@ interface FamilyInvoiceRowProps extends FamilyInvoice {
 export function FamilyInvoiceRow(props: FamilyInvoiceRowProps): ReactElement {
   const { studio, child, invoice, showsStudioName } = props;
   const { navigate } = useNavigation();
-  const { formatAmount, formatMonth, formatShortDate } = useStudioFormatters(studio);
-  const chip = STATUS_CHIPS[getFamilyInvoiceStatus(invoice, useZonedNow(studio.timeZone).date)];
+  const formatters = useStudioFormatters(studio);
+  const { formatAmount, formatMonth } = formatters;
+  const today = useZonedNow(studio.timeZone).date;
+  const chip = STATUS_CHIPS[getFamilyInvoiceStatus(invoice, today)];
   const { id, billMonth, dueOn, pendingAmount, document } = invoice;
   const title = formatMonth(billMonth);
   const amountText = formatAmount(document.total);
@@ -37,7 +40,7 @@ export function FamilyInvoiceRow(props: FamilyInvoiceRowProps): ReactElement {
   const subtitle = joinDetails([
     child.firstName,
     showsStudioName && studio.studioName,
-    pendingAmount > 0 && `${pendingText}due ${formatShortDate(dueOn)}`,
+    pendingAmount > 0 && `${pendingText}${formatDueText(dueOn, today, formatters)}`,
   ]);
 
   return (
