@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { InvoiceDocument } from '../../../domain/invoices/document';
 import { renderInvoicesHtml } from '../../../domain/invoices/html';
 import { Button, Columns, StackScreen } from '../../components/ui';
+import { BAR_FONT_SCALE, FontScaleLimit } from '../../components/ui/FontScaleLimit';
 import { useServices } from '../../store/StoresProvider';
 import { spacing } from '../../theme';
 import { useInvoiceOutput } from './useInvoiceOutput';
@@ -11,7 +12,7 @@ import { useInvoiceOutput } from './useInvoiceOutput';
 interface InvoiceViewerProps {
   title: string;
   documents: readonly InvoiceDocument[];
-  /** Stays above the document. */
+  /** Stays above the document, so its text scales like that of the other fixed bars. */
   header?: ReactNode;
   /** Replaces the Print and Share buttons. */
   footer?: ReactNode;
@@ -34,7 +35,7 @@ export function InvoiceViewer({
     >
       {!!header && (
         <ScrollView alwaysBounceVertical={false} style={styles.header}>
-          {header}
+          <FontScaleLimit value={BAR_FONT_SCALE}>{header}</FontScaleLimit>
         </ScrollView>
       )}
       <HtmlPreview html={html} accessibilityLabel="Invoice preview" />

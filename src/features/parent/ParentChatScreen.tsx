@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
   },
 });

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listFamilyInvoices } from '../../../domain/families/overviewQueries';
 import type { FamilyInvoice } from '../../../domain/families/overviewQueries';
 import { Banner } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { InvoiceViewer } from '../invoices/InvoiceViewer';
 import { useStudioFormatters, useStudioOverviews } from './overview/overviewHooks';
 import { UnavailableScreen } from './UnavailableScreen';
@@ -27,18 +25,12 @@ function FamilyInvoiceViewer({ studio, invoice }: FamilyInvoice): ReactElement {
       documents={documents}
       header={
         invoice.status === 'needsReissue' && (
-          <View style={styles.notice}>
-            <Banner
-              tone="violet"
-              message="This month changed after the invoice was sent. Your balance includes the change."
-            />
-          </View>
+          <Banner
+            tone="violet"
+            message="This month changed after the invoice was sent. Your balance includes the change."
+          />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.sm },
-});

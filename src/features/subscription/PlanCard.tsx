@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Chip, IconBadge, Text } from '../../components/ui';
 import type { IconName } from '../../components/ui';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, spacing, useIsLargeText } from '../../theme';
 import { Checklist } from './Checklist';
 
 interface PlanCardProps {
@@ -26,6 +26,7 @@ export function PlanCard({
   children,
 }: PlanCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const tone = isHighlighted ? 'blue' : 'neutral';
   return (
     <Card style={[styles.card, isHighlighted && styles.highlightedCard]}>
@@ -34,13 +35,16 @@ export function PlanCard({
         accessibilityLabel={`${name}, ${caption}${isCurrent ? ', your plan' : ''}`}
         style={styles.header}
       >
-        <IconBadge icon={icon} tone={tone} size={48} />
+        {!isLargeText && <IconBadge icon={icon} tone={tone} size={48} />}
         <View style={styles.titles}>
           <View style={styles.nameRow}>
             <Text variant="title">{name}</Text>
             {isCurrent && <Chip label="Your plan" tone="green" icon="check" />}
           </View>
-          <Text variant="bodyStrong" tone={isHighlighted ? 'blue' : 'secondary'}>
+          <Text
+            variant={isHighlighted ? 'bodyStrong' : 'body'}
+            tone={isHighlighted ? 'blue' : 'secondary'}
+          >
             {caption}
           </Text>
         </View>

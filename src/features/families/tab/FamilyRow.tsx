@@ -16,7 +16,7 @@ import {
 import type { MenuItem } from '../../../components/ui';
 import { useServerAction } from '../../../components/useServerAction';
 import { useServices } from '../../../store/StoresProvider';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 
 export function FamilyRow({ family, students, unreadMessages }: ApprovedFamily): ReactElement {
   const { navigate } = useNavigation();
@@ -27,7 +27,10 @@ export function FamilyRow({ family, students, unreadMessages }: ApprovedFamily):
   const { runAction } = useServerAction({ showsErrorToast: true });
   const { id: familyId, displayName, parentEmail } = family;
   const studentNames = students.map(({ firstName }) => firstName).join(', ');
-  const unreadText = unreadMessages.length > 0 ? `${unreadMessages.length} new` : null;
+  const unreadCount = unreadMessages.length;
+  const unreadText = `${unreadCount} new`;
+  // Large text puts the chip below the name, where a bare count is ambiguous.
+  const chipLabel = useIsLargeText() ? unreadText : String(unreadCount);
 
   async function removeAccess(): Promise<void> {
     const isConfirmed = await confirm({
@@ -68,8 +71,8 @@ export function FamilyRow({ family, students, unreadMessages }: ApprovedFamily):
       title={displayName}
       subtitle={studentNames}
       leading={<Avatar name={displayName.replace(/ family$/, '')} />}
-      trailing={unreadText && <Chip label={String(unreadMessages.length)} isSelected />}
-      accessibilityLabel={[`Chat with ${displayName}`, studentNames, unreadText]
+      trailing={unreadCount > 0 && <Chip label={chipLabel} isSelected />}
+      accessibilityLabel={[`Chat with ${displayName}`, studentNames, unreadCount > 0 && unreadText]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigate('Chat', { familyId })}

@@ -5,7 +5,7 @@ import { formatInvoiceDocument } from '../../../../domain/invoices/documentText'
 import type { LabelledText } from '../../../../domain/invoices/documentText';
 import { Card, Divider, Text } from '../../../components/ui';
 import type { TextTone } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import type { TextVariant } from '../../../theme';
 
 interface InvoiceLinesCardProps {
@@ -41,9 +41,10 @@ interface AmountLineProps extends LabelledText {
 }
 
 function AmountLine({ label, value, variant = 'small', tone }: AmountLineProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible accessibilityLabel={`${label}, ${value}`} style={styles.line}>
-      <Text variant={variant} tone={tone} style={styles.label}>
+    <View accessible accessibilityLabel={`${label}, ${value}`} style={!isLargeText && styles.line}>
+      <Text variant={variant} tone={tone} style={!isLargeText && styles.label}>
         {label}
       </Text>
       <Text variant={variant} tone={tone} isTabular>
