@@ -16,6 +16,7 @@ export const MAX_DATE: CalendarDate = '2099-12-31';
 // Schedule expansion converts the same few thousand dates for every student.
 const datesByDayNumber = new Map<number, CalendarDate>();
 const dayNumbersByDate = new Map<CalendarDate, number>();
+const monthsByDate = new Map<CalendarDate, Month>();
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: CalendarDate): number {
@@ -78,7 +79,12 @@ export function getNextWeekday(date: CalendarDate, weekday: Weekday): CalendarDa
 }
 
 export function getMonth(date: CalendarDate): Month {
-  return date.slice(0, 7) as Month;
+  let month = monthsByDate.get(date);
+  if (month === undefined) {
+    month = date.slice(0, 7) as Month;
+    monthsByDate.set(date, month);
+  }
+  return month;
 }
 
 export function getYear(dateOrMonth: CalendarDate | Month): number {
