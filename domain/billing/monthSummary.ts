@@ -1,5 +1,6 @@
 import type { CalendarDate, Month } from '../dates/calendar';
 import { compareStrings, groupBy, sumBy } from '../lists';
+import { memoizeByObject } from '../memoize';
 import type { Amount } from '../money/amount';
 import type { Student } from '../records/student';
 import { getHouseholds } from '../students/households';
@@ -36,16 +37,13 @@ export interface HouseholdFigure {
 }
 
 /** Lists the students, archived ones included, whose ledger reaches `month`. */
-export function listStudentMonths(
-  studio: Studio,
-  month: Month,
-  today: CalendarDate,
-): StudentMonth[] {
-  return [...studio.students.values()].flatMap((records) => {
-    const ledgerMonth = getLedger(records, today).months.get(month);
-    return ledgerMonth ? [{ student: records.student, ledgerMonth }] : [];
-  });
-}
+export const listStudentMonths = memoizeByObject(
+  (studio: Studio, month: Month, today: CalendarDate): readonly StudentMonth[] =>
+    [...studio.students.values()].flatMap((records) => {
+      const ledgerMonth = getLedger(records, today).months.get(month);
+      return ledgerMonth ? [{ student: records.student, ledgerMonth }] : [];
+    }),
+);
 
 /** Sums each figure over the students, so one family's overpayment never hides another's debt. */
 export function summarizeMonth(studio: Studio, month: Month, today: CalendarDate): MonthSummary {
