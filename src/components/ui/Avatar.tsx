@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useIsLargeText } from '../../theme';
 import type { Tone } from '../../theme';
@@ -28,7 +29,7 @@ interface AvatarProps {
 }
 
 /** Renders nothing with large text, to leave the name beside it the full width. */
-export function Avatar({
+export const Avatar = memo(function Avatar({
   name,
   size = 40,
   tone = getAvatarTone(name),
@@ -47,4 +48,4 @@ export function Avatar({
       </Text>
     </ToneCircle>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
@@ -18,7 +19,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   tone = 'blue',
   icon,
@@ -54,7 +55,7 @@ export function Chip({
       {chip}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

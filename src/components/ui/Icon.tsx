@@ -1,4 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../theme';
 import { getTextColor } from './Text';
@@ -15,7 +16,12 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the surrounding control carries the label. */
-export function Icon({ name, size = 24, tone = 'secondary', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = 'secondary',
+  color,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialIcons
@@ -25,4 +31,4 @@ export function Icon({ name, size = 24, tone = 'secondary', color }: IconProps):
       color={color ?? getTextColor(colors, tone)}
     />
   );
-}
+});

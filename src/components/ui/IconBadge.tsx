@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../theme';
@@ -26,13 +27,17 @@ interface IconBadgeProps {
   size?: number;
 }
 
-export function IconBadge({ icon, tone = 'blue', size = 40 }: IconBadgeProps): ReactElement {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone = 'blue',
+  size = 40,
+}: IconBadgeProps): ReactElement {
   return (
     <ToneCircle tone={tone} size={size}>
       <Icon name={icon} size={Math.max(16, Math.round(size / 2))} tone={tone} />
     </ToneCircle>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

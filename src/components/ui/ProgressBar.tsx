@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -9,7 +10,10 @@ interface ProgressBarProps {
   accessibilityLabel: string;
 }
 
-export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  accessibilityLabel,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   const widthStyle = useAnimatedStyle(() => ({
@@ -28,7 +32,7 @@ export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps):
       <Animated.View style={[styles.fill, widthStyle]} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   track: { height: 8, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.track },

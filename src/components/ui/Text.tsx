@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
@@ -31,7 +31,7 @@ export function getTextColor(colors: Colors, tone: TextTone): string {
   return colors.tones[tone].text;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
   isTabular = false,
@@ -56,7 +56,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,18 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { motion, sizes } from '../../theme';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-
-const PRESSED_OPACITY = 0.75;
-const DISABLED_OPACITY = 0.4;
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -25,33 +15,37 @@ export interface TouchableProps extends Omit<
   children: ReactNode;
 }
 
-/** The base of every control: a labelled 44-point target that shows the press. */
+/**
+ * The base of every control: a labelled 44-point target that shows the press. The feedback is a
+ * static style, because an animated component would add to every mount and render of every control.
+ */
 export function Touchable({
   onPress,
   isDisabled = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const pressedScale = useReducedMotion() ? 1 : motion.pressScale;
-  const pressProgress = useSharedValue(0);
-  const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: isDisabled ? DISABLED_OPACITY : 1 - pressProgress.get() * (1 - PRESSED_OPACITY),
-    transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
-  }));
-
+  const isMotionReduced = useReducedMotion();
   return (
-    <AnimatedPressable
+    <Pressable
       role="button"
       {...pressableProps}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onPressIn={() => pressProgress.set(1)}
-      onPressOut={() => pressProgress.set(withSpring(0, motion.spring))}
-      style={[styles.target, style, feedbackStyle]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.scaled,
+        isDisabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  dimmed: { opacity: 0.75 },
+  scaled: { transform: [{ scale: motion.pressScale }] },
+  disabled: { opacity: 0.4 },
 });
