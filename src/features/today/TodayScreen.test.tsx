@@ -60,6 +60,22 @@ describe('lessons that need attendance', () => {
     expect(screen.queryByText('Mar 9 · 4:00 PM')).not.toBeOnTheScreen();
   });
 
+  it('ignores the second tap of a double tap, which lands on the next row', async () => {
+    const { device } = await renderApp({ studio: new TestStudio().addStudent() });
+    jest.spyOn(device.clock, 'getTimestamp').mockReturnValue(device.clock.getTimestamp());
+    await pressControl('Mark Mia Chen attended on Mar 9');
+    await pressControl('Mark Mia Chen attended on Mar 2');
+    expect(screen.getByText('Mar 2 · 4:00 PM')).toBeOnTheScreen();
+  });
+
+  it('marks the next row after a pause', async () => {
+    const { device } = await renderApp({ studio: new TestStudio().addStudent() });
+    await pressControl('Mark Mia Chen attended on Mar 9');
+    device.clock.advanceBy(300);
+    await pressControl('Mark Mia Chen attended on Mar 2');
+    expect(screen.queryByText('Needs attendance')).not.toBeOnTheScreen();
+  });
+
   it('marks all at once, with one Undo', async () => {
     await renderApp({ studio: new TestStudio().addStudent() });
     await pressControl('Mark all 2 attended');

@@ -8,14 +8,20 @@ import { useFormatters, useToday } from '../../store/environmentHooks';
 import { sizes } from '../../theme';
 import { LESSON_APPEARANCES } from '../lessons/lessonAppearance';
 import { useMarkAttendance } from '../lessons/useMarkAttendance';
+import type { DoubleTapGuard } from './useDoubleTapGuard';
 
 const STATUSES = ['attended', 'absent'] as const;
 
+interface UnmarkedLessonRowProps {
+  lesson: Lesson;
+  /** Shared by the list's rows, because a marked row leaves and the next moves under the finger. */
+  guardDoubleTap: DoubleTapGuard;
+}
+
 export const UnmarkedLessonRow = memo(function UnmarkedLessonRow({
   lesson,
-}: {
-  lesson: Lesson;
-}): ReactElement {
+  guardDoubleTap,
+}: UnmarkedLessonRowProps): ReactElement {
   const { navigate } = useNavigation();
   const { formatShortDate, formatTime } = useFormatters();
   const markAttendance = useMarkAttendance();
@@ -33,7 +39,7 @@ export const UnmarkedLessonRow = memo(function UnmarkedLessonRow({
           <Touchable
             key={status}
             accessibilityLabel={`Mark ${lesson.fullName} ${status} on ${dateText}`}
-            onPress={() => markAttendance(lesson, status)}
+            onPress={() => guardDoubleTap(() => markAttendance(lesson, status))}
           >
             <IconBadge icon={icon} tone={tone} size={sizes.touchTarget} />
           </Touchable>

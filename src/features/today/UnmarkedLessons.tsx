@@ -6,6 +6,7 @@ import type { Lesson } from '../../../domain/schedule/lessons';
 import { Button, ListCard, SectionTitle } from '../../components/ui';
 import { useSaveEdits } from '../../components/useSaveEdits';
 import { UnmarkedLessonRow } from './UnmarkedLessonRow';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
@@ -13,6 +14,7 @@ const PAGE_ROW_COUNT = 20;
 /** Lists past lessons that need attendance. A long list is revealed in pages. */
 export function UnmarkedLessons({ lessons }: { lessons: readonly Lesson[] }): ReactElement {
   const saveEdits = useSaveEdits();
+  const guardDoubleTap = useDoubleTapGuard();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenRowCount = lessons.length - rowCount;
 
@@ -36,7 +38,7 @@ export function UnmarkedLessons({ lessons }: { lessons: readonly Lesson[] }): Re
       />
       <ListCard>
         {lessons.slice(0, rowCount).map((lesson) => (
-          <UnmarkedLessonRow key={lesson.id} lesson={lesson} />
+          <UnmarkedLessonRow key={lesson.id} lesson={lesson} guardDoubleTap={guardDoubleTap} />
         ))}
         {hiddenRowCount > 0 && (
           <Button
