@@ -5,6 +5,7 @@ import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { UnreadMessagesContext } from '../features/chat/unreadMessages';
 import { FamiliesScreen } from '../features/families/FamiliesScreen';
 import { useFamilyActivity } from '../features/families/tab/useFamilyActivity';
+import { LedgerPreloader } from '../features/payments/LedgerPreloader';
 import { PaymentsScreen } from '../features/payments/PaymentsScreen';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { StudentsScreen } from '../features/students/StudentsScreen';
@@ -32,6 +33,7 @@ export function TeacherTabs(): ReactElement {
     <UnreadMessagesContext value={unreadMessages}>
       <TimerController />
       <ReminderScheduler />
+      <LedgerPreloader />
       <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={renderTabBar}>
         <Tabs.Screen
           name="Today"
