@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getLedger } from '../../../domain/billing/ledger';
@@ -15,7 +16,11 @@ import { formatStartCountdown } from './todayText';
 
 const HOMEWORK_LINE_COUNT = 4;
 
-export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactElement {
+export const NextLessonCard = memo(function NextLessonCard({
+  lesson,
+}: {
+  lesson: Lesson;
+}): ReactElement {
   const { navigate } = useNavigation();
   const now = useNow();
   const { formatAmount, formatTimeRange } = useFormatters();
@@ -42,7 +47,7 @@ export function NextLessonCard({ lesson }: { lesson: Lesson }): ReactElement {
       <StartTimerButton lesson={lesson} label="Start lesson" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

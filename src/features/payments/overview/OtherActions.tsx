@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import type { Month } from '../../../../domain/dates/calendar';
 import { listPaymentYears } from '../../../../domain/reports/income';
@@ -6,7 +7,7 @@ import { IconBadge, ListCard, ListRow, useActionMenu, useToast } from '../../../
 import { useStudioActions } from '../../../store/studioHooks';
 import { useCsvExport } from '../../export/useCsvExport';
 
-export function OtherActions({ month }: { month: Month }): ReactElement {
+export const OtherActions = memo(function OtherActions({ month }: { month: Month }): ReactElement {
   const { navigate } = useNavigation();
   const { getStudio } = useStudioActions();
   const { exportPayments } = useCsvExport();
@@ -43,4 +44,4 @@ export function OtherActions({ month }: { month: Month }): ReactElement {
       />
     </ListCard>
   );
-}
+});
