@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import type { TextStyle } from 'react-native';
 import type { Formatters } from '../../../../domain/formatters';
 import type { Lesson } from '../../../../domain/schedule/lessons';
@@ -6,9 +7,12 @@ import type { ToneColors } from '../../../theme/colors';
 import { LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
 import { GRID_SIZES } from './gridLayout';
 
+/** Below this window width, the regular size cuts off a four-letter name. */
+const MIN_REGULAR_WIDTH = 385;
+
 export const ENTRY_KINDS = ['scheduled', 'attended', 'absent', 'cancelled', 'trial'] as const;
 
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export function getEntryKind({ status, trialId }: Lesson): EntryKind {
   return status === 'scheduled' && trialId !== null ? 'trial' : status;
@@ -30,7 +34,7 @@ function createEntryStyle({ text, fill }: ToneColors): TextStyle {
     backgroundColor: fill,
     color: text,
     fontFamily: fonts.semiBold,
-    fontSize: 10,
+    fontSize: Dimensions.get('window').width < MIN_REGULAR_WIDTH ? 9.5 : 10,
     lineHeight: GRID_SIZES.entryHeight,
     letterSpacing: -0.45,
     includeFontPadding: false,
