@@ -5,7 +5,7 @@ import type { TimeOfDay } from './dates/time';
 import { memoizeByKey } from './memoize';
 import type { Amount } from './money/amount';
 
-export interface FormatSettings {
+interface FormatSettings {
   /** BCP 47 language tag. */
   locale: string;
   /** ISO 4217 code. */

@@ -22,7 +22,7 @@ export interface MonthCharges {
   totalAmount: Amount;
 }
 
-export interface Charges {
+interface Charges {
   /** Consecutive months up to `lastMonth`. */
   months: MonthCharges[];
   /** The credits that remain after `lastMonth`, oldest first. */

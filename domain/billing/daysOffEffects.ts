@@ -8,7 +8,7 @@ import { listMonthEffects } from './effects';
 import type { MonthEffect } from './effects';
 import { getLedgerMonth } from './ledger';
 
-export interface DaysOffEffects {
+interface DaysOffEffects {
   /** Each month that loses a paid lesson or changes its total, in ascending order. */
   months: MonthEffect[];
   /** The number of sent invoices whose lines or total would change. */

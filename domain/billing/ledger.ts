@@ -27,7 +27,7 @@ export interface LedgerMonth extends MonthCharges {
   pendingAmount: Amount;
 }
 
-export interface Ledger {
+interface Ledger {
   /** Consecutive months in ascending order. */
   months: ReadonlyMap<Month, LedgerMonth>;
   /** Positive when the family owes money and negative when it has paid ahead. */

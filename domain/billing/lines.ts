@@ -20,7 +20,7 @@ export type ChargeLine = { id: string; amount: Amount } & (
 );
 
 /** One part of a month's received amount. */
-export type ReceiptLine = { id: string; amount: Amount } & (
+type ReceiptLine = { id: string; amount: Amount } & (
   | { kind: 'payment'; payment: Payment }
   /** Surplus that came from other months if positive, or went to other months if negative. */
   | { kind: 'transfer' }

@@ -10,7 +10,7 @@ import { listStudentMonths, summarizeMonth } from './monthSummary';
 import type { MonthSummary } from './monthSummary';
 
 /** A month's figures with the counts that caption them. */
-export interface MonthOverview extends MonthSummary {
+interface MonthOverview extends MonthSummary {
   /** The part of `received` that no open month needs. */
   prepaidAmount: Amount;
   receivedHouseholdCount: number;

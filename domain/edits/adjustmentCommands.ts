@@ -2,10 +2,7 @@ import type { Adjustment } from '../records/adjustment';
 import { createEdit, pickChangedFields } from './edit';
 import type { Edit } from './edit';
 
-export type AdjustmentDetails = Pick<
-  Adjustment,
-  'amount' | 'billMonth' | 'label' | 'isOpeningBalance'
->;
+type AdjustmentDetails = Pick<Adjustment, 'amount' | 'billMonth' | 'label' | 'isOpeningBalance'>;
 
 export function addAdjustment({ id, ...fields }: Omit<Adjustment, 'isDeleted'>): Edit {
   return createEdit(`Add “${fields.label}”`, [{ collection: 'adjustments', id, fields }]);

@@ -8,7 +8,7 @@ import type { LessonTime } from './lessonCommands';
 import { addStudent } from './studentCommands';
 import type { NewStudent } from './studentCommands';
 
-export type TrialProfile = Pick<TrialLesson, 'name' | 'contact' | 'instrument'>;
+type TrialProfile = Pick<TrialLesson, 'name' | 'contact' | 'instrument'>;
 
 export function addTrial(id: string, profile: TrialProfile, time: LessonTime): Edit {
   return createEdit(`Add a trial for ${profile.name}`, [

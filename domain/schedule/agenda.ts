@@ -13,7 +13,7 @@ const ATTENDANCE_WINDOW_DAYS = 14;
 const SEARCH_WINDOW_DAYS = [7, 60, 366];
 const DEFAULT_START_TIME: TimeOfDay = '16:00';
 
-export interface Agenda {
+interface Agenda {
   /** Today's lessons in time order, cancelled ones included. */
   lessons: Lesson[];
   /** Today's first scheduled lesson that has not ended. */

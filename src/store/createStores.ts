@@ -11,7 +11,7 @@ import type { SessionServices } from './sessionController';
 import { createStudioStore } from './studioStore';
 import type { StudioActions, StudioState } from './studioStore';
 
-export type StoreServices = SessionServices &
+type StoreServices = SessionServices &
   Pick<Services, 'functions' | 'clock' | 'connectivity' | 'lifecycle' | 'region' | 'createId'>;
 
 export interface Stores {

@@ -19,7 +19,7 @@ export interface EnvironmentState {
 
 type StudioRegion = Pick<Teacher, 'timeZone' | 'currency'>;
 
-export interface EnvironmentStore {
+interface EnvironmentStore {
   state: StoreApi<EnvironmentState>;
   /** Uses the studio's time zone and currency, or the phone's if `studioRegion` is undefined. */
   setStudioRegion(studioRegion: StudioRegion | undefined): void;

@@ -1,7 +1,7 @@
 import type { Role, UserProfile } from '../../domain/records/user';
 import type { AuthUser } from '../services/backend';
 
-export interface RoleSession {
+interface RoleSession {
   status: Role;
   user: AuthUser;
   profile: UserProfile;
@@ -10,7 +10,7 @@ export interface RoleSession {
 }
 
 /** An account that the server has not given a role yet. */
-export interface SetupSession {
+interface SetupSession {
   status: 'needsSetup';
   user: AuthUser;
   /** The role that the user was signing up for on this device, if any. */

@@ -26,7 +26,7 @@ const storedSessionSchema = z.object({
   isSigningOut: z.boolean(),
 });
 
-export type StoredSession = z.infer<typeof storedSessionSchema>;
+type StoredSession = z.infer<typeof storedSessionSchema>;
 export type Account = NonNullable<StoredSession['account']>;
 export type SignUp = NonNullable<StoredSession['signUp']>;
 

@@ -9,7 +9,7 @@ import type { ConflictNotice } from '../sync/conflictNotices';
 import { useStores } from './StoresProvider';
 import type { StudioActions, StudioLoadState } from './studioStore';
 
-export interface SyncStatus {
+interface SyncStatus {
   pendingEditCount: number;
   /** Whether pending edits are on their way to the server. False while offline or signed out. */
   isSyncing: boolean;

@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import type { Colors } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   scheme: ColorScheme;

@@ -17,7 +17,7 @@ const LABEL_TONES = {
   plainDestructive: 'red',
 } as const satisfies Record<string, TextTone>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof LABEL_TONES;

@@ -14,7 +14,7 @@ export interface ConfirmOptions {
 }
 
 /** Resolves to whether the user confirmed. */
-export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 interface ConfirmRequest extends ConfirmOptions {
   resolve(isConfirmed: boolean): void;

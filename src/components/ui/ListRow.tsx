@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import type { TextTone } from './Text';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   titleTone?: TextTone;

@@ -13,7 +13,7 @@ export interface Option<Value> {
   label: string;
 }
 
-export interface SegmentedControlProps<Value> {
+interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly Option<Value>[];
   value: Value;

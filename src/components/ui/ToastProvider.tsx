@@ -10,14 +10,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: Action;
   isError?: boolean;
 }
 
 /** Replaces the visible toast, if any. Null only hides it. */
-export type ShowToast = (toast: Toast | null) => void;
+type ShowToast = (toast: Toast | null) => void;
 
 const TOAST_DURATION_MS = { brief: 4000, extended: 8000 } as const;
 

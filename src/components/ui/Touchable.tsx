@@ -4,7 +4,7 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion, sizes } from '../../theme';
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'disabled' | 'onPress'
 > {

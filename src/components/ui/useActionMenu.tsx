@@ -11,7 +11,7 @@ export interface MenuItem extends Required<Action> {
 }
 
 /** Shows `items` followed by Cancel. */
-export type ShowActionMenu = (menu: { title?: string; items: readonly MenuItem[] }) => void;
+type ShowActionMenu = (menu: { title?: string; items: readonly MenuItem[] }) => void;
 
 export function useActionMenu(): ShowActionMenu {
   const { showActionSheetWithOptions } = useActionSheet();

@@ -4,7 +4,7 @@ import { useConfirm } from './ConfirmProvider';
 import { useGoBack } from './useGoBack';
 
 /** Leaves without asking, through `navigate` or else by going back. */
-export type LeaveForm = (navigate?: () => void) => void;
+type LeaveForm = (navigate?: () => void) => void;
 
 /** Asks before the screen is removed while `isDirty`. Call the result after a successful save. */
 export function useDiscardGuard(isDirty: boolean): LeaveForm {

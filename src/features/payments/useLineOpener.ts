@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { LedgerLine } from '../../../domain/billing/lines';
 
 /** Returns the handler that opens the record behind `line`, or undefined if it has none. */
-export type GetLineOpener = (line: LedgerLine) => (() => void) | undefined;
+type GetLineOpener = (line: LedgerLine) => (() => void) | undefined;
 
 export function useLineOpener(): GetLineOpener {
   const { navigate } = useNavigation();

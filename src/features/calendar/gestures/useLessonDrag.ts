@@ -22,7 +22,7 @@ export interface DragPointer extends Point {
   hasMoved: boolean;
 }
 
-export interface LessonDrag {
+interface LessonDrag {
   gesture: PanGesture;
   pointer: SharedValue<DragPointer>;
   /** The day under the finger. It also follows the scroll offset. */

@@ -10,7 +10,7 @@ import { createTrimmedInputSchema, studentInputSchema } from '../../../component
 import { createPositiveAmountSchema } from './schemas';
 
 /** `amount` has no sign, because the decimal keypad of iOS has no minus key. */
-export interface AdjustmentValues<AmountValue> {
+interface AdjustmentValues<AmountValue> {
   studentId: string;
   isDiscount: boolean;
   label: string;

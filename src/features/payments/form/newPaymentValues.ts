@@ -40,7 +40,7 @@ export interface NewPaymentOutput extends z.output<typeof billedDetailsSchema> {
   parts: PaymentPart<Amount | null>[];
 }
 
-export interface PrefillContext {
+interface PrefillContext {
   studio: Studio;
   today: CalendarDate;
   visibleMonth: Month;

@@ -17,7 +17,7 @@ import {
 } from './newPaymentValues';
 import type { NewPaymentInput, NewPaymentOutput, PaymentPrefill } from './newPaymentValues';
 
-export interface NewPaymentFormState {
+interface NewPaymentFormState {
   form: UseFormReturn<NewPaymentInput, unknown, NewPaymentOutput>;
   selectStudent(studentId: string): void;
   setIsSplit(isSplit: boolean): void;

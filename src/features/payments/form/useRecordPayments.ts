@@ -17,7 +17,7 @@ interface StudentPayment {
 }
 
 /** Resolves to the first saved payment's month, or to null if nothing was saved. */
-export type RecordPayments = (values: NewPaymentOutput) => Promise<Month | null>;
+type RecordPayments = (values: NewPaymentOutput) => Promise<Month | null>;
 
 /** Records one payment per part of `values`, after a warning about a likely duplicate. */
 export function useRecordPayments(): RecordPayments {
