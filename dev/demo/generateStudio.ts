@@ -29,7 +29,7 @@ import type { Random } from './random';
 import { COVERED_NOTES, createRoster, HOMEWORK_NOTES, RATES_BY_LENGTH } from './roster';
 import type { RosterEntry } from './roster';
 
-export interface StudioOptions {
+interface StudioOptions {
   today: CalendarDate;
   studentCount: number;
   /** The number of whole months of history before the current month. */

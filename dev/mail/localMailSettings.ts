@@ -3,7 +3,7 @@ import type { MailSettings } from '../../functions/src/mail/mailer';
 import { LOOPBACK_HOST, PORTS } from '../emulators';
 import type { EmulatorProfile } from '../emulators';
 
-export interface MailPorts {
+interface MailPorts {
   smtp: number;
   inbox: number;
 }

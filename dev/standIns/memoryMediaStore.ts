@@ -8,7 +8,6 @@ export interface StoredFile {
 }
 
 export interface MemoryMediaStore extends MediaStore {
-  listFileNames(): string[];
   /** Returns the file whose `uri` came from `put`, and throws if it no longer exists. */
   getFileByUri(uri: string): StoredFile;
 }
@@ -26,7 +25,6 @@ export function createMemoryMediaStore(): MemoryMediaStore {
       filesByUri.delete(URI_PREFIX + fileName);
     },
     clear: async () => filesByUri.clear(),
-    listFileNames: () => [...filesByUri.values()].map((file) => file.fileName),
     getFileByUri(uri) {
       const file = filesByUri.get(uri);
       if (!file) throw new Error(`The media store has no file with uri "${uri}".`);

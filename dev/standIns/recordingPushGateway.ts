@@ -8,7 +8,7 @@ import { createEmitter } from './emitter';
 
 const IOS_PENDING_NOTIFICATION_LIMIT = 64;
 
-export type PushCall =
+type PushCall =
   | { method: 'register' | 'openSystemSettings' | 'openExactAlarmSettings' }
   | { method: 'schedule'; reminder: LocalReminder }
   | { method: 'cancel'; id: string };
@@ -17,8 +17,6 @@ export interface RecordingPushGateway extends PushGateway {
   readonly calls: PushCall[];
   /** Simulates a change in the system settings. */
   setPermission(permission: NotificationPermission): void;
-  /** Sets the user's response to the permission prompt. The default is `granted`. */
-  setPromptResponse(response: 'granted' | 'denied'): void;
   /** Lists the reminders that will fire, earliest first. */
   listPending(): LocalReminder[];
   /** Lists the reminders that have fired and were not dismissed. */
@@ -29,7 +27,7 @@ export interface RecordingPushGateway extends PushGateway {
   tapReminder(id: string): void;
 }
 
-export interface RecordingPushOptions {
+interface RecordingPushOptions {
   getTimestamp(): number;
   permission: NotificationPermission;
   hasExactAlarmSettings?: boolean;
@@ -42,7 +40,6 @@ export function createRecordingPushGateway(options: RecordingPushOptions): Recor
   const alarmIds = new Set<string>();
   const taps = createEmitter<ReminderTarget>();
   let permission = options.permission;
-  let promptResponse: NotificationPermission = 'granted';
   let launchTarget: ReminderTarget | null = null;
 
   function listScheduled(): LocalReminder[] {
@@ -67,9 +64,6 @@ export function createRecordingPushGateway(options: RecordingPushOptions): Recor
     setPermission(value) {
       permission = value;
     },
-    setPromptResponse(response) {
-      promptResponse = response;
-    },
     tapReminder(id) {
       const reminder = remindersById.get(id);
       if (!reminder) throw new Error(`No reminder was scheduled with id "${id}".`);
@@ -79,7 +73,7 @@ export function createRecordingPushGateway(options: RecordingPushOptions): Recor
 
     async register() {
       calls.push({ method: 'register' });
-      if (permission === 'undetermined') permission = promptResponse;
+      if (permission === 'undetermined') permission = 'granted';
       return permission;
     },
     getPermission: async () => permission,

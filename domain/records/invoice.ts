@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { dateSchema, idSchema, monthSchema, timestampSchema } from './fields';
 
-export const invoiceLineSchema = z.object({
+const invoiceLineSchema = z.object({
   kind: z.enum(['lesson', 'rollover', 'adjustment']),
   /** The id of the occurrence or adjustment. */
   sourceId: idSchema,
@@ -13,7 +13,7 @@ export const invoiceLineSchema = z.object({
 });
 
 /** A credit comes from a rolled-over lesson, or from discounts that exceed `sourceMonth`'s charges. */
-export const creditSchema = z.object({
+const creditSchema = z.object({
   amount: z.int(),
   sourceMonth: monthSchema,
   sourceOccurrenceId: z.nullable(idSchema),

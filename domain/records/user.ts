@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { familyStatusSchema } from './family';
 import { defaultToNull, idSchema, timestampSchema } from './fields';
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   familyId: idSchema,
   studioName: z.string(),
   status: familyStatusSchema,

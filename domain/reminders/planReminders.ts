@@ -18,7 +18,7 @@ export const MAX_REMINDER_COUNT = 60;
 const LOOKAHEAD_DAY_COUNT = 60;
 const REFILL_TEXT = 'Open Ledgerline to keep your reminders coming.';
 
-export interface ReminderContext {
+interface ReminderContext {
   studio: Studio;
   timerRun: TimerRun | null;
   /** Epoch milliseconds. */

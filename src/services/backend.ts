@@ -120,7 +120,7 @@ export interface ChatService {
   ): Promise<void>;
 }
 
-export interface PlanStatus {
+interface PlanStatus {
   plan: 'free' | 'pro';
   planExpiresAt: number | null;
 }

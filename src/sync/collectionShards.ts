@@ -4,7 +4,7 @@ import { MAX_ROW_LENGTH } from './storageFormat';
 
 const PART_DIGIT_COUNT = 4;
 
-export interface Shard {
+interface Shard {
   /** `{month}/{part}`. A later shard has a greater name. */
   name: string;
   entries: Map<string, PulledRecord>;

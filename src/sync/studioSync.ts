@@ -23,7 +23,7 @@ const PULL_TIMEOUT_MS = 10_000;
 
 export type SyncServices = Pick<Services, 'database' | 'storage' | 'clock' | 'createId'>;
 
-export interface SyncSnapshot {
+interface SyncSnapshot {
   /** Null until every collection has been pulled once, because a partial studio has wrong balances. */
   studio: Studio | null;
   pendingEditCount: number;

@@ -33,7 +33,7 @@ import { listOpenSlots } from '../../domain/schedule/slots';
 import type { Studio } from '../../domain/studio/studio';
 import { buildNewStudent } from './testStudio';
 
-export interface EditContext {
+interface EditContext {
   studio: Studio;
   today: CalendarDate;
   random: Random;

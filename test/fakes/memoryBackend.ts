@@ -16,7 +16,7 @@ import type { MemoryAccount } from './memoryBackend/server';
 
 export const MEMORY_PASSWORD = 'test-password';
 
-export type CallableHandler<Request, Response> = (
+type CallableHandler<Request, Response> = (
   request: Request,
   caller: AuthUser,
 ) => Response | Promise<Response>;

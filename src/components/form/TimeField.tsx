@@ -6,7 +6,7 @@ import { PickerField } from '../ui';
 import type { FieldProps } from '../ui';
 import { usePickerState } from './usePickerState';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   value: TimeOfDay;
   onChange(value: TimeOfDay): void;
 }

@@ -2,7 +2,7 @@ import { diffReminders } from '../../../domain/reminders/reminder';
 import type { LocalReminder } from '../../../domain/reminders/reminder';
 import type { PushGateway } from '../../services/device';
 
-export interface ReminderWriter {
+interface ReminderWriter {
   /** Makes the scheduled reminders equal `planned`, superseding any unfinished update. */
   applyPlan(planned: readonly LocalReminder[]): void;
   /** Reports that the user may have changed the system's alarms, for example in its settings. */

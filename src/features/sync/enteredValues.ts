@@ -3,7 +3,7 @@ import type { TimeOfDay } from '../../../domain/dates/time';
 import type { Edit, RecordWrite } from '../../../domain/edits/edit';
 import type { Formatters } from '../../../domain/formatters';
 
-export interface EnteredValue {
+interface EnteredValue {
   label: string;
   text: string;
 }

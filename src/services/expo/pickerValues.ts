@@ -4,7 +4,7 @@ import type { TimeOfDay } from '../../../domain/dates/time';
 import type { DatePickerProps, PickerProps } from '../device';
 
 /** The native picker's options, which both platforms accept. */
-export interface NativePickerOptions {
+interface NativePickerOptions {
   mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;

@@ -11,7 +11,7 @@ import type { Observer } from '../backend';
 import type { Unsubscribe } from '../serviceError';
 import { toServiceError } from './errors';
 
-export interface QueryResult {
+interface QueryResult {
   documents: QueryDocumentSnapshot[];
   /** The documents that were added or modified since the previous result. */
   changedDocuments: QueryDocumentSnapshot[];

@@ -1,7 +1,6 @@
 import type { Clock } from '../../../src/services/device';
 
 export interface FakeClock extends Clock {
-  setTimestamp(timestamp: number): void;
   /** Moves the clock without running any timer, as time passes for a suspended app. */
   advanceBy(milliseconds: number): void;
 }
@@ -11,9 +10,6 @@ export function createFakeClock(initialTimestamp: number = Date.now()): FakeCloc
   let offset = initialTimestamp - Date.now();
   return {
     getTimestamp: () => Date.now() + offset,
-    setTimestamp(timestamp) {
-      offset = timestamp - Date.now();
-    },
     advanceBy(milliseconds) {
       offset += milliseconds;
     },

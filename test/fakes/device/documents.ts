@@ -17,7 +17,7 @@ export interface FakePrinter extends Printer {
   readonly renderedDocuments: HtmlDocument[];
 }
 
-export interface SharedFile extends StoredFile {
+interface SharedFile extends StoredFile {
   mimeType: string;
   /** `bytes` decoded as UTF-8, with any byte order mark kept. */
   text: string;

@@ -4,7 +4,7 @@ import type { CollectionName, RecordOf, StudioRecord } from '../../../domain/rec
 import { FREE_STUDENT_LIMIT, isPlanPaid } from '../../../domain/studio/plan';
 import { getRecordKey } from '../../../src/sync/queuedEdit';
 
-export type RecordReader = <Name extends CollectionName>(
+type RecordReader = <Name extends CollectionName>(
   collection: Name,
   id: string,
 ) => RecordOf<Name> | undefined;
