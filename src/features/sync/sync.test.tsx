@@ -102,6 +102,23 @@ describe('signing out with unsent changes', () => {
   });
 });
 
+describe('signing out with nothing queued', () => {
+  it('asks first if a conflict notice holds the only copy of an edit', async () => {
+    await renderWithRefusedNotes();
+    await openRoute('Settings');
+    await pressControl('Sign out');
+    expect(await screen.findByText(/^1 change hasn’t synced yet/)).toBeOnTheScreen();
+  });
+
+  it('asks first while offline', async () => {
+    const app = await renderApp();
+    await app.goOffline();
+    await openRoute('Settings');
+    await pressControl('Sign out');
+    expect(await screen.findByText('Sign out while offline?')).toBeOnTheScreen();
+  });
+});
+
 describe('the first sync', () => {
   async function renderPendingFirstSync() {
     const app = await renderApp({ isSignedOut: true });
