@@ -5,7 +5,8 @@ import type { Studio } from '../../domain/studio/studio';
 import { useStudioActions } from '../store/studioHooks';
 import { useToast } from './ui';
 
-export const SAVE_FAILURE_MESSAGE = 'That couldn’t be saved on this phone. Please try again.';
+export const SAVE_FAILURE_MESSAGE =
+  'That couldn’t be saved on this phone. Free some space and try again.';
 
 interface SaveOptions {
   /** Shown in a toast after saving. */
@@ -19,7 +20,7 @@ interface SaveOptions {
  * were saved. A failure shows a toast. A call during another call's save, as from a double tap,
  * resolves to false.
  */
-export type SaveEdits = (
+type SaveEdits = (
   buildEdits: (studio: Studio) => Edit | readonly Edit[],
   options?: SaveOptions,
 ) => Promise<boolean>;

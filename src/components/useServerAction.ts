@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { CommandError } from '../../domain/result';
 import { ServiceError } from '../services/serviceError';
 import { useIsOnline } from '../store/environmentHooks';
 import { useToast } from './ui';
 
-export interface ServerAction {
+interface ServerAction {
   /**
    * Resolves to whether `action` succeeded. It does not call `action` while the phone is offline
    * or another call is pending.
@@ -46,6 +47,8 @@ export function useServerAction({
       const message = getErrorMessage(error);
       setErrorMessage(message);
       if (showsErrorToast) showToast({ message, isError: true });
+      // VoiceOver has no live regions, so it would not read the caller's banner.
+      else AccessibilityInfo.announceForAccessibility(message);
       return false;
     } finally {
       isRunning.current = false;

@@ -5,8 +5,6 @@ import type { ConflictNotice } from './conflictNotices';
 import type { QueuedEdit } from './queuedEdit';
 import type { QueueStorage } from './queueStorage';
 
-const SAVE_FAILURE_MESSAGE = 'That couldn’t be saved on this phone. Free some space and try again.';
-
 /** The edits that the cache does not hold yet, in order, and the edits that the server refused. */
 export class EditQueue {
   private pendingEdits: readonly QueuedEdit[];
@@ -45,7 +43,7 @@ export class EditQueue {
     this.isDirty = true;
     const cause = await this.persist().catch((error: unknown) => error);
     if (edits.some((edit) => this.discardedEdits.has(edit))) {
-      throw new ServiceError('unknown', { message: SAVE_FAILURE_MESSAGE, cause });
+      throw new ServiceError('unknown', { cause });
     }
   }
 
