@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { FormTextField } from '../../components/form';
-import { Banner, Button, Columns } from '../../components/ui';
+import { Banner, Button, Columns, Text } from '../../components/ui';
 import { useServerAction } from '../../components/useServerAction';
 import type { ScreenProps } from '../../navigation/types';
 import { useSession, useSessionActions } from '../../store/sessionHooks';
+import { spacing } from '../../theme';
 import { AuthScreen } from './AuthScreen';
 import { ACCOUNT_FIELD_PROPS, studioNameInputSchema } from './credentials';
 import { useSignOut } from './useSignOut';
@@ -33,7 +35,7 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
     <AuthScreen
       isHome
       title="One more step"
-      subtitle={`Your account for ${setup?.user.email} is ready. Name your studio, or join one with a teacher’s code.`}
+      subtitle="Name your studio, or join one with a teacher’s code."
       actions={
         <>
           <Button
@@ -41,6 +43,9 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
             variant={isParentSignUp ? 'primary' : 'surface'}
             onPress={() => navigation.navigate('JoinWithCode')}
           />
+          <Text variant="small" tone="secondary" align="center" style={styles.account}>
+            Signed in as {setup?.user.email}
+          </Text>
           <Columns>
             <Button label="Sign out" variant="plain" onPress={signOut} />
             <Button
@@ -69,3 +74,7 @@ export function FinishSetupScreen({ navigation }: ScreenProps<'FinishSetup'>): R
     </AuthScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  account: { marginBottom: -spacing.lg },
+});

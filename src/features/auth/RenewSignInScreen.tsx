@@ -5,17 +5,17 @@ import * as z from 'zod/mini';
 import { FormTextField } from '../../components/form';
 import { Banner, Button, useGoBack, useToast } from '../../components/ui';
 import { useServerAction } from '../../components/useServerAction';
-import { useSession, useSessionActions } from '../../store/sessionHooks';
+import { useSessionActions } from '../../store/sessionHooks';
 import { AuthScreen } from './AuthScreen';
 import { ACCOUNT_FIELD_PROPS, describePasswordReset, passwordInputSchema } from './credentials';
+import { useAccountEmail } from './useAccountEmail';
 import { useSignOut } from './useSignOut';
 
 const renewalSchema = z.object({ password: passwordInputSchema });
 
 /** Renews an expired sign-in while the account's data and unsent edits stay on the device. */
 export function RenewSignInScreen(): ReactElement {
-  const session = useSession();
-  const email = 'user' in session ? session.user.email : '';
+  const email = useAccountEmail();
   const goBack = useGoBack();
   const signOut = useSignOut();
   const showToast = useToast();
@@ -39,7 +39,7 @@ export function RenewSignInScreen(): ReactElement {
   return (
     <AuthScreen
       title="Sign in again"
-      subtitle={`Type the password for ${email}. Everything on this phone stays as it is.`}
+      subtitle="Nothing on this phone is lost."
       actions={<Button label="Sign out" variant="plain" onPress={signOut} />}
     >
       <Banner tone="red" message={renewal.errorMessage} />
@@ -47,6 +47,7 @@ export function RenewSignInScreen(): ReactElement {
         control={control}
         name="password"
         {...ACCOUNT_FIELD_PROPS.password}
+        hint={`For ${email}`}
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />

@@ -28,8 +28,8 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
 
   if (recipient !== null) {
     return (
-      <AuthScreen title="Check your email" subtitle="The link lets you choose a new password.">
-        <Banner tone="green" message={describePasswordReset(recipient)} />
+      <AuthScreen title="Check your email" subtitle={describePasswordReset(recipient)}>
+        <Banner message="Nothing after a few minutes? Look in your spam folder." />
         <Button label="Back to sign in" onPress={goBack} />
         <Button label="Use another email" variant="tonal" onPress={() => setRecipient(null)} />
       </AuthScreen>
@@ -37,7 +37,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   }
 
   return (
-    <AuthScreen title="Reset your password" subtitle="We’ll email you a link to choose a new one.">
+    <AuthScreen title="Reset your password" subtitle="We’ll email you a reset link.">
       <Banner tone="red" message={errorMessage} />
       <FormTextField
         control={control}

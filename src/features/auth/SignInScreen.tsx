@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { createNextKeyProps, emailInputSchema, FormTextField } from '../../components/form';
 import { Banner, Button, Columns } from '../../components/ui';
@@ -11,6 +11,7 @@ import { useSessionActions } from '../../store/sessionHooks';
 import { spacing } from '../../theme';
 import { AuthScreen } from './AuthScreen';
 import { ACCOUNT_FIELD_PROPS, passwordInputSchema } from './credentials';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 const signInSchema = z.object({ email: emailInputSchema, password: passwordInputSchema });
 
@@ -21,9 +22,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submitForm = handleSubmit(({ email, password }) =>
-    runAction(() => signIn(email, password)),
-  );
+  const submitForm = handleSubmit(({ email, password }) => {
+    // On a small phone the keyboard scrolls the error banner out of view.
+    Keyboard.dismiss();
+    return runAction(() => signIn(email, password));
+  });
 
   return (
     <AuthScreen
@@ -61,19 +64,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
-      <Button
-        label="Forgot password?"
-        variant="plain"
-        size="small"
-        onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
-        style={styles.forgotPassword}
-      />
+      <ForgotPasswordButton getEmail={() => getValues('email')} />
       <Button label="Sign in" isLoading={isPending} onPress={submitForm} />
     </AuthScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
   alternative: { paddingHorizontal: spacing.sm },
 });

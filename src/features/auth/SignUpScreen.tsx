@@ -29,7 +29,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   return (
     <AuthScreen
       title="Start a studio"
-      subtitle={`Free for up to ${FREE_STUDENT_LIMIT} students. No card needed.`}
+      subtitle={`Free for ${FREE_STUDENT_LIMIT} students. No card needed.`}
       actions={
         <Button
           label="How your data is kept private"

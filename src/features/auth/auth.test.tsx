@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { actAsync, pressControl, signIn, typeText } from '../../../test/app/drivers';
 import { renderApp } from '../../../test/app/renderApp';
 import { ServiceError } from '../../services/serviceError';
@@ -97,6 +98,20 @@ describe('signing up', () => {
     await pressControl('Create studio');
     expect(await findTodayTab()).toBeSelected();
   });
+});
+
+it('announces a failed sign-in to a screen reader', async () => {
+  const { teacher } = await renderApp({ isSignedOut: true });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await signIn({ ...teacher, password: 'wrong' });
+  expect(announce).toHaveBeenCalledWith('That email and password don’t match.');
+});
+
+it('closes the keyboard at sign-in, so that an error is in view', async () => {
+  const { teacher } = await renderApp({ isSignedOut: true });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await signIn({ ...teacher, password: 'wrong' });
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('sends a reset link to the email typed at sign-in, without confirming the account', async () => {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '../../components/ui';
-import { spacing } from '../../theme';
-import { useAccountEmail } from './account/useAccountEmail';
+import { spacing, useIsLargeText } from '../../theme';
+import { useAccountEmail } from '../auth/useAccountEmail';
 
 interface ProfileCardProps {
   name: string;
@@ -12,12 +12,18 @@ interface ProfileCardProps {
 
 export function ProfileCard({ name, avatar, onPress }: ProfileCardProps): ReactElement {
   const email = useAccountEmail();
+  const isLargeText = useIsLargeText();
   return (
     <Card accessibilityLabel={`${name}, ${email}`} onPress={onPress} style={styles.card}>
-      {avatar}
+      {!isLargeText && avatar}
       <View style={styles.texts}>
         <Text variant="subheading">{name}</Text>
-        <Text variant="small" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={isLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {email}
         </Text>
       </View>

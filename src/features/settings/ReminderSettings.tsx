@@ -88,7 +88,7 @@ export function ReminderSettings(): ReactElement {
         {!isDenied && push.openExactAlarmSettings && (
           <ListRow
             title="On-time alerts"
-            subtitle="Allow “Alarms & reminders”, or Android may deliver them late"
+            subtitle="Allow “Alarms & reminders”, or alerts and chimes may be late"
             leading={<IconBadge icon="alarm-on" />}
             onPress={push.openExactAlarmSettings}
           />

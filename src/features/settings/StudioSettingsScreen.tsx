@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -14,8 +13,8 @@ import {
   INPUT_PROPS,
 } from '../../components/form';
 import { Card, FormScreen, useDiscardGuard } from '../../components/ui';
+import { useInitialRecord } from '../../components/useInitialRecord';
 import { useSaveEdits } from '../../components/useSaveEdits';
-import { useTeacher } from '../../store/studioHooks';
 import { ACCOUNT_FIELD_PROPS, studioNameInputSchema } from '../auth/credentials';
 import { CurrencyField } from './studio/CurrencyField';
 import { TimeZoneField } from './studio/TimeZoneField';
@@ -29,8 +28,7 @@ const formSchema = z.object({
 });
 
 export function StudioSettingsScreen(): ReactElement {
-  // Changes are relative to this snapshot, so an untouched field never reverts another phone's edit.
-  const [initialTeacher] = useState(useTeacher());
+  const initialTeacher = useInitialRecord(({ teacher }) => teacher);
   const saveEdits = useSaveEdits();
   const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(formSchema),

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-  TopInset,
-} from '../../components/ui';
+import { Button, EmptyState, ErrorState, Screen, TopInset } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useIsOnline } from '../../store/environmentHooks';
 import { useSession } from '../../store/sessionHooks';
 import { useStudioLoadState } from '../../store/studioHooks';
 import { useSignOut } from '../auth/useSignOut';
+import { FirstSyncProgress } from './FirstSyncProgress';
 
-/** Stands in for the teacher's screens until this device has the studio. */
+/** Replaces the teacher's screens until this device has the studio. */
 export function FirstSyncScreen({ navigation }: ScreenProps<'FirstSync'>): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
@@ -48,7 +42,7 @@ export function FirstSyncScreen({ navigation }: ScreenProps<'FirstSync'>): React
         />
       );
     }
-    return <LoadingState message="Loading your studio…" />;
+    return <FirstSyncProgress />;
   }
 
   return (

@@ -60,6 +60,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'exact alarms',
+    studio: 'empty',
+    query: { exactAlarms: 'present' },
+    async run({ page, captureScreen }) {
+      await openSettings(page);
+      await page.getByText('Warning chime').scrollIntoViewIfNeeded();
+      await page.getByText('On-time alerts').scrollIntoViewIfNeeded();
+      await captureScreen('exact-alarms');
+    },
+  },
+  {
     name: 'deletion',
     studio: 'empty',
     query: { notifications: 'undetermined' },

@@ -9,7 +9,7 @@ import { useServerAction } from '../../../components/useServerAction';
 import { useSessionActions } from '../../../store/sessionHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { ACCOUNT_FIELD_PROPS, passwordInputSchema } from '../../auth/credentials';
-import { useAccountEmail } from './useAccountEmail';
+import { useAccountEmail } from '../../auth/useAccountEmail';
 
 const formSchema = z.object({ password: passwordInputSchema });
 

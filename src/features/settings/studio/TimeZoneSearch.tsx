@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { isTimeZone, toLocalDateTime } from '../../../../domain/dates/timeZone';
-import { Icon, ListRow, SearchField, Text } from '../../../components/ui';
+import { Chip, ListRow, SearchField, Text } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useServices } from '../../../store/StoresProvider';
 import { spacing } from '../../../theme';
@@ -28,11 +28,12 @@ export function TimeZoneSearch({ selectedTimeZone, onSelect }: TimeZoneSearchPro
         title={city}
         titleTone={isSelected ? 'blue' : undefined}
         subtitle={area}
-        trailing={isSelected && <Icon name="check" tone="blue" />}
+        trailing={isSelected && <Chip label="Selected" icon="check" tone="blue" />}
         detail={
           isSelected ? undefined : formatTime(toLocalDateTime(clock.getTimestamp(), timeZone).time)
         }
         hasChevron={false}
+        accessibilityLabel={isSelected ? `${city}, ${area}, selected` : undefined}
         onPress={() => onSelect(timeZone)}
       />
     );

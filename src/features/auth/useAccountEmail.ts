@@ -1,4 +1,4 @@
-import { useSession } from '../../../store/sessionHooks';
+import { useSession } from '../../store/sessionHooks';
 
 /** Returns an empty string while no account is open. */
 export function useAccountEmail(): string {
