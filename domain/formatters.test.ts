@@ -47,3 +47,7 @@ test('a German locale uses a decimal comma', () => {
     createFormatters({ locale: 'de-DE', currency: 'EUR' }).getSeparators().decimalSeparator,
   ).toBe(',');
 });
+
+test('the currency symbol has no digit in a locale with its own numerals', () => {
+  expect(createFormatters({ locale: 'bn-BD', currency: 'BDT' }).getCurrencySymbol()).toBe('৳');
+});

@@ -124,7 +124,7 @@ export function createFormatters({
       return `${startText} – ${formatTime(endTime)}`;
     },
     // Hermes has NumberFormat.formatToParts on Android only, so both read a formatted sample.
-    getCurrencySymbol: () => formatAmount(0).replace(/[\d\s]/g, ''),
+    getCurrencySymbol: () => formatAmount(0).replace(getSampleNumber(0), '').replace(/\s/g, ''),
     getSeparators() {
       const decimalSeparator = getSampleNumber(1.5).includes(',') ? ',' : '.';
       return { decimalSeparator, groupSeparator: decimalSeparator === ',' ? '.' : ',' };

@@ -52,3 +52,11 @@ it('refuses an amount of zero only when given a zeroMessage', () => {
 it.each(['', '3e1', '30.5', '10'])('refuses the lesson length "%s"', (text) => {
   expect(getFirstMessage(createIntegerInputSchema(lessonLengthSchema), text)).toMatch(/15 to 180/);
 });
+
+test.each(['٣٧٫٥٠', '۳۷٫۵۰', '३७.५०', '৩৭.৫০'])('an amount accepts the numerals %s', (text) => {
+  expect(createAmountInputSchema({}).parse(text)).toBe(3750);
+});
+
+test('an integer accepts Arabic numerals', () => {
+  expect(createIntegerInputSchema(lessonLengthSchema).parse('٤٥')).toBe(45);
+});

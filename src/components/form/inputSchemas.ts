@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { parseAmount } from '../../../domain/money/amount';
 import type { Amount, AmountSyntax } from '../../../domain/money/amount';
 import { createTextSchema, emailSchema } from '../../../domain/records/fields';
+import { toLatinDigits } from './toLatinDigits';
 
 /** Parses the text of an input into `Output`. */
 export type InputSchema<Output> = z.ZodMiniType<Output, string>;
@@ -41,7 +42,7 @@ export function createIntegerInputSchema(
   schema: z.ZodMiniType<number, number>,
 ): InputSchema<number> {
   const numberSchema = z.pipe(
-    trimmedTextSchema,
+    trimmedTextSchema.check(z.overwrite(toLatinDigits)),
     z.transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN)),
   );
   return z.pipe(numberSchema, schema);
@@ -59,7 +60,7 @@ export function createAmountInputSchema({
   return z.pipe(
     z.string(),
     z.transform((text, payload) => {
-      const result = parseAmount(text, syntax);
+      const result = parseAmount(toLatinDigits(text), syntax);
       if (result.isValid && (result.value !== 0 || zeroMessage === undefined)) return result.value;
       const message = result.isValid ? zeroMessage : result.message;
       payload.issues.push({ code: 'custom', message, input: text });
