@@ -14,7 +14,7 @@ export function FirstSyncProgress(): ReactElement {
           Loading your studio…
         </Text>
         <Text tone="secondary" align="center">
-          This happens once on each phone. After that it opens without a connection.
+          This happens once on each phone. After that it works offline.
         </Text>
       </View>
       <ActivityIndicator size="large" color={colors.primary} />
