@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import { seedFamily } from '../../dev/demo/seedStudio';
 import { addDays, getNextWeekday } from '../../domain/dates/calendar';
 import type { CalendarDate } from '../../domain/dates/calendar';
 import { saveLessonNotes } from '../../domain/edits/lessonCommands';
@@ -6,7 +7,7 @@ import { PAID_PLAN } from '../builders/plans';
 import { TestStudio } from '../builders/testStudio';
 import { closeAdmin } from '../emulator/admin';
 import { launchChromium } from './harness/chromium';
-import { openTab } from './harness/controls';
+import { clickFirstButton, openTab } from './harness/controls';
 import { LOAD_TIMEOUT_MS, openPhone } from './harness/phone';
 import { createLogin } from './harness/seedAccounts';
 
@@ -81,4 +82,24 @@ it('lets a parent join, be approved, see homework and exchange messages with the
   await teacher.page.getByText('· Read').waitFor();
 
   expect([...teacher.consoleProblems, ...parent.consoleProblems]).toEqual([]);
+});
+
+it('shows a recorded payment on the parent’s open home screen', async () => {
+  const teacher = await openPhone(browser, { studio: createStudio });
+  const parent = await openPhone(browser, { studio: 'empty', session: 'signedOut' });
+  for (const { page } of [teacher, parent]) page.setDefaultTimeout(FUNCTION_TIMEOUT_MS);
+  const family = { familyId: 'chen', displayName: 'Chen family', studentIds: ['mia'] };
+  const login = createLogin('wei');
+  await seedFamily(login, teacher.teacherId, family);
+  await parent.signIn(login);
+  await parent.page.getByText('Balance due').waitFor();
+
+  await openTab(teacher.page, 'Payments');
+  await clickFirstButton(teacher.page, 'Record payment');
+  await clickFirstButton(teacher.page, 'Student');
+  await clickFirstButton(teacher.page, /^Mia Chen/);
+  await teacher.page.getByLabel('Amount').fill('0.25');
+  await clickFirstButton(teacher.page, 'Save');
+
+  await parent.page.getByLabel(/^Balance due, \$\d+\.75,/).waitFor();
 });
