@@ -49,7 +49,9 @@ th { white-space: nowrap; }
 @media screen and (max-width: 520px) {
   h1 { font-size: 1.4rem; }
   header { gap: 1rem; padding-bottom: 1.2rem; }
-  .facts { grid-template-columns: repeat(2, 1fr); gap: 0.8rem; margin: 1.2rem 0; }
+  .facts { grid-template-columns: repeat(6, 1fr); gap: 0.8rem; margin: 1.2rem 0; }
+  .facts > div { grid-column: span 2; }
+  .facts > div:nth-child(-n + 2) { grid-column: span 3; }
   .facts .value { font-size: 0.95rem; }
   .summary { width: 100%; }
 }`;

@@ -1,4 +1,5 @@
 import { seedFamily, seedRecords } from '../../../dev/demo/seedStudio';
+import { REJECTED_DOMAIN } from '../../../dev/mail/smtpServer';
 import { clickButton, openTab } from '../../browser/harness/controls';
 import { createLogin } from '../../browser/harness/seedAccounts';
 import { buildEnrollmentRequest, buildPendingFamily } from '../../builders/familyStudio';
@@ -37,11 +38,15 @@ export const scenarios: Scenario[] = [
       await page.getByText('You’re offline', { exact: true }).waitFor();
       await captureScreen('chat-offline');
       await clickButton(page, 'Back');
+      await page
+        .getByText(/^You’re offline/)
+        .last()
+        .scrollIntoViewIfNeeded();
       await captureScreen('offline');
       await page.context().setOffline(false);
 
       await expirePlan(teacherId);
-      await page.getByText('new approvals are paused').waitFor();
+      await page.getByText('new approvals are paused').scrollIntoViewIfNeeded();
       await captureScreen('expired');
       await clickButton(page, /^Chat with Chen family/);
       await page.getByText('blue book').waitFor();
@@ -76,6 +81,21 @@ export const scenarios: Scenario[] = [
       await openApp('/enroll/unknown');
       await page.getByText('Enrollment is closed').waitFor();
       await captureScreen('enrollment-closed');
+    },
+  },
+  {
+    name: 'approval whose email fails',
+    async run({ page, captureScreen, teacherId }) {
+      const parentEmail = `lucia.ortiz-featherstonehaugh@${REJECTED_DOMAIN}`;
+      await seedRecords(teacherId, {
+        enrollmentRequests: [buildEnrollmentRequest({ parentEmail, createdAt: Date.now() })],
+      });
+      await openTab(page, 'Families');
+      await clickButton(page, /^Approve/);
+      await page.getByLabel(/^Rate/).fill('40');
+      await clickButton(page, 'Save');
+      await page.getByText('couldn’t be sent').waitFor();
+      await captureScreen('approval-email-failed');
     },
   },
   {

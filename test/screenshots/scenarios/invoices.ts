@@ -4,7 +4,7 @@ import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calend
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import { cancelOccurrence, moveOccurrence } from '../../../domain/edits/lessonCommands';
 import { getFullName, splitFullName } from '../../../domain/students/names';
-import { clickButton, openTab } from '../../browser/harness/controls';
+import { clickButton, getButton, openTab } from '../../browser/harness/controls';
 import { TestStudio } from '../../builders/testStudio';
 import { createRecipient } from '../../emulator/inbox';
 import type { Scenario } from '../scenario';
@@ -84,11 +84,19 @@ export const scenarios: Scenario[] = [
       await waitForPreview(page);
       await captureScreen('preview-reissue');
       await clickButton(page, 'Back');
+      await getButton(page, /^Wilhelmina/).scrollIntoViewIfNeeded();
+      await captureScreen('list-long-name');
+      await clickButton(page, /^Wilhelmina/);
+      await waitForPreview(page);
+      await captureScreen('preview-long-name');
+      await clickButton(page, 'Back');
       await page.getByRole('radio', { name: 'One student' }).click();
       await page.getByLabel('Student', { exact: true }).selectOption({ label: 'Mia Chen' });
       await clickButton(page, 'Next month');
       await page.getByText(/^Credit for/).waitFor();
       await captureScreen('one-student');
+      await page.getByLabel(/^Amount due,/).scrollIntoViewIfNeeded();
+      await captureScreen('one-student-lines');
     },
   },
   {

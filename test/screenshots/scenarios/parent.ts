@@ -1,11 +1,10 @@
 import { getAuth } from 'firebase-admin/auth';
-import type { Page } from 'playwright-core';
 import { seedFamily, seedRecords, seedStudio } from '../../../dev/demo/seedStudio';
 import type { Login } from '../../../dev/demo/seedStudio';
 import { getMonth } from '../../../domain/dates/calendar';
 import type { Membership } from '../../../domain/records/user';
 import { getUserRef } from '../../../functions/src/shared/references';
-import { openTab } from '../../browser/harness/controls';
+import { clickFirstButton, getButton, openTab } from '../../browser/harness/controls';
 import { createLogin } from '../../browser/harness/seedAccounts';
 import { buildMembership, createChenStudio } from '../../builders/familyStudio';
 import { createLongTextStudio } from '../../builders/longTextStudio';
@@ -13,15 +12,12 @@ import { PAID_PLAN } from '../../builders/plans';
 import { buildTeacher } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
 
+const OVERVIEW_URL = '**/getFamilyOverview';
 const LONG_STUDIO_NAME = 'Conservatoire de Saint-Germain-en-Laye';
 
 async function mergeMembership({ email }: Login, teacherId: string, fields: Partial<Membership>) {
   const { uid } = await getAuth().getUserByEmail(email);
   await getUserRef(uid).set({ memberships: { [teacherId]: fields } }, { merge: true });
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 export const scenarios: Scenario[] = [
@@ -32,21 +28,23 @@ export const scenarios: Scenario[] = [
     async run({ page, captureScreen, parent, teacherId }) {
       await page.getByText('Balance due').waitFor();
       await captureScreen('home');
-      await clickButton(page, /^Mia ·/);
+      await clickFirstButton(page, /^Mia ·/);
       await page.getByText('Notes and homework').waitFor();
       await captureScreen('child');
-      await clickButton(page, 'Back');
-      await clickButton(page, 'Add a child or studio');
+      await page.getByText('Covered').first().scrollIntoViewIfNeeded();
+      await captureScreen('child-notes');
+      await clickFirstButton(page, 'Back');
+      await clickFirstButton(page, 'Add a child or studio');
       await captureScreen('add-child');
-      await clickButton(page, 'Back');
+      await clickFirstButton(page, 'Back');
 
       await openTab(page, 'Invoices');
       await page.getByText('Paid', { exact: true }).first().waitFor();
       await captureScreen('invoices');
-      await clickButton(page, /^\w+ \d{4}, Mia/);
+      await clickFirstButton(page, /^\w+ \d{4}, Mia/);
       await page.getByText('Share PDF').waitFor();
       await captureScreen('invoice');
-      await clickButton(page, 'Back');
+      await clickFirstButton(page, 'Back');
       await openTab(page, 'Chat');
       await page.getByText('blue book').waitFor();
       await captureScreen('chat');
@@ -55,7 +53,7 @@ export const scenarios: Scenario[] = [
       await mergeMembership(parent, teacherId, { pendingStudentCount: 1 });
       await page.getByText('has your request').waitFor();
       await page.context().setOffline(true);
-      await page.getByText('Last updated').first().waitFor();
+      await page.getByText('Last updated').first().scrollIntoViewIfNeeded();
       await captureScreen('home-offline');
       await page.context().setOffline(false);
 
@@ -68,6 +66,29 @@ export const scenarios: Scenario[] = [
       await mergeMembership(parent, teacherId, { status: 'removed' });
       await page.getByText('Your access has ended').first().waitFor();
       await captureScreen('removed');
+    },
+  },
+  {
+    name: 'loading and errors',
+    session: 'signedOut',
+    expectedMessages: [/ERR_FAILED/],
+    async run({ page, captureScreen, parent, signIn }) {
+      let requestFailure = () => {};
+      const isFailureRequested = new Promise<void>((resolve) => (requestFailure = resolve));
+      await page.route(OVERVIEW_URL, (route) => isFailureRequested.then(() => route.abort()));
+      await signIn(parent);
+      await page.getByText('Loading your lessons…').waitFor();
+      await captureScreen('loading');
+      requestFailure();
+      await getButton(page, 'Try again').waitFor();
+      await captureScreen('error');
+      await page.unroute(OVERVIEW_URL);
+      await clickFirstButton(page, 'Try again');
+      await page.getByText('Balance due').waitFor();
+      await page.route(OVERVIEW_URL, (route) => route.abort());
+      await openTab(page, 'Home');
+      await page.getByText('Couldn’t refresh').waitFor();
+      await captureScreen('refresh-failed');
     },
   },
   {
@@ -118,16 +139,16 @@ export const scenarios: Scenario[] = [
 
       await page.getByText(LONG_STUDIO_NAME).waitFor();
       await captureScreen('two-studios');
-      await clickButton(page, /^Wilhelmina ·/);
+      await clickFirstButton(page, /^Wilhelmina ·/);
       await page.getByText('Notes and homework').waitFor();
       await captureScreen('child-long-name');
-      await clickButton(page, 'Back');
+      await clickFirstButton(page, 'Back');
       await openTab(page, 'Invoices');
       await captureScreen('invoices-empty');
       await openTab(page, 'Chat');
       await page.getByText('No messages yet').waitFor();
       await captureScreen('chat-empty');
-      await clickButton(page, 'Maple Street Music');
+      await clickFirstButton(page, 'Maple Street Music');
       await page.getByText('No messages yet').waitFor();
       await captureScreen('chat-paused');
     },

@@ -83,9 +83,7 @@ function NoteCard({ note, today }: { note: LessonNote; today: CalendarDate }): R
   return (
     <Card>
       <View style={styles.noteHeading}>
-        <Text variant="bodyStrong" style={styles.titles}>
-          {dayText}
-        </Text>
+        <Text variant="bodyStrong">{dayText}</Text>
         {note.status !== 'scheduled' && <Chip {...LESSON_APPEARANCES[note.status]} />}
       </View>
       <NoteBox
@@ -108,5 +106,11 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   notesTitle: { marginTop: spacing.md },
-  noteHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  noteHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });
