@@ -1,7 +1,7 @@
 import { getFullName, normalizeText } from '../../students/names';
 import type { StudentDraft } from './draft';
 
-export type Person = Pick<
+type Person = Pick<
   StudentDraft,
   'firstName' | 'lastName' | 'parentName' | 'parentEmail' | 'parentPhone'
 > &
@@ -19,43 +19,43 @@ interface Candidate<Entry> {
 }
 
 /** The entries that share a name. Two maps keep a look-up constant however many there are. */
-interface Namesakes<Entry> {
+interface NameGroup<Entry> {
   /** The latest entry with each id or contact detail. */
   byDetail: Map<string, Candidate<Entry>>;
   /** The latest entry with each combination of present and absent details. */
   byPresence: Map<string, Candidate<Entry>>;
 }
 
-/** Finds a student by name, ignoring case and accents, and distinguishes namesakes by their contact. */
+/** Finds a student by name, ignoring case and accents, and distinguishes equal names by their contact. */
 export class NameIndex<Entry extends Person> {
-  private readonly namesakesByName = new Map<string, Namesakes<Entry>>();
+  private readonly groupsByName = new Map<string, NameGroup<Entry>>();
 
   add(entry: Entry): void {
     const nameKey = getNameKey(entry);
-    const namesakes: Namesakes<Entry> = this.namesakesByName.get(nameKey) ?? {
+    const group: NameGroup<Entry> = this.groupsByName.get(nameKey) ?? {
       byDetail: new Map(),
       byPresence: new Map(),
     };
-    this.namesakesByName.set(nameKey, namesakes);
+    this.groupsByName.set(nameKey, group);
     const candidate = { entry, identity: getIdentity(entry) };
     const details = listDetails(candidate.identity);
-    for (const detail of details) if (detail) namesakes.byDetail.set(detail, candidate);
-    namesakes.byPresence.set(details.map(Boolean).join(), candidate);
+    for (const detail of details) if (detail) group.byDetail.set(detail, candidate);
+    group.byPresence.set(details.map(Boolean).join(), candidate);
   }
 
   findSamePerson(person: Person): Entry | undefined {
-    const namesakes = this.namesakesByName.get(getNameKey(person));
-    if (!namesakes) return undefined;
+    const group = this.groupsByName.get(getNameKey(person));
+    if (!group) return undefined;
     const identity = getIdentity(person);
     const candidates = [
-      ...listDetails(identity).flatMap((detail) => namesakes.byDetail.get(detail) ?? []),
-      ...namesakes.byPresence.values(),
+      ...listDetails(identity).flatMap((detail) => group.byDetail.get(detail) ?? []),
+      ...group.byPresence.values(),
     ];
     return candidates.find((candidate) => isSameIdentity(candidate.identity, identity))?.entry;
   }
 
   hasName(person: Person): boolean {
-    return this.namesakesByName.has(getNameKey(person));
+    return this.groupsByName.has(getNameKey(person));
   }
 }
 
@@ -76,7 +76,7 @@ function getIdentity({ sourceId = null, parentName, parentEmail, parentPhone }: 
   return { sourceId, contactKeys };
 }
 
-/** Namesakes are one person unless their ids differ, or every contact detail that both have differs. */
+/** Entries with one name are one person unless their ids differ, or every contact detail that both have differs. */
 function isSameIdentity(first: Identity, second: Identity): boolean {
   if (first.sourceId && second.sourceId) return first.sourceId === second.sourceId;
   let hasConflict = false;

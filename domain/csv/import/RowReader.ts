@@ -12,7 +12,7 @@ export interface Problem {
   message: string;
 }
 
-export type CellParser<Value> = (text: string) => ParseResult<Value>;
+type CellParser<Value> = (text: string) => ParseResult<Value>;
 
 /** Placeholders that denote an absent value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|tb[acd])$/i;

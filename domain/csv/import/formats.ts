@@ -22,7 +22,7 @@ export interface Formats {
 export type FormatAnswers = Partial<Pick<Formats, 'dateOrder' | 'groupSeparator'>>;
 
 /** A date from the file, with what it means under each order. */
-export type AmbiguousDate = { text: string } & Record<DateOrder, CalendarDate>;
+type AmbiguousDate = { text: string } & Record<DateOrder, CalendarDate>;
 
 export interface FormatDetection {
   /** Provisional while `ambiguousDate` or `ambiguousNumber` is unanswered. */

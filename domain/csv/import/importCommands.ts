@@ -11,7 +11,7 @@ import { getFullName } from '../../students/names';
 import type { StudentRecords, Studio } from '../../studio/studio';
 import type { ImportedStudent } from './preview';
 
-export interface ImportContext {
+interface ImportContext {
   /** A new UUID. Every record's id derives from it, so repeating the command adds nothing. */
   importId: string;
   /** The opening balances are billed in this date's month. */
@@ -21,7 +21,7 @@ export interface ImportContext {
   createdAt: number;
 }
 
-export interface ImportSummary {
+interface ImportSummary {
   importId: string;
   students: StudentRecords[];
   /** A student who has other records by now. The import can be undone only while this is null. */
@@ -61,12 +61,13 @@ export function summarizeImport(studio: Studio, importId: string): ImportSummary
 export function findLatestImport(
   studio: Studio,
 ): (ImportSummary & Pick<Student, 'createdAt'>) | null {
-  let latest: Student | undefined;
+  let latestStudent: Student | undefined;
   for (const { student } of studio.students.values()) {
-    if (student.importId && (!latest || student.createdAt > latest.createdAt)) latest = student;
+    if (student.importId && (!latestStudent || student.createdAt > latestStudent.createdAt))
+      latestStudent = student;
   }
-  if (!latest?.importId) return null;
-  return { ...summarizeImport(studio, latest.importId), createdAt: latest.createdAt };
+  if (!latestStudent?.importId) return null;
+  return { ...summarizeImport(studio, latestStudent.importId), createdAt: latestStudent.createdAt };
 }
 
 /** Deletes the students of an import together with their slots, lessons and opening balances. */

@@ -54,7 +54,7 @@ function addInstrument(
   rowNumber: number,
   columns: ColumnIndexes,
 ): void {
-  if (normalizeText(draft.instrument ?? '').includes(normalizeText(instrument))) return;
+  if (toWordKey(draft.instrument ?? '').includes(toWordKey(instrument))) return;
   const instruments = draft.instrument ? `${draft.instrument}, ${instrument}` : instrument;
   if (instruments.length <= MAX_LENGTH.instrument) {
     draft.instrument = instruments;
@@ -65,4 +65,9 @@ function addInstrument(
     columnIndex: columns.instrument[0] ?? null,
     message: `Together, this student’s instruments can use ${MAX_LENGTH.instrument} characters.`,
   });
+}
+
+/** Delimits every word with spaces, so that "Bassoon" does not contain "Bass". */
+function toWordKey(text: string): string {
+  return ` ${normalizeText(text.replace(/[,/&+]/g, ' '))} `;
 }

@@ -67,16 +67,21 @@ describe('repeated students', () => {
     ]);
   });
 
+  it('keeps an instrument whose name is part of another', () => {
+    const { students } = previewText('Name,Instrument\nAda,Bassoon\nAda,Bass', { defaults });
+    expect(students).toMatchObject([{ profile: { instrument: 'Bassoon, Bass' } }]);
+  });
+
   it('joins their instruments', () => {
     const { students } = previewText('Name,Instrument\nAda,Violin\nAda,Harp', { defaults });
     expect(students).toMatchObject([{ profile: { instrument: 'Violin, Harp' } }]);
   });
 
-  it('keeps namesakes with different contacts apart, and flags the second', () => {
+  it('keeps equal names with different contacts apart, and flags the second', () => {
     const { entries } = previewText('Name,Email\nSam,a@example.com\nSam,b@example.com', {
       defaults,
     });
-    expect(entries).toMatchObject([{ hasNamesake: false }, { hasNamesake: true }]);
+    expect(entries).toMatchObject([{ hasDuplicateName: false }, { hasDuplicateName: true }]);
   });
 });
 

@@ -34,7 +34,7 @@ export interface ImportedStudent extends Omit<NewStudent, 'id' | 'createdAt' | '
 }
 
 export type PreviewEntry = { draft: StudentDraft } & (
-  | { kind: 'ready'; student: ImportedStudent; isOverLimit: boolean; hasNamesake: boolean }
+  | { kind: 'ready'; student: ImportedStudent; isOverLimit: boolean; hasDuplicateName: boolean }
   | { kind: 'invalid'; problems: Problem[]; missingFields: DefaultableField[] }
   | { kind: 'duplicate'; existingStatus: Student['status'] }
   | { kind: 'excluded'; problems: Problem[] }
@@ -65,8 +65,9 @@ export function previewImport(
   let activeCount = 0;
 
   const entries = drafts.map((draft): PreviewEntry => {
-    const existing = roster.findSamePerson({ ...draft, sourceId: null });
-    if (existing) return { kind: 'duplicate', draft, existingStatus: existing.status };
+    const existingStudent = roster.findSamePerson({ ...draft, sourceId: null });
+    if (existingStudent)
+      return { kind: 'duplicate', draft, existingStatus: existingStudent.status };
 
     const { slots, problems: slotProblems } = completeSlots(
       draft.slots,
@@ -87,9 +88,9 @@ export function previewImport(
     if (student.status === 'active') activeCount += 1;
     const isOverLimit = student.status === 'active' && activeCount > options.remainingStudentCount;
     if (isOverLimit) student.status = 'archived';
-    const hasNamesake = roster.hasName(draft) || newDrafts.hasName(draft);
+    const hasDuplicateName = roster.hasName(draft) || newDrafts.hasName(draft);
     newDrafts.add(draft);
-    return { kind: 'ready', draft, student, isOverLimit, hasNamesake };
+    return { kind: 'ready', draft, student, isOverLimit, hasDuplicateName };
   });
 
   return {

@@ -19,7 +19,7 @@ export interface CellAddress {
   columnIndex: number;
 }
 
-export interface ColumnSample {
+interface ColumnSample {
   columnIndex: number;
   title: string;
   samples: string[];

@@ -7,7 +7,7 @@ import { useServices } from '../../store/StoresProvider';
 import { useStudioActions } from '../../store/studioHooks';
 
 /** Each function opens the share sheet with a CSV file. A failure shows a toast and never rejects. */
-export interface CsvExport {
+interface CsvExport {
   exportStudents(): Promise<void>;
   exportPayments(year: number): Promise<void>;
 }

@@ -174,7 +174,7 @@ it('undoes the import from its result', async () => {
   await pressControl('Import 3 students');
   await pressControl('Undo import');
   await pressControl('Remove 3 students');
-  await expectText('Import undone');
+  await expectText('Import undone.');
   expect(screen.queryByText('Last import')).toBeNull();
 });
 
@@ -185,7 +185,7 @@ it('still offers Undo after a restart', async () => {
   await openRoute('ImportStudents');
   await pressControl('Undo last import');
   await pressControl('Remove 3 students');
-  await expectText('Import undone');
+  await expectText('Import undone.');
 });
 
 it('offers no Undo once an imported student has a payment', async () => {

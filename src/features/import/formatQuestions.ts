@@ -4,7 +4,7 @@ import type { GroupSeparator } from '../../../domain/csv/import/parsers/amount';
 import type { Formatters } from '../../../domain/formatters';
 import type { IconName } from '../../components/ui';
 
-export interface FormatQuestion {
+interface FormatQuestion {
   key: keyof FormatAnswers;
   icon: IconName;
   /** "Dates" or "Amounts". */

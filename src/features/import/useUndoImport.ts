@@ -4,7 +4,7 @@ import { useConfirm } from '../../components/ui';
 import { useSaveEdits } from '../../components/useSaveEdits';
 
 /** Requests confirmation, and resolves to whether the import was undone. */
-export type UndoImport = (importId: string, studentCount: number) => Promise<boolean>;
+type UndoImport = (importId: string, studentCount: number) => Promise<boolean>;
 
 export function useUndoImport(): UndoImport {
   const confirm = useConfirm();
@@ -21,7 +21,7 @@ export function useUndoImport(): UndoImport {
     return (
       isConfirmed &&
       saveEdits((studio) => undoImport(summarizeImport(studio, importId)), {
-        message: 'Import undone',
+        message: 'Import undone.',
       })
     );
   };

@@ -54,11 +54,11 @@ export function EntryRow({ entry, table, onToggle, onOpenProblem }: EntryRowProp
         </Touchable>
       )}
       <View style={[styles.body, isLargeText && styles.largeTextBody]}>
-        <View style={isLargeText ? styles.stackedTitle : styles.titleRow}>
+        <View style={styles.titleRow}>
           <Text
             variant="bodyStrong"
             tone={isIncluded ? 'default' : 'secondary'}
-            style={!isLargeText && styles.name}
+            style={styles.name}
           >
             {name}
           </Text>
@@ -109,7 +109,12 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs, paddingVertical: 10 },
   // Keeps the taller first line level with the marker.
   largeTextBody: { paddingTop: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  stackedTitle: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  // A long name takes the full width and moves the amount or chip below it.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
 });

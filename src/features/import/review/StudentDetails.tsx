@@ -9,13 +9,13 @@ import { listStudentLines } from './previewText';
 interface StudentDetailsProps {
   student: ImportedStudent;
   isOverLimit: boolean;
-  hasNamesake: boolean;
+  hasDuplicateName: boolean;
 }
 
 export function StudentDetails({
   student,
   isOverLimit,
-  hasNamesake,
+  hasDuplicateName,
 }: StudentDetailsProps): ReactElement {
   const formatters = useFormatters();
   const { lessonLines, detailLines } = listStudentLines(student, formatters);
@@ -30,7 +30,7 @@ export function StudentDetails({
           {detailLines.join('\n')}
         </Text>
       </View>
-      {(openingBalance !== null || status === 'archived' || hasNamesake) && (
+      {(openingBalance !== null || status === 'archived' || hasDuplicateName) && (
         <View style={styles.chips}>
           {openingBalance !== null && (
             <Chip
@@ -41,7 +41,7 @@ export function StudentDetails({
           {status === 'archived' && (
             <Chip tone="neutral" label={isOverLimit ? 'Archived, over the limit' : 'Archived'} />
           )}
-          {hasNamesake && <Chip tone="violet" label="Same name as another student" />}
+          {hasDuplicateName && <Chip tone="violet" label="Same name as another student" />}
         </View>
       )}
     </>

@@ -4,8 +4,9 @@ import type {
   ImportedStudent,
   ImportPreview,
 } from '../../../../domain/csv/import/preview';
-import { formatCount, joinDetails } from '../../../../domain/formatters';
+import { formatCount, joinDetails, preventLineBreaks } from '../../../../domain/formatters';
 import type { Formatters } from '../../../../domain/formatters';
+import { formatShortSlot, formatSlotDetails } from '../../students/slotText';
 
 const FIELD_NOUNS: Record<DefaultableField, string> = {
   rate: 'a rate',
@@ -55,19 +56,15 @@ export function describeCounts({ entries, students, invalidCount }: ImportPrevie
 /** Lists everything that is saved for `student` besides the name and amounts, one line per topic. */
 export function listStudentLines(
   { profile, slots }: ImportedStudent,
-  { formatDate, formatTime, formatWeekday }: Formatters,
+  formatters: Formatters,
 ): { lessonLines: string[]; detailLines: string[] } {
-  const lessonLines = slots.map(({ weekday, startTime, lengthMin, location }) =>
-    joinDetails([
-      `${formatWeekday(weekday, 'short')} ${formatTime(startTime)}`,
-      `${lengthMin} min`,
-      location,
-    ]),
+  const lessonLines = slots.map((slot) =>
+    joinDetails([formatShortSlot(slot, formatters), formatSlotDetails(slot)]),
   );
   const detailLines = [
     joinDetails([
       profile.instrument,
-      `from ${formatDate(profile.startDate)}`,
+      `from ${preventLineBreaks(formatters.formatDate(profile.startDate))}`,
       profile.school,
       profile.grade && `grade: ${profile.grade}`,
     ]),
