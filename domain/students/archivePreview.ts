@@ -14,7 +14,7 @@ import type { Occurrence } from '../schedule/occurrence';
 import type { StudentRecords } from '../studio/studio';
 import { previewEdits } from '../studio/studioIndex';
 
-export interface ArchivePreview {
+interface ArchivePreview {
   /** Every month's total, future months included, less payments. Negative when overpaid. */
   closingBalance: Amount;
   /** The rolled-over lessons that become waived, oldest first. */

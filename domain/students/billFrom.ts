@@ -7,7 +7,7 @@ import type { Occurrence } from '../schedule/occurrence';
 import { getSlotPattern, pickSlotPattern } from '../schedule/slots';
 import type { StudentRecords } from '../studio/studio';
 
-export interface BillingPeriod {
+interface BillingPeriod {
   /** The first date on which a slot yields lessons. */
   billFrom: CalendarDate;
   /** The last such date, or `MAX_DATE` while a slot is open. */

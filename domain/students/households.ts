@@ -40,6 +40,12 @@ export const getHouseholds = memoizeByObject(
   },
 );
 
+/** Lists the other students in the household of `studentId`, by name. */
+export function listSiblings(students: Studio['students'], studentId: string): Student[] {
+  const household = getHouseholds(students).get(studentId);
+  return household?.students.filter(({ id }) => id !== studentId) ?? [];
+}
+
 function listLinkKeys({ familyId, parentEmail }: Student): string[] {
   return [
     ...(familyId ? [`family:${familyId}`] : []),

@@ -1,22 +1,18 @@
 import { addDays, getLater, getNextWeekday, getWeekday } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import type { EnrollmentRequest } from '../records/family';
-import { emailSchema } from '../records/fields';
 import type { SlotPattern } from '../records/slot';
 import type { Student, StudentProfile } from '../records/student';
 import { resolveSlotlessRecord } from '../schedule/expand';
 import type { TrialRecords } from '../studio/studio';
 import { splitFullName } from './names';
+import { parseContact } from './parseContact';
 
 /** A new student's initial values, copied from another record. */
 export interface StudentPrefill {
   profile?: Partial<StudentProfile>;
   slot?: Partial<SlotPattern>;
 }
-
-type ParentContact = Pick<StudentProfile, 'parentName' | 'parentEmail' | 'parentPhone'>;
-
-const PHONE_PATTERN = /\+?\(?\d[\d ()./-]{3,}\d/;
 
 export function getSiblingPrefill(sibling: Student): StudentPrefill {
   const { lastName, parentName, parentEmail, parentPhone } = sibling;
@@ -44,16 +40,4 @@ export function getTrialPrefill(
   const weekday = getWeekday(actualDate);
   const startDate = getNextWeekday(getLater(addDays(actualDate, 1), today), weekday);
   return { profile: { ...profile, startDate }, slot: { weekday, startTime, lengthMin } };
-}
-
-/** Extracts an email address and a phone number from `contact`. The remaining text is the name. */
-export function parseContact(contact: string): ParentContact {
-  const parentEmail =
-    contact.split(/[\s,;:<>()]+/).find((word) => emailSchema.safeParse(word).success) ?? null;
-  const textWithoutEmail = contact.replace(parentEmail ?? '', '');
-  const parentPhone = PHONE_PATTERN.exec(textWithoutEmail)?.[0] ?? null;
-  const parentName = textWithoutEmail
-    .replace(parentPhone ?? '', '')
-    .replace(/^[\s,;:<>/-]+|(?:[\s,;:<>/-]|\(\))+$/g, '');
-  return { parentName, parentEmail, parentPhone };
 }

@@ -1,10 +1,9 @@
 import { memoizeByObject } from '../memoize';
 import type { Student } from '../records/student';
 import type { StudentRecords, Studio } from '../studio/studio';
-import { getHouseholds } from './households';
 import { compareStudentNames, getFullName, normalizeText } from './names';
 
-export type Roster = Record<Student['status'], readonly StudentRecords[]>;
+type Roster = Record<Student['status'], readonly StudentRecords[]>;
 
 const sortByName = memoizeByObject((students: Studio['students']): StudentRecords[] =>
   [...students.values()].sort((first, second) =>
@@ -26,10 +25,4 @@ export function searchRoster(students: Studio['students'], query: string): Roste
     active: matches.filter(({ student }) => student.status === 'active'),
     archived: matches.filter(({ student }) => student.status === 'archived'),
   };
-}
-
-/** Lists the other students in the household of `studentId`, by name. */
-export function listSiblings(students: Studio['students'], studentId: string): Student[] {
-  const household = getHouseholds(students).get(studentId);
-  return household?.students.filter(({ id }) => id !== studentId) ?? [];
 }

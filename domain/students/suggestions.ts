@@ -11,7 +11,7 @@ import type { Studio } from '../studio/studio';
 import { normalizeText } from './names';
 
 const MAX_SUGGESTION_COUNT = 4;
-const DEFAULT_LESSON_LENGTH_MIN = 30;
+export const DEFAULT_LESSON_LENGTH_MIN = 30;
 const FIRST_START_TIME = '16:00';
 /** Every quarter of an hour from `FIRST_START_TIME` to 20:00. */
 const START_TIMES = Array.from({ length: 17 }, (_, index) =>
@@ -52,7 +52,7 @@ export function suggestInstruments(studio: Studio, typedText: string): string[] 
   return [...new Set([...matches, ...frequentInstruments])].slice(0, MAX_SUGGESTION_COUNT);
 }
 
-export interface UsualLesson extends Pick<SlotPattern, 'lengthMin' | 'location'> {
+interface UsualLesson extends Pick<SlotPattern, 'lengthMin' | 'location'> {
   /** Null in a studio without weekly lessons. */
   ratePerLesson: Amount | null;
 }

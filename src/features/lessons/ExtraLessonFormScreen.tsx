@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
+import { endSentence } from '../../../domain/formatters';
 import { EffectsBanner } from '../../components/EffectsBanner';
 import { FormAmountField } from '../../components/form';
 import { Card, Field, FormScreen, SegmentedControl, useDiscardGuard } from '../../components/ui';
@@ -15,7 +16,6 @@ import { DaySchedule } from './form/DaySchedule';
 import { LessonTimeFields } from './form/LessonTimeFields';
 import { useExtraLessonForm } from './form/useExtraLessonForm';
 import type { FeeType } from './form/useExtraLessonForm';
-import { endSentence } from './moveText';
 
 const FEE_OPTIONS: Option<FeeType>[] = [
   { value: 'usual', label: 'Usual fee' },

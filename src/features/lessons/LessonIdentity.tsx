@@ -8,7 +8,7 @@ import { hasLongName } from './lessonAppearance';
 interface LessonIdentityProps {
   lesson: Lesson;
   subtitle: string;
-  /** Lies at the right, or below `subtitle` with large text or a long name. */
+  /** Lies beside the name, or below `subtitle` with large text or a long name. */
   trailing?: ReactNode;
 }
 
@@ -23,13 +23,17 @@ export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityPro
         tone={lesson.studentId === null ? 'violet' : undefined}
       />
       <View style={styles.titles}>
-        <Text variant="bodyStrong">{lesson.fullName}</Text>
+        <View style={styles.nameRow}>
+          <Text variant="bodyStrong" style={styles.name}>
+            {lesson.fullName}
+          </Text>
+          {!isStacked && trailing}
+        </View>
         <Text variant="small" tone="secondary">
           {subtitle}
         </Text>
         {isStacked && !!trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {!isStacked && trailing}
     </View>
   );
 }
@@ -37,5 +41,7 @@ export function LessonIdentity({ lesson, subtitle, trailing }: LessonIdentityPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
   stackedTrailing: { flexDirection: 'row', marginTop: spacing.xs },
 });

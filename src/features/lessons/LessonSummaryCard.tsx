@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { preventLineBreaks } from '../../../domain/formatters';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { Card } from '../../components/ui';
 import { useFormatters } from '../../store/environmentHooks';
@@ -12,7 +13,7 @@ interface LessonSummaryCardProps {
 /** Names the lesson that a form changes. */
 export function LessonSummaryCard({ lesson, children }: LessonSummaryCardProps): ReactElement {
   const { formatDayHeading, formatTime } = useFormatters();
-  const subtitle = `${formatDayHeading(lesson.actualDate)} · ${formatTime(lesson.startTime)}`;
+  const subtitle = `${formatDayHeading(lesson.actualDate)} · ${preventLineBreaks(formatTime(lesson.startTime))}`;
   return (
     <Card>
       <LessonIdentity lesson={lesson} subtitle={subtitle} />

@@ -73,6 +73,18 @@ it('shows the latest notes, and every note under See all', async () => {
   ]);
 });
 
+it('searches the notes', async () => {
+  const studio = new TestStudio().addStudent();
+  studio.applyEdits(
+    saveLessonNotes(studio.getLesson('2027-03-02'), { covered: 'Scales' }),
+    saveLessonNotes(studio.getLesson('2027-03-09'), { covered: 'Minuet' }),
+  );
+  await openCard(studio);
+  await pressControl('See all');
+  await typeText('Search notes', 'scale');
+  expect(screen.getByLabelText(/Covered: /)).toHaveTextContent(/Scales/);
+});
+
 describe('the notes of a lesson that left the schedule', () => {
   const studio = new TestStudio().addStudent();
   studio.applyEdits(saveLessonNotes(studio.getLesson('2027-03-16'), { covered: 'Minuet' }));

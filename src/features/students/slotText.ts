@@ -1,4 +1,4 @@
-import { joinDetails } from '../../../domain/formatters';
+import { joinDetails, preventLineBreaks } from '../../../domain/formatters';
 import type { Formatters } from '../../../domain/formatters';
 import type { SlotPattern } from '../../../domain/records/slot';
 
@@ -7,13 +7,14 @@ export function formatShortSlot(
   { weekday, startTime }: SlotPattern,
   formatters: Formatters,
 ): string {
-  const text = `${formatters.formatWeekday(weekday, 'short')} ${formatters.formatTime(startTime)}`;
-  return text.replace(/\s/g, '\u00a0');
+  return preventLineBreaks(
+    `${formatters.formatWeekday(weekday, 'short')} ${formatters.formatTime(startTime)}`,
+  );
 }
 
 /** Returns "Every Tuesday, 4:00 PM". */
 export function formatSlot({ weekday, startTime }: SlotPattern, formatters: Formatters): string {
-  return `Every ${formatters.formatWeekday(weekday)}, ${formatters.formatTime(startTime)}`;
+  return `Every ${formatters.formatWeekday(weekday)}, ${preventLineBreaks(formatters.formatTime(startTime))}`;
 }
 
 /** Returns "30 min · Home studio". */
@@ -21,5 +22,5 @@ export function formatSlotDetails({
   lengthMin,
   location,
 }: Pick<SlotPattern, 'lengthMin' | 'location'>): string {
-  return joinDetails([`${lengthMin} min`, location]);
+  return joinDetails([`${lengthMin}\u00a0min`, location]);
 }

@@ -3,7 +3,7 @@ import { countActiveStudents, FREE_STUDENT_LIMIT } from '../../../domain/studio/
 import { useConfirm } from '../../components/ui';
 import { useIsPlanPaid, useStudioSelector } from '../../store/studioHooks';
 
-export interface StudentLimit {
+interface StudentLimit {
   /** Whether the plan allows no further active student. */
   isAtLimit: boolean;
   /** Explains the limit and offers the Subscription screen, which opens above the current one. */
@@ -21,7 +21,7 @@ export function useStudentLimit(): StudentLimit {
   async function showUpgradePrompt(): Promise<void> {
     const isUpgradeChosen = await confirm({
       title: 'Upgrade to add more students',
-      message: `The free plan has room for ${FREE_STUDENT_LIMIT} active students, and you have ${activeCount}. Upgrade for as many as you like, or archive anyone who has stopped lessons.`,
+      message: `The free plan has room for ${FREE_STUDENT_LIMIT} active students, and you have ${activeCount}. Upgrade, or archive anyone who has stopped.`,
       confirmLabel: 'See plans',
       cancelLabel: 'Not now',
     });

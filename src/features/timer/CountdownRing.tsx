@@ -22,7 +22,9 @@ export function CountdownRing({ run }: { run: TimerRun }): ReactElement {
   const remainingFraction = remainingMs / (run.lengthMin * MILLISECONDS_PER_MINUTE);
   const isEnding = remainingMs <= run.chimeMin * MILLISECONDS_PER_MINUTE;
   const countdown = formatCountdown(remainingMs);
-  const caption = run.pausedAt === null ? `of ${run.lengthMin} min` : 'Paused';
+  const isPaused = run.pausedAt !== null;
+  const caption = isPaused ? 'Paused' : `of ${run.lengthMin} min`;
+  const runningColor = isEnding ? colors.tones.amber.text : colors.primary;
   const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   const fontSize = diameter * (countdown.length > 5 ? 0.21 : 0.25);
 
@@ -37,7 +39,7 @@ export function CountdownRing({ run }: { run: TimerRun }): ReactElement {
         <Circle {...circle} stroke={colors.track} />
         <Circle
           {...circle}
-          stroke={isEnding ? colors.tones.amber.text : colors.primary}
+          stroke={isPaused ? colors.secondaryText : runningColor}
           strokeLinecap="round"
           strokeDasharray={[circumference * remainingFraction, circumference]}
         />

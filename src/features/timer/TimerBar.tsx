@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCountdown } from '../../../domain/timer/timerRun';
 import type { TimerRun } from '../../../domain/timer/timerRun';
-import { Icon, Text, Touchable } from '../../components/ui';
-import { createStyles, spacing } from '../../theme';
+import { Icon, Text, Touchable, useToastClearance } from '../../components/ui';
+import { createStyles, sizes, spacing } from '../../theme';
 import { useLesson } from '../lessons/useLesson';
 import { useRemainingMs } from './useRemainingMs';
 import { useTimerRun } from './useTimerRun';
@@ -47,6 +47,7 @@ function RunningTimerBar({
   const lesson = useLesson(run.occurrenceId);
   const countdown = formatCountdown(useRemainingMs(run));
   const isPaused = run.pausedAt !== null;
+  useToastClearance(sizes.touchTarget);
 
   return (
     <View style={[styles.bar, { paddingBottom: bottomInset }]}>

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toLocalDateTime } from '../../../domain/dates/timeZone';
+import { preventLineBreaks } from '../../../domain/formatters';
 import type { Lesson } from '../../../domain/schedule/lessons';
 import { pauseRun, resumeRun } from '../../../domain/timer/timerRun';
 import type { TimerRun } from '../../../domain/timer/timerRun';
@@ -18,6 +19,8 @@ import { CHIME_OPTIONS } from './chimeOptions';
 import { CountdownRing } from './CountdownRing';
 import { useFinishTimer } from './useFinishTimer';
 import { useTimerRun } from './useTimerRun';
+
+const MAX_TITLE_SCALE = 1.2;
 
 export function TimerScreen(): ReactElement {
   const isFocused = useIsFocused();
@@ -57,7 +60,7 @@ function RunningTimer({ run, lesson, onChange }: RunningTimerProps): ReactElemen
   const isPaused = run.pausedAt !== null;
   const endText = isPaused
     ? 'paused'
-    : `ends at ${formatTime(toLocalDateTime(run.endsAt, timeZone).time)}`;
+    : preventLineBreaks(`ends at ${formatTime(toLocalDateTime(run.endsAt, timeZone).time)}`);
 
   return (
     <StackScreen
@@ -81,11 +84,12 @@ function RunningTimer({ run, lesson, onChange }: RunningTimerProps): ReactElemen
         </View>
       }
     >
+      {/* The limited scale keeps the countdown in view below a long name. */}
       <View>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {lesson.fullName}
         </Text>
-        <Text tone="secondary" align="center">
+        <Text tone="secondary" align="center" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {lesson.instrument} · {endText}
         </Text>
       </View>

@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TrialLesson } from '../../../domain/records/trialLesson';
 import { Button, Card, IconBadge, Text } from '../../components/ui';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { useStudentLimit } from '../students/useStudentLimit';
 
 /** Shows a trial visitor's contact and opens the student form for them. */
 export function ConversionCard({ trial }: { trial: TrialLesson }): ReactElement {
   const { navigate } = useNavigation();
   const { runWithinLimit } = useStudentLimit();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View style={styles.row}>
-        <IconBadge icon="person-outline" tone="violet" />
+        {!isLargeText && <IconBadge icon="person-outline" tone="violet" />}
         <View style={styles.titles}>
           <Text variant="bodyStrong">Not a student yet</Text>
           <Text variant="small" tone="secondary" selectable>

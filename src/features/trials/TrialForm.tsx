@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import { addTrial, updateTrial } from '../../../domain/edits/trialCommands';
+import { endSentence } from '../../../domain/formatters';
 import type { TrialRecords } from '../../../domain/studio/studio';
 import { createNextKeyProps, FormTextField, INPUT_PROPS } from '../../components/form';
 import { Card, FormScreen, Text, useDiscardGuard } from '../../components/ui';
@@ -14,7 +15,6 @@ import { useServices } from '../../store/StoresProvider';
 import { DaySchedule } from '../lessons/form/DaySchedule';
 import { LessonTimeFields } from '../lessons/form/LessonTimeFields';
 import { lessonTimeInputSchema } from '../lessons/form/lessonTimeValues';
-import { endSentence } from '../lessons/moveText';
 import { InstrumentField } from '../students/InstrumentField';
 import { createTrialInput, trialInputSchema } from './trialValues';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import type { IconName } from '../../../components/ui';
-import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { radii, sizes, spacing, useIsLargeText, useTheme } from '../../../theme';
 import type { Tone } from '../../../theme';
 
 interface ActionButtonProps {
@@ -16,7 +16,7 @@ interface ActionButtonProps {
   onPress(): void;
 }
 
-/** A round icon above its label. */
+/** A round icon above its label, or beside it with large text. */
 export function ActionButton({
   label,
   icon,
@@ -26,12 +26,13 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps): ReactElement {
   const { text, fill } = useTheme().colors.tones[tone];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.button}
+      style={isLargeText ? styles.row : styles.column}
     >
       <View style={[styles.circle, { backgroundColor: isSelected ? text : fill }]}>
         <Icon name={icon} color={isSelected ? fill : text} />
@@ -44,7 +45,8 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: spacing.sm },
+  column: { alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   circle: {
     width: sizes.control,
     height: sizes.control,

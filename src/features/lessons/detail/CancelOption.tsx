@@ -29,14 +29,17 @@ export function CancelOption({ lesson, outcome, onSelect }: CancelOptionProps): 
     [records, lesson, outcome, today, formatters],
   );
   const option = OPTIONS[outcome];
-  const title = lesson.status === 'cancelled' ? `${option.title} instead` : option.title;
+  const isCancelled = lesson.status === 'cancelled';
+  const title = isCancelled ? `${option.title} instead` : option.title;
 
   return (
     <ListRow
       title={title}
+      titleTone={isCancelled ? 'blue' : 'default'}
       subtitle={sentences.join('\n')}
       accessibilityLabel={`${title}, ${sentences.join(' ')}`}
       leading={<IconBadge icon={LESSON_APPEARANCES[outcome].icon} tone={option.tone} />}
+      hasChevron={false}
       onPress={() => onSelect(outcome)}
     />
   );

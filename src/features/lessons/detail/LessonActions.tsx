@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import { useToday } from '../../../store/environmentHooks';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { getLessonNoun, LESSON_APPEARANCES } from '../lessonAppearance';
 import { StartTimerButton } from '../StartTimerButton';
 import { useMarkAttendance } from '../useMarkAttendance';
@@ -15,6 +15,7 @@ import { CancelSheet } from './CancelSheet';
 export function LessonActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { navigate } = useNavigation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const markAttendance = useMarkAttendance();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const params = { occurrenceId: lesson.id };
@@ -29,7 +30,7 @@ export function LessonActions({ lesson }: { lesson: Lesson }): ReactElement {
   return (
     <>
       {canStart && <StartTimerButton lesson={lesson} label="Start timer" />}
-      <View style={styles.actions}>
+      <View style={[styles.actions, !isLargeText && styles.row]}>
         {(['attended', 'absent'] as const).map((status) => (
           <ActionButton
             key={status}
@@ -64,11 +65,6 @@ export function LessonActions({ lesson }: { lesson: Lesson }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });

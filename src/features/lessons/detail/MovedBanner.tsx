@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { preventLineBreaks } from '../../../../domain/formatters';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import { isMoved } from '../../../../domain/schedule/occurrence';
 import { Banner } from '../../../components/ui';
@@ -11,10 +12,11 @@ export function MovedBanner({ lesson }: { lesson: Lesson }): ReactElement | null
   const moveLesson = useMoveLesson();
   const { scheduledDate, scheduledTime } = lesson;
   if (lesson.slotId === null || !isMoved(lesson)) return null;
+  const timeText = `${formatShortDate(scheduledDate)}, ${formatTime(scheduledTime)}`;
   return (
     <Banner
       icon="swap-horiz"
-      message={`Moved from ${formatShortDate(scheduledDate)}, ${formatTime(scheduledTime)}`}
+      message={`Moved from ${preventLineBreaks(timeText)}`}
       action={
         lesson.status === 'cancelled'
           ? undefined

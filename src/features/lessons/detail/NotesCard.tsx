@@ -27,7 +27,9 @@ export function NotesCard({ lesson }: { lesson: Lesson }): ReactElement {
           { label: 'Homework', text: homework },
         ]}
       />
-      {previousHomework && <NoteBox notes={[previousHomework]} />}
+      {previousHomework && previousHomework.text !== homework && (
+        <NoteBox notes={[previousHomework]} />
+      )}
       {!hasNotes && !previousHomework && (
         <Text variant="small" tone="secondary">
           Write down what you covered and what to practice next.

@@ -28,7 +28,7 @@ export function OverviewCard({ lesson }: { lesson: Lesson }): ReactElement {
           {formatDayHeading(actualDate) + yearText}
         </Text>
         <Text variant="small" tone="secondary">
-          {`${formatTimeRange(startTime, lengthMin)} · ${lengthMin} min · ${feeText}`}
+          {`${formatTimeRange(startTime, lengthMin)} · ${lengthMin}\u00a0min · ${feeText}`}
         </Text>
       </View>
       {lesson.status === 'cancelled' ? (

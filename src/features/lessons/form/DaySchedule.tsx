@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { LessonTime } from '../../../../domain/edits/lessonCommands';
 import { listDayLessons } from '../../../../domain/schedule/lessons';
 import { findOverlappingLessons } from '../../../../domain/schedule/overlaps';
-import { Banner, Card, SectionTitle, Text } from '../../../components/ui';
+import { Card, SectionTitle, Text } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
 import { spacing } from '../../../theme';
-import { formatOverlaps } from '../moveText';
+import { OverlapBanner } from '../OverlapBanner';
 
 interface DayScheduleProps {
   time: LessonTime;
@@ -20,14 +20,13 @@ export function DaySchedule({ time, occurrenceId }: DayScheduleProps): ReactElem
   const studio = useStudio();
   const formatters = useFormatters();
   const overlaps = findOverlappingLessons(studio, { ...time, actualDate: time.date }, occurrenceId);
-  const overlapText = formatOverlaps(overlaps, formatters);
   const lessons = listDayLessons(studio, time.date).filter(
     ({ id, status }) => id !== occurrenceId && status !== 'cancelled',
   );
 
   return (
     <>
-      <Banner tone="amber" message={overlapText && `${overlapText} You can still save.`} />
+      <OverlapBanner overlaps={overlaps} />
       <SectionTitle variant="group" title={`Also on ${formatters.formatDayHeading(time.date)}`} />
       <Card>
         {lessons.map(({ id, fullName, startTime, lengthMin }) => {

@@ -11,15 +11,12 @@ import { requireRecords } from '../../../../domain/edits/requireRecords';
 import type { Amount } from '../../../../domain/money/amount';
 import { getRateOn } from '../../../../domain/schedule/rates';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
+import { DEFAULT_LESSON_LENGTH_MIN } from '../../../../domain/students/suggestions';
 import type { Studio } from '../../../../domain/studio/studio';
 import { createAmountInputSchema, studentInputSchema } from '../../../components/form';
 import { useFormatters } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
-import {
-  createLessonTimeInput,
-  DEFAULT_LENGTH_MIN,
-  lessonTimeInputSchema,
-} from './lessonTimeValues';
+import { createLessonTimeInput, lessonTimeInputSchema } from './lessonTimeValues';
 import type { LessonTimeInput } from './lessonTimeValues';
 
 export type FeeType = 'usual' | 'other' | 'none';
@@ -96,5 +93,5 @@ export function useExtraLessonForm(
 
 function getUsualLengthText(studio: Studio, studentId: string): string {
   const records = studio.students.get(studentId);
-  return String((records && listOpenSlots(records)[0]?.lengthMin) ?? DEFAULT_LENGTH_MIN);
+  return String((records && listOpenSlots(records)[0]?.lengthMin) ?? DEFAULT_LESSON_LENGTH_MIN);
 }

@@ -11,7 +11,7 @@ import { useStudioActions } from '../../../store/studioHooks';
 import { useNotesDraft } from './useNotesDraft';
 import type { NotesDraft } from './useNotesDraft';
 
-export interface NotesEditor {
+interface NotesEditor {
   covered: string;
   homework: string;
   /** Undefined while the lesson is cancelled, which notes never undo. */

@@ -22,7 +22,9 @@ export function FamilyAccessCard({ student }: { student: Student }): ReactElemen
         <View style={styles.familyRow}>
           <ListRow
             title={family.displayName}
-            subtitle={family.parentEmail ?? undefined}
+            // The zero-width space lets a long address wrap before its domain.
+            subtitle={family.parentEmail?.replace('@', '\u200b@')}
+            accessibilityLabel={[family.displayName, family.parentEmail].filter(Boolean).join(', ')}
             leading={<IconBadge icon="family-restroom" tone="green" />}
             controls={
               <IconButton

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Columns } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
+/** Below this window width, an icon would crowd the longer label. */
+const MIN_ICON_WINDOW_WIDTH = 375;
+
 export function BillingButtons({ studentId }: { studentId: string }): ReactElement {
   const { navigate } = useNavigation();
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <Columns>
       <Button
         label="Record payment"
-        icon="add"
+        icon={hasIcons ? 'add' : undefined}
         size="small"
         onPress={() => navigate('PaymentForm', { studentId })}
         style={styles.button}
       />
       <Button
         label="Invoices"
-        icon="receipt-long"
+        icon={hasIcons ? 'receipt-long' : undefined}
         variant="tonal"
         size="small"
         onPress={() => navigate('Invoices', { studentId })}
@@ -28,6 +32,6 @@ export function BillingButtons({ studentId }: { studentId: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  // The narrow padding keeps the longer label on one line at 360 points.
+  // The narrow padding keeps the longer label on one line.
   button: { paddingHorizontal: spacing.xs },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { joinDetails } from '../../../../domain/formatters';
+import { joinDetails, preventLineBreaks } from '../../../../domain/formatters';
 import { getRateOn } from '../../../../domain/schedule/rates';
 import { listOpenSlots } from '../../../../domain/schedule/slots';
+import { listSiblings } from '../../../../domain/students/households';
 import { getFullName } from '../../../../domain/students/names';
-import { listSiblings } from '../../../../domain/students/roster';
 import { findFutureSlotStart, listFutureRates } from '../../../../domain/students/upcoming';
 import type { StudentRecords } from '../../../../domain/studio/studio';
 import { Avatar, IconBadge, ListCard, ListRow } from '../../../components/ui';
@@ -35,7 +35,7 @@ export function DetailsCard({ records }: { records: StudentRecords }): ReactElem
             subtitle={joinDetails([
               formatSlotDetails(slot),
               formatAmount(getRateOn(student, firstDate ?? today)),
-              firstDate && `from ${formatShortDate(firstDate)}`.replaceAll(' ', '\u00a0'),
+              firstDate && preventLineBreaks(`from ${formatShortDate(firstDate)}`),
             ])}
             leading={<IconBadge icon="repeat" />}
           />

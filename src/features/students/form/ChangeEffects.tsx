@@ -8,9 +8,9 @@ import { EffectsBanner } from '../../../components/EffectsBanner';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
 import { formatBillFromEffects } from './billFromText';
 import type { StudentControl } from './formSchema';
-import { useTuitionEntry } from './useStudentForm';
+import { useTuitionEntry } from './useTuitionEntry';
 
-type FormSection = 'profile' | 'slots';
+type FormSection = 'profile' | 'slots' | 'billFrom';
 
 interface ChangeEffectsProps {
   control: StudentControl;
@@ -49,7 +49,12 @@ export function ChangeEffects({
 
 function isSectionChanged(changes: StudentChanges, section: FormSection): boolean {
   const { profile, rate, billFrom, slots = [], removedSlotIds = [] } = changes;
-  return section === 'profile'
-    ? Boolean(rate ?? billFrom ?? profile?.startDate)
-    : slots.length + removedSlotIds.length > 0;
+  switch (section) {
+    case 'profile':
+      return Boolean(rate ?? profile?.startDate);
+    case 'slots':
+      return slots.length + removedSlotIds.length > 0;
+    case 'billFrom':
+      return billFrom !== undefined;
+  }
 }

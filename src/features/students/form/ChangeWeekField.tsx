@@ -42,7 +42,7 @@ export function ChangeWeekField({
     <SelectField
       label="Applies from"
       accessibilityLabel={`Lesson ${index + 1} applies from`}
-      hint={`Starts ${formatDayHeading(firstDate)}. Earlier lessons stay as they are.`}
+      hint={`Starts ${formatDayHeading(firstDate)}. Earlier lessons stay.`}
       options={options}
       value={week}
       onChange={field.onChange}

@@ -19,7 +19,7 @@ export function ContactCards({ form }: { form: StudentForm }): ReactElement {
           control={control}
           name="parentEmail"
           label="Email"
-          hint="Invoices go here. For an adult student, use their own."
+          hint="Invoices go here. Adults can use their own."
           {...INPUT_PROPS.email}
           {...createNextKeyProps(() => setFocus('parentPhone'))}
         />

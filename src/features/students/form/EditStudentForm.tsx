@@ -10,12 +10,12 @@ import { previewEdits } from '../../../../domain/studio/studioIndex';
 import { FormScreen } from '../../../components/ui';
 import { useSaveEdits } from '../../../components/useSaveEdits';
 import { useFormatters, useNow } from '../../../store/environmentHooks';
+import { BillFromCard } from './BillFromCard';
 import { ChangeEffects } from './ChangeEffects';
 import { ContactCards } from './ContactCards';
 import { getEditValues } from './formValues';
 import { ProfileCard } from './ProfileCard';
 import { RateChangeFields } from './RateChangeFields';
-import { SavedBillFromField } from './SavedBillFromField';
 import { SlotsCard } from './SlotsCard';
 import { useStudentForm } from './useStudentForm';
 
@@ -56,7 +56,6 @@ export function EditStudentForm({ records }: { records: StudentRecords }): React
     >
       <ProfileCard form={form}>
         <RateChangeFields control={control} student={student} />
-        <SavedBillFromField control={control} records={records} />
         <ChangeEffects control={control} records={records} section="profile" />
       </ProfileCard>
       {student.status === 'active' && (
@@ -64,6 +63,7 @@ export function EditStudentForm({ records }: { records: StudentRecords }): React
           <ChangeEffects control={control} records={records} section="slots" />
         </SlotsCard>
       )}
+      <BillFromCard control={control} records={records} />
       <ContactCards form={form} />
     </FormScreen>
   );

@@ -7,7 +7,7 @@ import { Banner } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { formatNearMonth } from '../../payments/lineText';
 import type { StudentControl } from './formSchema';
-import { useTuitionEntry } from './useStudentForm';
+import { useTuitionEntry } from './useTuitionEntry';
 
 /** Shows the first bill unless `NewBillFromField` already does. */
 export function SlotsFirstBill({ control }: { control: StudentControl }): ReactElement | null {

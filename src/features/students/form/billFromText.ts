@@ -1,6 +1,5 @@
 import { getLedger } from '../../../../domain/billing/ledger';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
-import { formatCount } from '../../../../domain/formatters';
 import type { Formatters } from '../../../../domain/formatters';
 import type { Amount } from '../../../../domain/money/amount';
 import { findBillingPeriod, listEarlierBilledLessons } from '../../../../domain/students/billFrom';
@@ -22,8 +21,11 @@ export function formatBillFromEffects(
   );
   const lessonCount = listEarlierBilledLessons(editedRecords, billFrom).length;
   if (lessonCount === 0) return [balanceText];
-  const countText = formatCount(lessonCount, 'earlier lesson stays', 'earlier lessons stay');
-  return [balanceText, `${countText} billed: marked, rolled-over and extra lessons are kept.`];
+  const dateText = formatters.formatShortDate(billFrom);
+  return [
+    balanceText,
+    `Marked, rolled-over and extra lessons stay billed: ${lessonCount} before ${dateText}.`,
+  ];
 }
 
 function formatBalanceChange(

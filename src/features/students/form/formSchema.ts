@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod/mini';
 import type { AmountSyntax } from '../../../../domain/money/amount';
@@ -16,6 +17,7 @@ import {
   createNullableInputSchema,
   createTrimmedInputSchema,
 } from '../../../components/form';
+import { useFormatters } from '../../../store/environmentHooks';
 
 /** Replaces the type of each of `Key` with the text of its input. */
 type WithText<Values, Key extends keyof Values> = Omit<Values, Key> & Record<Key, string>;
@@ -43,7 +45,12 @@ interface FormSchemas {
   tuitionSchema: z.ZodMiniType<TuitionEntry, TuitionValues>;
 }
 
-export function createFormSchemas(amountSyntax: AmountSyntax): FormSchemas {
+export function useFormSchemas(): FormSchemas {
+  const formatters = useFormatters();
+  return useMemo(() => createFormSchemas(formatters.getSeparators()), [formatters]);
+}
+
+function createFormSchemas(amountSyntax: AmountSyntax): FormSchemas {
   const tuitionSchema = z.object({
     startDate: profileFields.startDate,
     ratePerLesson: createAmountInputSchema(amountSyntax),

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { FieldErrors, UseFormGetValues, UseFormSetFocus } from 'react-hook-form';
-import type { StudentEntry, TuitionEntry } from '../../../../domain/students/studentEntry';
+import type { StudentEntry } from '../../../../domain/students/studentEntry';
 import type { Studio } from '../../../../domain/studio/studio';
 import { useDiscardGuard, useToast } from '../../../components/ui';
 import { useInitialRecord } from '../../../components/useInitialRecord';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
-import { createFormSchemas } from './formSchema';
+import { useFormSchemas } from './formSchema';
 import type { StudentControl, StudentValues } from './formSchema';
 import type { ValueContext } from './formValues';
 
@@ -20,11 +19,6 @@ export interface StudentForm {
   /** Validates the form, then calls `save`, or else points to the first error. */
   submitForm(save: (entry: StudentEntry) => Promise<void>): void;
   leaveForm(): void;
-}
-
-function useFormSchemas(): ReturnType<typeof createFormSchemas> {
-  const formatters = useFormatters();
-  return useMemo(() => createFormSchemas(formatters.getSeparators()), [formatters]);
 }
 
 export function useStudentForm(
@@ -53,31 +47,4 @@ export function useStudentForm(
     submitForm: (save) => handleSubmit(save, showOverlapError)(),
     leaveForm,
   };
-}
-
-/** Returns the values that decide what is billed, or undefined while one of them is invalid. */
-export function useTuitionEntry(control: StudentControl): TuitionEntry | undefined {
-  const [startDate, ratePerLesson, billFrom, rateScope, rateFromDate, replacesLatestRate, slots] =
-    useWatch({
-      control,
-      name: [
-        'startDate',
-        'ratePerLesson',
-        'billFrom',
-        'rateScope',
-        'rateFromDate',
-        'replacesLatestRate',
-        'slots',
-      ],
-    });
-  const values = {
-    startDate,
-    ratePerLesson,
-    billFrom,
-    rateScope,
-    rateFromDate,
-    replacesLatestRate,
-    slots,
-  };
-  return useFormSchemas().tuitionSchema.safeParse(values).data;
 }

@@ -1,74 +1,62 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { findOccurrence } from '../../../../domain/schedule/expand';
-import { listLessonNotes } from '../../../../domain/schedule/history';
-import type { Occurrence } from '../../../../domain/schedule/occurrence';
+import { searchNotes } from '../../../../domain/students/searchNotes';
 import type { StudentRecords } from '../../../../domain/studio/studio';
-import { Card, Chip, EmptyState, NoteBox, Text, useContentPadding } from '../../../components/ui';
-import { useFormatters } from '../../../store/environmentHooks';
+import { EmptyState, SearchField, useContentPadding } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { getLessonAppearance, LESSON_APPEARANCES } from '../../lessons/lessonAppearance';
+import { LessonNotesCard } from './LessonNotesCard';
 
 export function NotesList({ records }: { records: StudentRecords }): ReactElement {
+  const [query, setQuery] = useState('');
+  const lessons = searchNotes(records, query);
+  const isSearching = query !== '';
+
   return (
     <FlatList
-      data={listLessonNotes(records)}
+      data={lessons}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <NotesCard lesson={item} isOnSchedule={findOccurrence(records, item.id) !== undefined} />
-      )}
-      ListEmptyComponent={
-        <EmptyState
-          icon="edit-note"
-          title="No notes yet"
-          hint="Open a lesson to write what you covered and the homework."
+        <LessonNotesCard
+          lesson={item}
+          isOnSchedule={findOccurrence(records, item.id) !== undefined}
         />
+      )}
+      ListHeaderComponent={
+        isSearching || lessons.length > 0 ? (
+          <SearchField
+            accessibilityLabel="Search notes"
+            placeholder="A piece, scale or exercise"
+            value={query}
+            onChangeText={setQuery}
+          />
+        ) : null
+      }
+      ListEmptyComponent={
+        isSearching ? (
+          <EmptyState
+            icon="search-off"
+            tone="neutral"
+            title="No note matches"
+            hint="Check the spelling, or try fewer words."
+          />
+        ) : (
+          <EmptyState
+            icon="edit-note"
+            title="No notes yet"
+            hint="Open a lesson to write what you covered and the homework."
+          />
+        )
       }
       initialNumToRender={6}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useContentPadding(), styles.list]}
     />
   );
 }
 
-interface NotesCardProps {
-  lesson: Occurrence;
-  isOnSchedule: boolean;
-}
-
-function NotesCard({ lesson, isOnSchedule }: NotesCardProps): ReactElement {
-  const { navigate } = useNavigation();
-  const { formatDate } = useFormatters();
-  const { actualDate, covered, homework } = lesson;
-  const dateText = formatDate(actualDate);
-  const appearance = isOnSchedule ? getLessonAppearance(lesson) : LESSON_APPEARANCES.unscheduled;
-  const notes = [
-    { label: 'Covered', text: covered },
-    { label: 'Homework', text: homework },
-  ].filter(({ text }) => text);
-  const noteTexts = notes.map(({ label, text }) => `${label}: ${text}`);
-
-  return (
-    <Card
-      accessibilityLabel={[dateText, appearance.label, ...noteTexts].join(', ')}
-      onPress={() => navigate('LessonNotes', { occurrenceId: lesson.id })}
-    >
-      <View style={styles.heading}>
-        <Text variant="bodyStrong">{dateText}</Text>
-        <Chip {...appearance} />
-      </View>
-      <NoteBox notes={notes} />
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
 });

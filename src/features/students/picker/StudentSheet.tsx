@@ -5,10 +5,11 @@ import { listPayableStudents } from '../../../../domain/billing/payableStudents'
 import type { StudentBalance } from '../../../../domain/billing/payableStudents';
 import { getFullName } from '../../../../domain/students/names';
 import { searchRoster } from '../../../../domain/students/roster';
-import { Avatar, Chip, ListRow, SearchField, Sheet, Text } from '../../../components/ui';
+import { Avatar, Chip, ListRow, Sheet, Text } from '../../../components/ui';
 import { useFormatters, useToday } from '../../../store/environmentHooks';
 import { useStudio } from '../../../store/studioHooks';
 import { spacing } from '../../../theme';
+import { RosterSearchField } from '../list/RosterSearchField';
 
 /** A fixed share of the window keeps the search field still while the results change. */
 const LIST_HEIGHT_FRACTION = 0.55;
@@ -41,12 +42,7 @@ function StudentSearch({ isActiveOnly, onSelect }: StudentSheetProps): ReactElem
 
   return (
     <>
-      <SearchField
-        accessibilityLabel="Search students"
-        placeholder="Name, parent or instrument"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <RosterSearchField onSearch={setQuery} />
       <FlatList
         data={matches}
         keyExtractor={({ student }) => student.id}

@@ -1,0 +1,17 @@
+import { memoizeByObject } from '../memoize';
+import { listLessonNotes } from '../schedule/history';
+import type { Occurrence } from '../schedule/occurrence';
+import type { StudentRecords } from '../studio/studio';
+import { normalizeText } from './names';
+
+const getSearchText = memoizeByObject(({ covered, homework }: Occurrence) =>
+  normalizeText(`${covered} ${homework}`),
+);
+
+/** Lists, newest first, the lessons whose notes contain every word of `query`. */
+export function searchNotes(records: StudentRecords, query: string): Occurrence[] {
+  const words = normalizeText(query).split(' ').filter(Boolean);
+  return listLessonNotes(records).filter((lesson) =>
+    words.every((word) => getSearchText(lesson).includes(word)),
+  );
+}
