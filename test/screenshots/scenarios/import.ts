@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('Undo this import?').waitFor();
       await captureScreen('undo');
       await getButton(page, 'Remove 4 students').click();
-      await page.getByText('Import undone').waitFor();
+      await page.getByText('Import undone.').waitFor();
     },
   },
   {

@@ -1,14 +1,8 @@
-import type { Page } from 'playwright-core';
-import { addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
-import { clickButton, openTab } from '../../browser/harness/controls';
+import { seedRecords } from '../../../dev/demo/seedStudio';
+import { addDays, addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
+import { clickButton, openTab, pickValue } from '../../browser/harness/controls';
 import { createLongTextStudio } from '../../builders/longTextStudio';
 import type { Scenario } from '../scenario';
-
-async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
-  await clickButton(page, label);
-  await page.getByLabel(`Selected ${label.toLowerCase()}`).fill(value);
-  await clickButton(page, 'Done');
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -62,6 +56,8 @@ export const scenarios: Scenario[] = [
       await clickButton(page, 'Add to the calendar');
       await page.getByRole('button', { name: 'Extra lesson' }).click();
       await clickButton(page, 'Student');
+      await page.getByLabel('Search students').waitFor();
+      await captureScreen('student-picker');
       await clickButton(page, /^Kai Tanaka/);
       await page.getByText(/rises from/).waitFor();
       await captureScreen('extra');
@@ -75,6 +71,48 @@ export const scenarios: Scenario[] = [
       await clickButton(page, /^Kai Tanaka, .* Extra$/);
       await page.getByText('Delete extra lesson').waitFor();
       await captureScreen('extra-detail');
+    },
+  },
+  {
+    name: 'draft',
+    async run({ page, captureScreen, openApp }) {
+      await clickButton(page, /^Mia Chen, 4:00/);
+      await clickButton(page, 'Notes');
+      await page.getByLabel('Covered').fill('Left-hand leaps in the Minuet');
+      // Leaving the page hides it, which would save the draft as leaving the foreground does.
+      await page.evaluate(() =>
+        window.addEventListener('visibilitychange', (event) => event.stopPropagation(), true),
+      );
+      await openApp();
+      await clickButton(page, /^Mia Chen, 4:00/);
+      await page.getByText(/^This is a draft/).scrollIntoViewIfNeeded();
+      await captureScreen('draft');
+    },
+  },
+  {
+    name: 'removed on another phone',
+    studio: createLongTextStudio,
+    async run({ page, captureScreen, teacherId, today }) {
+      await clickButton(page, /^Wilhelmina .*, 4:00/);
+      await page.getByText('Start timer').waitFor();
+      const slots = createLongTextStudio(today).slots.map((slot) => ({
+        ...slot,
+        validTo: addDays(today, -1),
+      }));
+      await seedRecords(teacherId, { slots });
+      await page.getByText('This lesson no longer exists').waitFor();
+      await captureScreen('not-found');
+    },
+  },
+  {
+    name: 'restoring days off',
+    async run({ page, captureScreen }) {
+      await openTab(page, 'Students');
+      await clickButton(page, /^Ava Kim, Voice/);
+      await clickButton(page, 'Days off');
+      await clickButton(page, /^Restore \d+ cancelled/);
+      await page.getByText(/in fees is billed as usual/).waitFor();
+      await captureScreen('restore-days-off');
     },
   },
   {

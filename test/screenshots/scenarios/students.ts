@@ -1,9 +1,16 @@
 import type { Page } from 'playwright-core';
 import { createDemoStudio } from '../../../dev/demo/demoStudios';
 import { seedRecords } from '../../../dev/demo/seedStudio';
-import { addDays, addMonths, getMonth, getMonthStart } from '../../../domain/dates/calendar';
+import {
+  addDays,
+  addMonths,
+  getMonth,
+  getMonthStart,
+  getWeekday,
+} from '../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../domain/dates/calendar';
-import { clickFirstButton, getButton, openTab } from '../../browser/harness/controls';
+import { markAttendance, saveLessonNotes } from '../../../domain/edits/lessonCommands';
+import { clickFirstButton, getButton, openTab, pickValue } from '../../browser/harness/controls';
 import { TestStudio, TUESDAY_SLOT } from '../../builders/testStudio';
 import type { Scenario } from '../scenario';
 
@@ -11,12 +18,6 @@ function scrollToHeading(page: Page, name: string) {
   return page
     .getByRole('heading', { name })
     .evaluate((heading) => heading.parentElement?.parentElement?.scrollIntoView());
-}
-
-async function pickDate(page: Page, label: string, date: CalendarDate) {
-  await clickFirstButton(page, label);
-  await page.getByLabel('Selected date').fill(date);
-  await clickFirstButton(page, 'Done');
 }
 
 /** An expired plan and a student with a 40-character name, two lessons and six-digit amounts. */
@@ -35,6 +36,23 @@ function createLargeAmountStudio(today: CalendarDate) {
       slots: [TUESDAY_SLOT, { ...TUESDAY_SLOT, weekday: 3, startTime: '11:45', location }],
     })
     .listRecords();
+}
+
+/** A student who is billed from four weeks ago, with one attended lesson and one that has only notes. */
+function createEarlyBillFromStudio(today: CalendarDate) {
+  const studio = new TestStudio().addStudent({
+    startDate: '2021-09-07',
+    billFrom: addDays(today, -28),
+    slots: [{ ...TUESDAY_SLOT, weekday: getWeekday(today) }],
+  });
+  studio.applyEdits(
+    markAttendance(studio.getLesson(addDays(today, -14)), 'attended'),
+    saveLessonNotes(studio.getLesson(addDays(today, -7)), {
+      covered: 'Left-hand leaps in the Minuet.',
+      homework: 'Bars 1–16 hands together.',
+    }),
+  );
+  return studio.listRecords();
 }
 
 function createEnrollmentStudio(today: CalendarDate) {
@@ -73,8 +91,10 @@ export const scenarios: Scenario[] = [
       await clickFirstButton(page, 'Back');
       await page.getByRole('radio', { name: /^Active/ }).click();
       await clickFirstButton(page, /^Ava Kim, Voice/);
+      await scrollToHeading(page, 'Upcoming lessons');
+      await captureScreen('upcoming-rolled-over');
       await clickFirstButton(page, 'Archive student');
-      await pickDate(page, 'Last lesson', today);
+      await pickValue(page, 'Last lesson', today);
       await captureScreen('archive');
     },
   },
@@ -89,6 +109,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('card-linked-family');
       await clickFirstButton(page, 'See all');
       await captureScreen('notes');
+      await page.getByLabel('Search notes').fill('xylophone');
+      await page.getByText('No note matches').waitFor();
+      await captureScreen('notes-no-results');
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, 'Back');
       await clickFirstButton(page, /^Ben Walsh, Piano/);
@@ -124,14 +147,12 @@ export const scenarios: Scenario[] = [
       await clickFirstButton(page, 'Add student');
       await page.getByLabel('First name').fill('Sam');
       await page.getByLabel('Last name').fill('Ortiz');
-      await clickFirstButton(page, 'Lesson 1 time');
-      await page.getByLabel('Selected time').fill('17:15');
-      await clickFirstButton(page, 'Done');
+      await pickValue(page, 'Lesson 1 time', '17:15');
       await clickFirstButton(page, 'Save');
       await page.getByText('Type what they are learning.').waitFor();
       await captureScreen('form-error');
       await clickFirstButton(page, 'Guitar');
-      await pickDate(page, 'Start date', '2021-09-07');
+      await pickValue(page, 'Start date', '2021-09-07');
       await captureScreen('form-bill-from');
       await clickFirstButton(page, 'Add another weekly lesson');
       const weekday = await page.getByLabel('Lesson 1 day').inputValue();
@@ -146,7 +167,7 @@ export const scenarios: Scenario[] = [
       await clickFirstButton(page, /^Ben Walsh, Piano/);
       await clickFirstButton(page, 'Edit');
       await page.getByLabel('Rate per lesson').fill('45');
-      await pickDate(page, 'New rate from', addDays(today, 14));
+      await pickValue(page, 'New rate from', addDays(today, 14));
       await captureScreen('edit-rate');
       await page.getByLabel('Lesson 1 day').selectOption({ label: 'Thursday' });
       await scrollToHeading(page, 'Weekly lessons');
@@ -157,6 +178,28 @@ export const scenarios: Scenario[] = [
       await clickFirstButton(page, 'Edit');
       await getButton(page, 'Change date').waitFor();
       await captureScreen('edit-future-rate');
+    },
+  },
+  {
+    name: 'corrected bill from',
+    studio: createEarlyBillFromStudio,
+    async run({ page, captureScreen, today }) {
+      await openTab(page, 'Students');
+      await clickFirstButton(page, /^Mia Chen, Piano/);
+      await clickFirstButton(page, 'Edit');
+      await pickValue(page, 'Bill from', today);
+      await page
+        .getByText(/The balance goes from/)
+        .evaluate((text) => text.scrollIntoView({ block: 'center' }));
+      await captureScreen('edit-bill-from');
+      await clickFirstButton(page, 'Save');
+      await page.getByText('Changes saved.').click();
+      await clickFirstButton(page, 'See all');
+      await page.getByText('Off the schedule').waitFor();
+      await captureScreen('notes-unscheduled');
+      await clickFirstButton(page, /Off the schedule/);
+      await page.getByText(/^This lesson is off the schedule/).waitFor();
+      await captureScreen('notes-unscheduled-form');
     },
   },
   {

@@ -1,28 +1,41 @@
+import { clickButton, getButton } from '../../browser/harness/controls';
+import { createLongTextStudio } from '../../builders/longTextStudio';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'running timer',
     async run({ page, captureScreen }) {
-      await page.getByRole('button', { name: 'Start lesson' }).click();
+      await clickButton(page, 'Start lesson');
       await page.getByText(/^29:5\d$/).waitFor();
       await captureScreen('running');
-      await page.getByRole('button', { name: 'Pause' }).click();
+      await clickButton(page, 'Pause');
       await captureScreen('paused');
-      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await clickButton(page, 'Back');
       await captureScreen('bar-on-tab');
-      await page.getByRole('button', { name: /^Leo Chen, / }).click();
+      await clickButton(page, /^Leo Chen, /);
       await captureScreen('bar-on-lesson');
-      await page.getByRole('button', { name: 'Start timer' }).click();
-      await page.getByRole('button', { name: 'Start new timer' }).waitFor();
+      await clickButton(page, 'Start timer');
+      await getButton(page, 'Start new timer').waitFor();
       await captureScreen('replace');
+    },
+  },
+  {
+    name: 'long text',
+    studio: createLongTextStudio,
+    async run({ page, captureScreen }) {
+      await clickButton(page, 'Start lesson');
+      await page.getByRole('timer').waitFor();
+      await captureScreen('long-text');
+      await clickButton(page, 'Back');
+      await captureScreen('long-text-bar');
     },
   },
   {
     name: 'reminder offer',
     query: { notifications: 'undetermined' },
     async run({ page, captureScreen }) {
-      await page.getByRole('button', { name: 'Turn on reminders' }).scrollIntoViewIfNeeded();
+      await getButton(page, 'Turn on reminders').scrollIntoViewIfNeeded();
       await captureScreen('reminder-offer');
     },
   },

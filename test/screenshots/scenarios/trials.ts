@@ -1,4 +1,4 @@
-import { openTab } from '../../browser/harness/controls';
+import { clickButton, openTab } from '../../browser/harness/controls';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -6,10 +6,10 @@ export const scenarios: Scenario[] = [
     name: 'new trial',
     async run({ page, captureScreen }) {
       await openTab(page, 'Calendar');
-      await page.getByRole('button', { name: 'Add to the calendar' }).click();
-      await page.getByRole('button', { name: 'Trial lesson' }).click();
+      await clickButton(page, 'Add to the calendar');
+      await clickButton(page, 'Trial lesson');
       await page.getByText('New trial').waitFor();
-      await page.getByRole('button', { name: 'Save' }).click();
+      await clickButton(page, 'Save');
       await page.getByText('Type their name.').waitFor();
       await captureScreen('new-errors');
     },
@@ -17,20 +17,20 @@ export const scenarios: Scenario[] = [
   {
     name: 'existing trial',
     async run({ page, captureScreen }) {
-      await page.getByRole('button', { name: /^Sam Ortiz,/ }).click();
+      await clickButton(page, /^Sam Ortiz,/);
       await page.getByText('Convert to student').waitFor();
       await captureScreen('detail');
-      await page.getByRole('button', { name: 'Cancel trial' }).click();
+      await clickButton(page, 'Cancel trial');
       await page.getByText('Keep trial').waitFor();
       await captureScreen('cancel');
-      await page.getByRole('button', { name: 'Keep trial' }).click();
-      await page.getByRole('button', { name: 'Edit', exact: true }).click();
+      await clickButton(page, 'Keep trial');
+      await clickButton(page, 'Edit');
       await page.getByText('Edit trial').waitFor();
       await captureScreen('edit');
-      await page.getByRole('button', { name: 'Cancel', exact: true }).click();
-      await page.getByRole('button', { name: 'Convert to student' }).click();
+      await clickButton(page, 'Cancel');
+      await clickButton(page, 'Convert to student');
       await page.getByLabel('Rate per lesson').fill('40');
-      await page.getByRole('button', { name: 'Save' }).click();
+      await clickButton(page, 'Save');
       await page.getByText('Sam is now a student', { exact: true }).waitFor();
       await captureScreen('converted');
     },
