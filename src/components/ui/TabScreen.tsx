@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { Action } from './action';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import type { ScreenProps } from './Screen';
 import { Text } from './Text';
+import { useToastClearance } from './toastClearance';
 import { TopInset } from './TopInset';
 
 interface TabScreenProps extends ScreenProps {
@@ -15,6 +16,7 @@ interface TabScreenProps extends ScreenProps {
 }
 
 export function TabScreen({ title, action, ...screenProps }: TabScreenProps): ReactElement {
+  useToastClearance(screenProps.floatingButton || screenProps.footer ? sizes.floatingButton : 0);
   const header = (
     <TopInset>
       <View style={styles.header}>

@@ -8,6 +8,7 @@ import type { Action } from './action';
 import { BAR_FONT_SCALE } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { ToastClearanceContext } from './toastClearance';
 import { Touchable } from './Touchable';
 
 interface Toast {
@@ -26,12 +27,13 @@ const ToastContext = createContext<ShowToast | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [clearance, setClearance] = useState(0);
   const hideToast = useCallback(() => setToast(null), []);
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-        {toast && <ToastView toast={toast} onHide={hideToast} />}
+        {toast && <ToastView toast={toast} clearance={clearance} onHide={hideToast} />}
       </KeyboardAvoidingView>
     </ToastContext>
   );
@@ -43,12 +45,18 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactElement {
+interface ToastViewProps {
+  toast: Toast;
+  clearance: number;
+  onHide(): void;
+}
+
+function ToastView({ toast, clearance, onHide }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { message, action, isError } = toast;
   // The margin clears a tab bar or a screen's footer.
-  const marginBottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xl;
+  const marginBottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xl + clearance;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);

@@ -48,6 +48,7 @@ export type { TextTone } from './Text';
 export { TextField } from './TextField';
 export type { TextFieldProps } from './TextField';
 export { TextInput } from './TextInput';
+export { useToastClearance } from './toastClearance';
 export { useToast } from './ToastProvider';
 export { TopInset } from './TopInset';
 export { Touchable } from './Touchable';
