@@ -106,6 +106,14 @@ describe('saving', () => {
     expect(getTeacher()?.studioName).toBe('Maple Street Music');
   });
 
+  it('confirms an undo', async () => {
+    await openForm();
+    await typeText('Name', 'Elm');
+    await pressControl('Save');
+    await pressControl('Undo');
+    expect(await screen.findByText('Undone.')).toBeOnTheScreen();
+  });
+
   it('keeps Undo working after a double tap', async () => {
     const { getTeacher } = await openForm();
     await typeText('Name', 'Elm');

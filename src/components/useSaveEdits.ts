@@ -43,7 +43,8 @@ export function useSaveEdits(): SaveEdits {
         const { undoEdits } = await saveEdits([buildEdits(getStudio())].flat());
         const undoAction = {
           label: 'Undo',
-          onPress: () => saveEdits(undoEdits).catch(showFailure),
+          onPress: () =>
+            saveEdits(undoEdits).then(() => showToast({ message: 'Undone.' }), showFailure),
         };
         if (message) showToast({ message, action: canUndo ? undoAction : undefined });
         return true;
