@@ -39,6 +39,8 @@ export interface Formatters {
   /** "4:00 – 4:30 PM". */
   formatTimeRange(startTime: TimeOfDay, lengthMin: number): string;
   getCurrencySymbol(): string;
+  /** False for a currency such as JPY. */
+  hasFractionDigits(): boolean;
   getSeparators(): { decimalSeparator: string; groupSeparator: string };
 }
 
@@ -125,6 +127,8 @@ export function createFormatters({
     },
     // Hermes has NumberFormat.formatToParts on Android only, so both read a formatted sample.
     getCurrencySymbol: () => formatAmount(0).replace(getSampleNumber(0), '').replace(/\s/g, ''),
+    hasFractionDigits: () =>
+      getCurrencyFormat('default').resolvedOptions().maximumFractionDigits !== 0,
     getSeparators() {
       const decimalSeparator = getSampleNumber(1.5).includes(',') ? ',' : '.';
       return { decimalSeparator, groupSeparator: decimalSeparator === ',' ? '.' : ',' };

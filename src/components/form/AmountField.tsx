@@ -5,6 +5,13 @@ import type { TextFieldProps } from '../ui';
 
 /** Holds the amount as text; `createAmountInputSchema` parses it. */
 export function AmountField(props: TextFieldProps): ReactElement {
-  const prefix = useFormatters().getCurrencySymbol();
-  return <TextField prefix={prefix} inputMode="decimal" selectTextOnFocus {...props} />;
+  const { getCurrencySymbol, hasFractionDigits } = useFormatters();
+  return (
+    <TextField
+      prefix={getCurrencySymbol()}
+      inputMode={hasFractionDigits() ? 'decimal' : 'numeric'}
+      selectTextOnFocus
+      {...props}
+    />
+  );
 }

@@ -29,6 +29,14 @@ test('40 stays 40 from USD to JPY', async () => {
   expect(await screen.findByLabelText(/^Received, ¥40,/)).toBeOnTheScreen();
 });
 
+test('a studio in JPY gets a keypad without a decimal key', async () => {
+  await openStudioSettings(new TestStudio().addStudent());
+  await selectOption('Currency', 'JPY · Japanese Yen');
+  await pressControl('Save');
+  await openRoute('PaymentForm', { studentId: 'mia' });
+  expect(screen.getByLabelText('Amount')).toHaveProp('inputMode', 'numeric');
+});
+
 test('saving keeps a field that another phone changed meanwhile', async () => {
   const app = await openStudioSettings();
   await typeText('Studio name', 'Oak Music');
