@@ -6,19 +6,24 @@ import { useFormatters, useToday } from '../store/environmentHooks';
 import { useStudentRecords } from '../store/studioHooks';
 import { Banner } from './ui';
 
+interface EffectsBannerProps {
+  studentId: string;
+  edit: Edit;
+  maxMonthCount?: number;
+  /** Precedes the monthly totals. */
+  prefix?: string;
+  /** Follow the monthly totals. */
+  extraSentences?: readonly string[];
+}
+
 /** States how `edit` would change the student's monthly totals. */
 export function EffectsBanner({
   studentId,
   edit,
   maxMonthCount,
+  prefix = '',
   extraSentences = [],
-}: {
-  studentId: string;
-  edit: Edit;
-  maxMonthCount?: number;
-  /** Follow the monthly totals. */
-  extraSentences?: readonly string[];
-}): ReactElement {
+}: EffectsBannerProps): ReactElement {
   const records = useStudentRecords(studentId);
   const today = useToday();
   const formatters = useFormatters();
@@ -27,5 +32,5 @@ export function EffectsBanner({
   if (records && causesReissue(records, [edit], today)) {
     sentences.push('The invoice you sent will need a reissue.');
   }
-  return <Banner message={sentences.join(' ')} />;
+  return <Banner message={sentences.length > 0 ? prefix + sentences.join(' ') : null} />;
 }

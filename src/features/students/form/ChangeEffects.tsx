@@ -10,7 +10,9 @@ import { formatBillFromEffects } from './billFromText';
 import type { StudentControl } from './formSchema';
 import { useTuitionEntry } from './useTuitionEntry';
 
-type FormSection = 'profile' | 'slots' | 'billFrom';
+const FORM_SECTIONS = ['profile', 'slots', 'billFrom'] as const;
+
+type FormSection = (typeof FORM_SECTIONS)[number];
 
 interface ChangeEffectsProps {
   control: StudentControl;
@@ -32,11 +34,13 @@ export function ChangeEffects({
   if (!changes || !isSectionChanged(changes, section)) return null;
 
   const edit = updateStudent(records, changes, now);
+  const changedSections = FORM_SECTIONS.filter((name) => isSectionChanged(changes, name));
   return (
     <EffectsBanner
       studentId={records.student.id}
       edit={edit}
       maxMonthCount={2}
+      prefix={changedSections.length > 1 ? 'All your changes together: ' : ''}
       extraSentences={formatBillFromEffects(
         records,
         previewEdits(records, [edit]),

@@ -62,6 +62,13 @@ it('corrects a rate from the start', async () => {
   );
 });
 
+it('labels the effect of a new rate and a new weekday as combined', async () => {
+  await openForm();
+  await typeText('Rate per lesson', '45');
+  await selectOption('Lesson 1 day', 'Thursday');
+  expect(screen.getAllByText(/^All your changes together: March drops/)).toHaveLength(2);
+});
+
 it('applies a new weekday from the chosen week', async () => {
   const { backend } = await openForm();
   await selectOption('Lesson 1 day', 'Thursday');
