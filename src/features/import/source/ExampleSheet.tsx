@@ -5,10 +5,10 @@ import { createStyles, radii, spacing } from '../../../theme';
 
 const ROWS = [
   ['Name', 'Instrument', 'Lesson', 'Rate'],
-  ['Ada Okafor', 'Violin', 'Tue 4:00', '40'],
-  ['Sam Reyes', 'Guitar', 'Thu 5:30', '35'],
+  ['Ada Okafor', 'Violin', 'Tue 4:00-4:30', '40'],
+  ['Sam Reyes', 'Guitar', 'Thu 5:30-6:15', '35'],
 ];
-const COLUMN_WEIGHTS = [7, 7, 6, 3];
+const COLUMN_WEIGHTS = [8, 8, 10, 3];
 
 /** A picture of a spreadsheet. Like any picture, it keeps its size at large text sizes. */
 export function ExampleSheet(): ReactElement {
