@@ -19,7 +19,7 @@ export function ConflictNoticesScreen(): ReactElement {
       ) : (
         <Banner
           tone="amber"
-          message="These changes were undone, as can happen after an edit on another phone. What you entered is kept here."
+          message="These changes were undone. That can follow an edit on another phone, or a student added past the free plan’s limit. What you entered is kept here."
         />
       )}
       {conflictNotices.map((notice) => (
