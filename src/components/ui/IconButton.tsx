@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, radii, sizes } from '../../theme';
@@ -18,7 +19,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   variant = 'plain',
   tone = variant === 'primary' ? 'onPrimary' : 'blue',
@@ -35,7 +36,7 @@ export function IconButton({
       <Icon name={icon} size={variant === 'plain' ? 24 : 22} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   button: {

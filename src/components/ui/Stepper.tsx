@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -23,13 +24,15 @@ export function Stepper({
   hasNext = true,
   style,
 }: StepperProps): ReactElement {
+  const stepBackward = useLatestCallback(() => onStep(-1));
+  const stepForward = useLatestCallback(() => onStep(1));
   return (
     <View style={[styles.row, style]}>
       <IconButton
         icon="chevron-left"
         accessibilityLabel={`Previous ${unit}`}
         isDisabled={!hasPrevious}
-        onPress={() => onStep(-1)}
+        onPress={stepBackward}
       />
       <Text
         role="heading"
@@ -46,7 +49,7 @@ export function Stepper({
         icon="chevron-right"
         accessibilityLabel={`Next ${unit}`}
         isDisabled={!hasNext}
-        onPress={() => onStep(1)}
+        onPress={stepForward}
       />
     </View>
   );

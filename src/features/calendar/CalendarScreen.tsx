@@ -46,10 +46,10 @@ export function CalendarScreen({ navigation }: TeacherTabProps<'Calendar'>): Rea
     [navigation],
   );
 
-  function showToday(): void {
+  const showToday = useCallback(() => {
     setSelectedMonth(null);
     setScrollResetCount((count) => count + 1);
-  }
+  }, []);
 
   const header = (
     <TopInset>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import useLatestCallback from 'use-latest-callback';
 import type { CalendarDate } from '../../../domain/dates/calendar';
 import { useActionMenu } from '../../components/ui';
 
@@ -8,7 +9,7 @@ export const ADD_MENU_LABEL = 'Add to the calendar';
 export function useAddMenu(date: CalendarDate): () => void {
   const { navigate } = useNavigation();
   const showActionMenu = useActionMenu();
-  return () =>
+  return useLatestCallback(() =>
     showActionMenu({
       items: [
         {
@@ -23,5 +24,6 @@ export function useAddMenu(date: CalendarDate): () => void {
         },
         { label: 'Days off', icon: 'event-busy', onPress: () => navigate('DaysOff', { date }) },
       ],
-    });
+    }),
+  );
 }

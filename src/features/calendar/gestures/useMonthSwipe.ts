@@ -1,10 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import type { AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import type { Month } from '../../../../domain/dates/calendar';
 import { motion } from '../../../theme';
 
@@ -29,6 +30,7 @@ export function useMonthSwipe({ month, hasPrevious, hasNext, onStep }: MonthPagi
 } {
   const offset = useSharedValue(0);
   const previousMonth = useRef(month);
+  const handleStep = useLatestCallback(onStep);
 
   useEffect(() => {
     if (month === previousMonth.current) return;
@@ -37,20 +39,24 @@ export function useMonthSwipe({ month, hasPrevious, hasNext, onStep }: MonthPagi
     previousMonth.current = month;
   }, [month, offset]);
 
-  const gesture = Gesture.Pan()
-    .withTestId('monthSwipe')
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => {
-      const canStep = translationX < 0 ? hasNext : hasPrevious;
-      offset.set(translationX * (canStep ? FOLLOW_RATIO : FOLLOW_RATIO / 4));
-    })
-    .onEnd(({ translationX, velocityX }, isSuccess) => {
-      offset.set(withSpring(0, motion.spring));
-      const distance = isSuccess ? translationX + velocityX * FLICK_SECONDS : 0;
-      if (distance <= -STEP_DISTANCE && hasNext) scheduleOnRN(onStep, 1);
-      if (distance >= STEP_DISTANCE && hasPrevious) scheduleOnRN(onStep, -1);
-    });
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('monthSwipe')
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onUpdate(({ translationX }) => {
+          const canStep = translationX < 0 ? hasNext : hasPrevious;
+          offset.set(translationX * (canStep ? FOLLOW_RATIO : FOLLOW_RATIO / 4));
+        })
+        .onEnd(({ translationX, velocityX }, isSuccess) => {
+          offset.set(withSpring(0, motion.spring));
+          const distance = isSuccess ? translationX + velocityX * FLICK_SECONDS : 0;
+          if (distance <= -STEP_DISTANCE && hasNext) scheduleOnRN(handleStep, 1);
+          if (distance >= STEP_DISTANCE && hasPrevious) scheduleOnRN(handleStep, -1);
+        }),
+    [offset, hasPrevious, hasNext, handleStep],
+  );
 
   const style = useAnimatedStyle<ViewStyle>(() => ({ transform: [{ translateX: offset.get() }] }));
   return { gesture, style };
