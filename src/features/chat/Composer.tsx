@@ -16,9 +16,10 @@ interface ComposerProps {
   thread: ThreadAddress;
   role: Role;
   onSent(): void;
+  onSendFailed?(): void;
 }
 
-export function Composer({ thread, role, onSent }: ComposerProps): ReactElement {
+export function Composer({ thread, role, onSent, onSendFailed }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -31,6 +32,7 @@ export function Composer({ thread, role, onSent }: ComposerProps): ReactElement 
 
   async function sendMessage(): Promise<void> {
     if (await sendDraft()) onSent();
+    else onSendFailed?.();
   }
 
   return (

@@ -22,11 +22,12 @@ interface ThreadScreenProps {
   header: ReactNode;
   /** Replaces the composer. */
   readOnlyNotice: ReactElement | null;
+  onSendFailed?(): void;
 }
 
 /** One family's conversation, for either role. */
 export function ThreadScreen(props: ThreadScreenProps): ReactElement {
-  const { thread, role, partnerName, header, readOnlyNotice } = props;
+  const { thread, role, partnerName, header, readOnlyNotice, onSendFailed } = props;
   const timeZone = useSupportedTimeZone(props.timeZone);
   const state = useMessageHistory(thread);
   const listRef = useRef<FlatList<Message>>(null);
@@ -42,7 +43,16 @@ export function ThreadScreen(props: ThreadScreenProps): ReactElement {
     <Screen
       header={header}
       isScrollable={false}
-      footer={readOnlyNotice ?? <Composer thread={thread} role={role} onSent={scrollToNewest} />}
+      footer={
+        readOnlyNotice ?? (
+          <Composer
+            thread={thread}
+            role={role}
+            onSent={scrollToNewest}
+            onSendFailed={onSendFailed}
+          />
+        )
+      }
     >
       <Divider />
       {state.isDisconnected && state.history && (

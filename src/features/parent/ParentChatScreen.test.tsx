@@ -10,6 +10,7 @@ import {
 } from '../../../test/app/drivers';
 import { listRequests, renderParentApp, setMembership } from '../../../test/app/familyDrivers';
 import { EXPIRED_PLAN } from '../../../test/builders/plans';
+import { buildTeacher } from '../../../test/builders/testStudio';
 import {
   buildMembership,
   buildMessage,
@@ -51,6 +52,15 @@ it('is read-only after the studio’s plan has ended', async () => {
   await openTab('Chat');
   await expectText(/^Chat is paused/);
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+it('turns read-only when a message is refused because the plan ended meanwhile', async () => {
+  const { backend } = await renderParentApp();
+  await openTab('Chat');
+  backend.setRecords('teacher', { teachers: [buildTeacher(EXPIRED_PLAN)] });
+  await typeText('Message', 'Hello');
+  await pressControl('Send');
+  await expectText(/^Chat is paused/);
 });
 
 it('closes when access ends', async () => {

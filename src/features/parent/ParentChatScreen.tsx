@@ -9,9 +9,11 @@ import { UnreadMessagesContext } from '../chat/unreadMessages';
 import { SyncBanner } from '../sync/SyncBanner';
 import { NoStudioState } from './overview/NoStudioState';
 import { useStudioOverviews } from './overview/overviewHooks';
+import { useOverviewStatus } from './overview/useOverviewLoader';
 
 export function ParentChatScreen(): ReactElement {
   const studios = useStudioOverviews();
+  const { loadOverview } = useOverviewStatus();
   const [selectedTeacherId, setSelectedTeacherId] = useState<string | null>(null);
   const studio = studios.find(({ teacherId }) => teacherId === selectedTeacherId) ?? studios[0];
 
@@ -42,6 +44,8 @@ export function ParentChatScreen(): ReactElement {
       partnerName={studioName}
       timeZone={timeZone}
       header={header}
+      // A parent cannot listen to the plan, so a refused message is the first sign that it ended.
+      onSendFailed={loadOverview}
       readOnlyNotice={
         isPlanPaid ? null : (
           <Banner tone="neutral" icon="lock" message={describePausedChat(studio)} />
