@@ -217,6 +217,13 @@ test('waits for queued edits before it calls the server', async () => {
   expect(await screen.findByText('2 invoices sent')).toBeOnTheScreen();
 });
 
+test('counts only the students with an email in the progress', async () => {
+  const studio = createStudio().addStudent({ id: 'omar', firstName: 'Omar', parentEmail: null });
+  await openInvoices(studio, () => new Promise(() => undefined));
+  await sendInvoices();
+  expect(screen.getByText('0 of 2 students done')).toBeOnTheScreen();
+});
+
 test('offers Mark as sent after printing', async () => {
   const app = await openInvoices(createStudio(), () => 'markedAsSent');
   expect(screen.queryByLabelText('Mark 2 as sent')).toBeNull();

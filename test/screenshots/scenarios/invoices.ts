@@ -111,7 +111,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('Email 3 invoices?').waitFor();
       await captureScreen('confirm');
       await clickButton(page, 'Send now');
-      await page.getByText('0 of 4 students done').waitFor();
+      await page.getByText('0 of 3 students done').waitFor();
       await captureScreen('progress');
       resumeRequest();
       await page.getByText('1 sent, 2 not sent').waitFor();

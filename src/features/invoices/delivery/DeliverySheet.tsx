@@ -7,7 +7,7 @@ import { classifyOutcome } from '../../../../domain/invoices/delivery';
 import { getFullName } from '../../../../domain/students/names';
 import { Banner, Button, IconBadge, ListRow, ProgressBar, Sheet } from '../../../components/ui';
 import { useIsOnline } from '../../../store/environmentHooks';
-import { useStudentRecords } from '../../../store/studioHooks';
+import { useStudentRecords, useStudio } from '../../../store/studioHooks';
 import { spacing, useTheme } from '../../../theme';
 import { formatReportTitle, OUTCOME_MESSAGES } from './deliveryText';
 import { OfflineNote } from './OfflineNote';
@@ -25,6 +25,7 @@ const CATEGORY_BADGES = {
 /** Shows the progress of a delivery and then its results. */
 export function DeliverySheet({ delivery }: { delivery: InvoiceDelivery }): ReactElement | null {
   const { colors } = useTheme();
+  const { students } = useStudio();
   const { report, isPending, isReportVisible, hideReport } = delivery;
   if (!report || !isReportVisible) return null;
   if (!isPending) {
@@ -35,17 +36,22 @@ export function DeliverySheet({ delivery }: { delivery: InvoiceDelivery }): Reac
     );
   }
   const { request, results } = report;
+  // The request also names students without an email, so that the results list them.
+  const deliverableIds = request.studentIds.filter(
+    (id) => request.method === 'manual' || students.get(id)?.student.parentEmail,
+  );
+  const doneCount = results.filter(({ studentId }) => deliverableIds.includes(studentId)).length;
   return (
     <Sheet
       title={request.method === 'manual' ? 'Marking as sent…' : 'Sending…'}
-      message={`${results.length} of ${formatCount(request.studentIds.length, 'student')} done`}
+      message={`${doneCount} of ${formatCount(deliverableIds.length, 'student')} done`}
       onClose={hideReport}
     >
       <View style={styles.progress}>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <View style={styles.progressBar}>
           <ProgressBar
-            fraction={results.length / request.studentIds.length}
+            fraction={doneCount / Math.max(deliverableIds.length, 1)}
             accessibilityLabel="Invoices done"
           />
         </View>
