@@ -42,7 +42,7 @@ export function InvoiceNotice({ invoice }: { invoice: StudentInvoice }): ReactEl
   return (
     <Banner
       tone="amber"
-      message="No parent email. Share or print it instead."
+      message="No parent email. Mark it as sent to number it, then share or print it."
       action={{
         label: 'Add email',
         onPress: () => navigation.navigate('StudentForm', { studentId: student.id }),
