@@ -34,7 +34,7 @@ const FIELDS: readonly Field[] = [
     name: 'instrument',
     label: 'Instrument',
     maxLength: MAX_LENGTH.instrument,
-    attributes: 'autocomplete="off" placeholder="Piano, voice, guitar…"',
+    attributes: 'autocomplete="off"',
   },
   {
     name: 'parentName',

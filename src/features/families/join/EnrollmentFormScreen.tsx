@@ -75,7 +75,6 @@ export function EnrollmentFormScreen({
         control={control}
         name="instrument"
         label="Instrument"
-        placeholder="Piano, voice…"
         {...createNextKeyProps(() => setFocus('parentName'))}
       />
       <FormTextField
