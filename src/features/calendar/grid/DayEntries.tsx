@@ -1,28 +1,37 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { Formatters } from '../../../../domain/formatters';
+import { memoizeByObject } from '../../../../domain/memoize';
 import type { Lesson } from '../../../../domain/schedule/lessons';
 import { formatEntryText, getEntryKind, useEntryStyles } from './entryStyles';
-
-/**
- * A month holds hundreds of lessons, so each is one native text with a shared style. Weekly lessons
- * look the same in every month, so most entries skip their render when the month steps.
- */
-const Entry = memo(NativeText);
 
 interface DayEntriesProps {
   lessons: readonly Lesson[];
   formatters: Formatters;
 }
 
+/**
+ * React skips an element that it rendered last time at the same position. Weekly lessons look the
+ * same in every week, so reusing their elements spares most entries a render when the month steps.
+ */
+const getElementCache = memoizeByObject((_entryStyles: object) => new Map<string, ReactElement>());
+
+/** A month holds hundreds of lessons, so each is one native text with a shared style. */
 export function DayEntries({ lessons, formatters }: DayEntriesProps): ReactElement[] {
   const entryStyles = useEntryStyles();
-  return lessons.map((lesson, index) => (
-    <Entry key={index} allowFontScaling={false} style={entryStyles[getEntryKind(lesson)]}>
-      {formatEntryText(lesson, formatters)}
-    </Entry>
-  ));
+  const elements = getElementCache(entryStyles);
+  return lessons.map((lesson, index) => {
+    const kind = getEntryKind(lesson);
+    const text = formatEntryText(lesson, formatters);
+    const cacheKey = `${index} ${kind} ${text}`;
+    const element = elements.get(cacheKey) ?? (
+      <NativeText key={index} allowFontScaling={false} style={entryStyles[kind]}>
+        {text}
+      </NativeText>
+    );
+    elements.set(cacheKey, element);
+    return element;
+  });
 }
 
 /** Compares what the entries show, because an edit gives all lessons of its student new identities. */
