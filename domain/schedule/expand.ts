@@ -44,11 +44,16 @@ export function expandOccurrences(records: StudentRecords, range: DateRange): Oc
       const weekStart = fromDayNumber(dayNumber);
       if (storedWeeks.has(weekStart)) continue;
       const occurrence = createSlotOccurrence(student, slot, weekStart, undefined);
-      if (isBetween(occurrence.actualDate, from, lastDate)) occurrences.push(occurrence);
+      // Only the first and the last week can reach outside the range.
+      const isInnerWeek = dayNumber > firstDay && dayNumber + 7 <= lastDay;
+      if (isInnerWeek || isBetween(occurrence.actualDate, from, lastDate)) {
+        occurrences.push(occurrence);
+      }
     }
   }
 
-  return occurrences.sort(compareOccurrences);
+  const isSorted = slots.length === 1 && storedRecords.length === 0;
+  return isSorted ? occurrences : occurrences.sort(compareOccurrences);
 }
 
 /** Returns the student's lesson with `occurrenceId`, or undefined if it is not on the schedule. */

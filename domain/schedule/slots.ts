@@ -1,7 +1,8 @@
-import { addDays, getLater, getNextWeekday, getWeekStart } from '../dates/calendar';
+import { addDays, getLater, getNextWeekday, getWeekStart, WEEKDAYS } from '../dates/calendar';
 import type { CalendarDate } from '../dates/calendar';
 import { isAfterNow, toMinuteOfDay } from '../dates/time';
 import type { LocalDateTime } from '../dates/time';
+import { memoizeByKey } from '../memoize';
 import type { Slot, SlotPattern } from '../records/slot';
 import type { StudentRecords } from '../studio/studio';
 
@@ -12,8 +13,12 @@ export function getSlotPattern(slot: Slot, weekStart: CalendarDate): SlotPattern
   return slot.revisions.find((revision) => weekStart < revision.beforeWeek) ?? slot;
 }
 
+const listWeekDates = memoizeByKey((weekStart: CalendarDate) =>
+  WEEKDAYS.map((weekday) => addDays(weekStart, weekday - 1)),
+);
+
 export function getPatternDate(pattern: SlotPattern, weekStart: CalendarDate): CalendarDate {
-  return addDays(weekStart, pattern.weekday - 1);
+  return listWeekDates(weekStart)[pattern.weekday - 1]!;
 }
 
 /** Returns the Monday of the slot's first lesson. The original weekday decides it, so no revision moves it. */
