@@ -250,6 +250,7 @@ service cloud.firestore {
         function isValidSlot(data) {
           return hasValidPattern(data)
             && isDate(data.validFrom)
+            && isNullOrDate(data.get('earliestValidFrom', null))
             && isNullOrDate(data.validTo)
             && data.revisions is list
             && (data.revisions.size() == 0 || isRevision(data.revisions[data.revisions.size() - 1]));
@@ -258,7 +259,7 @@ service cloud.firestore {
         allow read: if isOwner();
         allow create, update: if isRecordWrite(slotId, [
             'studentId', 'weekday', 'startTime', 'lengthMin', 'location', 'validFrom', 'validTo',
-            'revisions'
+            'earliestValidFrom', 'revisions'
           ])
           && isValidSlot(request.resource.data)
           && keepsExistingStudent();

@@ -71,9 +71,12 @@ export function moveOccurrence(
 
   const records = studio.students.get(lesson.studentId ?? '');
   const slot = records?.slots.find(({ id }) => id === lesson.slotId);
-  if (records && slot?.validTo && !findOccurrence(previewEdits(records, [edit]), lesson.id)) {
+  if (!records || !slot) return edit;
+  const isBeforeSlot = actualDate < slot.validFrom;
+  const isAfterSlot = slot.validTo !== null && actualDate > slot.validTo;
+  if ((isBeforeSlot || isAfterSlot) && !findOccurrence(previewEdits(records, [edit]), lesson.id)) {
     throw new CommandError(
-      `${lesson.firstName}’s weekly lessons end before that day. Add an extra lesson instead.`,
+      `${lesson.firstName}’s weekly lessons ${isAfterSlot ? 'end before' : 'begin after'} that day. Add an extra lesson instead.`,
     );
   }
   return edit;

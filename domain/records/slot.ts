@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {
   createTextSchema,
   dateSchema,
+  defaultToNull,
   idSchema,
   isDeletedSchema,
   lessonLengthSchema,
@@ -22,6 +23,8 @@ export const slotSchema = z.extend(slotPatternSchema, {
   id: idSchema,
   studentId: idSchema,
   validFrom: dateSchema,
+  /** The earliest of the values that a corrected "Bill from" replaced in `validFrom`, if any. */
+  earliestValidFrom: defaultToNull(dateSchema),
   validTo: z.nullable(dateSchema),
   /**
    * Earlier patterns in ascending order. Each applies to weeks before the Monday `beforeWeek`.

@@ -136,8 +136,9 @@ function isKeptBeforeFirstWeek(
   { status, actualDate }: OccurrenceRecord,
   scheduledDate: CalendarDate,
 ): boolean {
+  const isAfterStart = slot.validFrom > startDate && scheduledDate >= startDate;
   const isMovedPast = actualDate !== null && actualDate >= slot.validFrom;
-  return scheduledDate >= startDate && (status === 'cancelled' || isMovedPast);
+  return isAfterStart && (status === 'cancelled' || isMovedPast);
 }
 
 function createSlotOccurrence(

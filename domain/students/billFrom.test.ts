@@ -100,7 +100,47 @@ describe('a later billFrom', () => {
   });
 });
 
+describe('returning to the original billFrom after a later one', () => {
+  const addedSlots = [{ id: 'new', pattern: THURSDAY_SLOT, fromWeek: NOW.date }];
+
+  it('restores the first date of a slot that was added later', () => {
+    const studio = createStudio();
+    applyChanges(studio, { slots: addedSlots });
+    applyChanges(studio, { billFrom: '2027-04-01' });
+    applyChanges(studio, { billFrom: '2027-03-01' });
+    expect(listLessonDays(studio, '2027-03')).toEqual([2, 9, 16, 18, 23, 25, 30]);
+  });
+
+  it('restores a slot that ended before the later date', () => {
+    const studio = createStudio();
+    applyChanges(studio, { slots: addedSlots, removedSlotIds: ['mia-0'] });
+    applyChanges(studio, { billFrom: '2027-04-01' });
+    applyChanges(studio, { billFrom: '2027-03-01' });
+    expect(listLessonDays(studio, '2027-03')).toEqual([2, 9, 18, 25]);
+  });
+});
+
+it('refuses to move a kept lesson to a date before billFrom', () => {
+  const studio = createStudio();
+  const lesson = studio.getLesson('2027-03-09');
+  studio.applyEdits(moveOccurrence(studio.getStudio(), lesson, '2027-03-19', '16:00'));
+  applyChanges(studio, { billFrom: '2027-03-17' });
+  expect(() =>
+    moveOccurrence(studio.getStudio(), studio.getLesson('2027-03-19'), '2027-03-12', '16:00'),
+  ).toThrow('Mia’s weekly lessons begin after that day.');
+});
+
 describe('after a change of weekday', () => {
+  it('a rollover before the start date stays off the bill', () => {
+    const studio = createStudio();
+    studio.applyEdits(cancelOccurrence(studio.getLesson('2027-03-16'), 'rollover'));
+    applyChanges(studio, { profile: { startDate: '2027-03-17' } });
+    applyChanges(studio, {
+      slots: [{ id: 'mia-0', pattern: THURSDAY_SLOT, fromWeek: '2027-03-15' }],
+    });
+    expect(studio.getLedgerMonth('2027-03').totalAmount).toBe(4000);
+  });
+
   it.each([
     ['Tuesday to Thursday', TUESDAY_SLOT, THURSDAY_SLOT, [25]],
     ['Thursday to Tuesday', THURSDAY_SLOT, TUESDAY_SLOT, [30]],

@@ -16,7 +16,7 @@ interface BillingPeriod {
 
 /** Returns null if no slot of the student is valid on any date. */
 export function findBillingPeriod(records: StudentRecords): BillingPeriod | null {
-  const slots = listBillableSlots(records);
+  const slots = records.slots.filter((slot) => isValidOnOrAfter(slot, getSlotStart(records, slot)));
   if (slots.length === 0) return null;
   return {
     billFrom: slots.map((slot) => getSlotStart(records, slot)).reduce(getEarlier),
@@ -25,19 +25,28 @@ export function findBillingPeriod(records: StudentRecords): BillingPeriod | null
 }
 
 /**
- * Makes the student's lessons begin on `billFrom`, or on the start date if that is later. An earlier
- * date extends only the first slots, and a later one postpones every slot that begins before it.
+ * Makes the student's lessons begin on `billFrom`, or on the start date if that is later. The first
+ * slots begin on that date. Any other begins no earlier than it first did, so that one correction
+ * reverses another.
  */
 export function listBillFromWrites(records: StudentRecords, billFrom: CalendarDate): RecordWrite[] {
+  const { startDate } = records.student;
+  const firstDate = getLater(billFrom, startDate);
   const period = findBillingPeriod(records);
-  const validFrom = getLater(billFrom, records.student.startDate);
-  if (!period || validFrom === period.billFrom) return [];
-  return listBillableSlots(records)
-    .filter((slot) => {
-      const slotStart = getSlotStart(records, slot);
-      return slotStart === period.billFrom || slotStart < validFrom;
-    })
-    .map(({ id }) => ({ collection: 'slots', id, fields: { validFrom } }));
+  if (!period || firstDate === period.billFrom) return [];
+
+  const getEarliestStart = (slot: Slot): CalendarDate =>
+    getLater(startDate, getEarliestValidFrom(slot));
+  const slots = records.slots.filter((slot) => isValidOnOrAfter(slot, getEarliestStart(slot)));
+  const firstSlotStart = slots.map(getEarliestStart).reduce(getEarlier);
+  return slots.flatMap((slot): RecordWrite[] => {
+    const earliestStart = getEarliestStart(slot);
+    const validFrom =
+      earliestStart === firstSlotStart ? firstDate : getLater(firstDate, earliestStart);
+    if (validFrom === slot.validFrom) return [];
+    const fields = { validFrom, earliestValidFrom: getEarliestValidFrom(slot) };
+    return [{ collection: 'slots', id: slot.id, fields }];
+  });
 }
 
 /**
@@ -76,7 +85,11 @@ function getSlotStart({ student }: StudentRecords, slot: Slot): CalendarDate {
   return getLater(student.startDate, slot.validFrom);
 }
 
-/** Omits the slots that end before they begin, such as those of a student imported as archived. */
-function listBillableSlots(records: StudentRecords): Slot[] {
-  return records.slots.filter((slot) => getSlotStart(records, slot) <= (slot.validTo ?? MAX_DATE));
+function getEarliestValidFrom({ validFrom, earliestValidFrom }: Slot): CalendarDate {
+  return getEarlier(validFrom, earliestValidFrom ?? validFrom);
+}
+
+/** A slot can end before it begins, as those of a student imported as archived do. */
+function isValidOnOrAfter({ validTo }: Slot, date: CalendarDate): boolean {
+  return date <= (validTo ?? MAX_DATE);
 }

@@ -93,6 +93,7 @@ const FIELD_VALUES: Record<Collection, Record<string, unknown[]>> = {
     lengthMin: LESSON_LENGTHS,
     location: listTexts(MAX_LENGTH.label),
     validFrom: DATES,
+    earliestValidFrom: DATES,
     validTo: DATES,
     revisions: [[REVISION], [{ ...REVISION, weekday: 8 }], [TUESDAY_SLOT]],
     isDeleted: [true],
