@@ -7,7 +7,8 @@ import type { Formatters } from '../../../../domain/formatters';
 import type { CalendarDay, CalendarWeek } from '../../../../domain/schedule/monthWeeks';
 import { createStyles, fonts } from '../../../theme';
 import { formatLessonCounts } from '../dayText';
-import { areEntriesEqual, DayEntries } from './DayEntries';
+import { areEntriesEqual, renderEntries } from './entries';
+import { useEntryStyles } from './entryStyles';
 import { getWeekHeight, GRID_SIZES } from './gridLayout';
 
 export interface WeekRowProps {
@@ -31,6 +32,7 @@ export const WeekRow = memo(function WeekRow({
   onOpenDay,
 }: WeekRowProps): ReactElement {
   const styles = useStyles();
+  const entryStyles = useEntryStyles();
 
   function renderDay(day: CalendarDay, dayIndex: number): ReactElement {
     const isInMonth = getMonth(day.date) === month;
@@ -54,7 +56,7 @@ export const WeekRow = memo(function WeekRow({
         >
           {getDayOfMonth(day.date)}
         </NativeText>
-        <DayEntries lessons={day.lessons} formatters={formatters} />
+        {renderEntries(day.lessons, entryStyles, formatters)}
       </View>
     );
   }

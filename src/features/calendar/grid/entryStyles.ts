@@ -12,7 +12,7 @@ const MIN_REGULAR_WIDTH = 385;
 
 export const ENTRY_KINDS = ['scheduled', 'attended', 'absent', 'cancelled', 'trial'] as const;
 
-type EntryKind = (typeof ENTRY_KINDS)[number];
+export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export function getEntryKind({ status, trialId }: Lesson): EntryKind {
   return status === 'scheduled' && trialId !== null ? 'trial' : status;

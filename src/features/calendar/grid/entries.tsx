@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
+import type { TextStyle } from 'react-native';
 import type { Formatters } from '../../../../domain/formatters';
 import { memoizeByObject } from '../../../../domain/memoize';
 import type { Lesson } from '../../../../domain/schedule/lessons';
-import { formatEntryText, getEntryKind, useEntryStyles } from './entryStyles';
+import { formatEntryText, getEntryKind } from './entryStyles';
+import type { EntryKind } from './entryStyles';
 
-interface DayEntriesProps {
-  lessons: readonly Lesson[];
-  formatters: Formatters;
-}
+type EntryStyles = Record<EntryKind, TextStyle>;
 
 /**
  * React skips an element that it rendered last time at the same position. Weekly lessons look the
  * same in every week, so reusing their elements spares most entries a render when the month steps.
  */
-const getElementCache = memoizeByObject((_entryStyles: object) => new Map<string, ReactElement>());
+const getElementCache = memoizeByObject(
+  (_entryStyles: EntryStyles) => new Map<string, ReactElement>(),
+);
 
 /** A month holds hundreds of lessons, so each is one native text with a shared style. */
-export function DayEntries({ lessons, formatters }: DayEntriesProps): ReactElement[] {
-  const entryStyles = useEntryStyles();
+export function renderEntries(
+  lessons: readonly Lesson[],
+  entryStyles: EntryStyles,
+  formatters: Formatters,
+): ReactElement[] {
   const elements = getElementCache(entryStyles);
   return lessons.map((lesson, index) => {
     const kind = getEntryKind(lesson);
