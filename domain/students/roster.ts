@@ -1,6 +1,7 @@
 import { memoizeByObject } from '../memoize';
 import type { Student } from '../records/student';
 import type { StudentRecords, Studio } from '../studio/studio';
+import { createQueryMatcher } from './createQueryMatcher';
 import { compareStudentNames, getFullName, normalizeText } from './names';
 
 type Roster = Record<Student['status'], readonly StudentRecords[]>;
@@ -17,9 +18,9 @@ const getSearchText = memoizeByObject((student: Student) =>
 
 /** Lists, by status and name, the students whose name, parent and instrument contain every word of `query`. */
 export function searchRoster(students: Studio['students'], query: string): Roster {
-  const words = normalizeText(query).split(' ');
+  const matchesQuery = createQueryMatcher(query);
   const matches = sortByName(students).filter(({ student }) =>
-    words.every((word) => getSearchText(student).includes(word)),
+    matchesQuery(getSearchText(student)),
   );
   return {
     active: matches.filter(({ student }) => student.status === 'active'),

@@ -2,6 +2,7 @@ import { memoizeByObject } from '../memoize';
 import { listLessonNotes } from '../schedule/history';
 import type { Occurrence } from '../schedule/occurrence';
 import type { StudentRecords } from '../studio/studio';
+import { createQueryMatcher } from './createQueryMatcher';
 import { normalizeText } from './names';
 
 const getSearchText = memoizeByObject(({ covered, homework }: Occurrence) =>
@@ -10,8 +11,6 @@ const getSearchText = memoizeByObject(({ covered, homework }: Occurrence) =>
 
 /** Lists, newest first, the lessons whose notes contain every word of `query`. */
 export function searchNotes(records: StudentRecords, query: string): Occurrence[] {
-  const words = normalizeText(query).split(' ').filter(Boolean);
-  return listLessonNotes(records).filter((lesson) =>
-    words.every((word) => getSearchText(lesson).includes(word)),
-  );
+  const matchesQuery = createQueryMatcher(query);
+  return listLessonNotes(records).filter((lesson) => matchesQuery(getSearchText(lesson)));
 }
