@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMonth } from '../../../../domain/dates/calendar';
+import { getDayOfMonth, getMonth } from '../../../../domain/dates/calendar';
 import type { CalendarDate } from '../../../../domain/dates/calendar';
 import { Text } from '../../../components/ui';
 import { useFormatters } from '../../../store/environmentHooks';
@@ -17,7 +17,7 @@ export function DateBadge({ date, tone }: { date: CalendarDate; tone: Tone }): R
         {formatMonthName(getMonth(date), 'short')}
       </Text>
       <Text variant="bodyStrong" tone={tone} allowFontScaling={false} style={styles.day}>
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </Text>
     </View>
   );
