@@ -84,6 +84,10 @@ export const scenarios: Scenario[] = [
       await waitForPreview(page);
       await captureScreen('preview-reissue');
       await clickButton(page, 'Back');
+      await clickButton(page, /^Omar Haddad/);
+      await waitForPreview(page);
+      await captureScreen('preview-no-email');
+      await clickButton(page, 'Back');
       await getButton(page, /^Wilhelmina/).scrollIntoViewIfNeeded();
       await captureScreen('list-long-name');
       await clickButton(page, /^Wilhelmina/);
